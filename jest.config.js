@@ -1,0 +1,37 @@
+const ignored = ['/node_modules/', '<rootDir>/(build|dist)/'];
+
+/** Rules, formats, services and the command line, over the real core and real files. */
+const logic = {
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.js'],
+  testPathIgnorePatterns: [...ignored, '\\.ios\\.test\\.js$', '/test/shared/'],
+  moduleNameMapper: {
+    '^@native/(Files)$': '<rootDir>/native/node/$1',
+    '^@native/(.+)$': '<rootDir>/test/standIns/$1',
+    '^lodash-es$': 'lodash',
+  },
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!@audio/)'],
+};
+
+/** The same, for checks that read the reference files in ../shared. */
+const shared = {
+  ...logic,
+  displayName: 'shared',
+  testMatch: ['<rootDir>/test/shared/**/*.test.js'],
+  testPathIgnorePatterns: ignored,
+};
+
+module.exports = {projects: [logic, shared], testTimeout: 120000};
