@@ -1,0 +1,33 @@
+/** The small steps that edits are made of. Each gives a changed copy of the song. */
+import {isMatchWith, omit} from 'lodash-es';
+
+const merged = (record, fields) =>
+  isMatchWith(record, fields, Object.is) ? record : {...record, ...fields};
+
+/** Sets one entry of a table: `withEntry(song, 'notes', patternId, notes)`. */
+export const withEntry = (song, table, key, entry) =>
+  song[table][key] === entry
+    ? song
+    : {...song, [table]: {...song[table], [key]: entry}};
+
+export const withoutEntries = (song, table, keys) => ({
+  ...song,
+  [table]: omit(song[table], keys),
+});
+
+/** Changes fields of a record that is held by id: `withFields(song, 'tracks', id, {name})`. */
+export const withFields = (song, table, id, fields) =>
+  withEntry(song, table, id, merged(song[table][id], fields));
+
+export const withStripFields = (song, stripId, fields) =>
+  withFields(
+    song,
+    stripId in song.tracks ? 'tracks' : 'buses',
+    stripId,
+    fields,
+  );
+
+export const withProjectFields = (song, fields) => {
+  const project = merged(song.project, fields);
+  return project === song.project ? song : {...song, project};
+};

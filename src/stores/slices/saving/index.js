@@ -1,0 +1,5 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const saving = createSlice({name: 'saving', initialState: {}, reducers: {}});
+
+export default saving.reducer;

@@ -1,0 +1,33 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const DEFAULT_SETTINGS = {
+  autosave: true,
+  lastProjectId: null,
+  mpeEnabled: false,
+  syncEnabled: false,
+  undoDepth: 100,
+  bufferFrames: 256,
+  metronomeOn: false,
+  metronomeDb: -6,
+  countInBars: 1,
+  /** 'overdub' or 'replace'. */
+  recordMode: 'overdub',
+  quantizeOnInput: false,
+  monitorInput: false,
+  /** `{enabled, name, routes}` by port id. */
+  midiPorts: {},
+  favouriteComponentIds: [],
+  recentComponentIds: [],
+  seenHints: [],
+};
+
+const settings = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (state, {payload}) => ({...state, ...payload}),
+  },
+});
+
+export const {settingsChanged} = settings.actions;
+export default settings.reducer;

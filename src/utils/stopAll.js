@@ -1,0 +1,5 @@
+/** Joins stop functions into one. */
+export const stopAll =
+  (...stops) =>
+  () =>
+    stops.forEach(stop => stop());
