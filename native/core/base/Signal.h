@@ -1,0 +1,92 @@
+#pragma once
+
+#include "base/Vec4.h"
+#include "messages/engine.h"
+
+namespace kb {
+
+// The core always works in blocks of this size, whatever size the audio device asks for. So the
+// device's buffer size cannot change one sample.
+inline constexpr int kBlockFrames = wire::kBlockFrames;
+
+// A gain that moves in a straight line across one block, and reaches `to` on its last frame.
+struct Ramp {
+  float from = 1.0f, to = 1.0f;
+
+  bool is(float gain) const noexcept { return from == gain && to == gain; }
+  Ramp operator*(Ramp other) const noexcept { return {from * other.from, to * other.to}; }
+  Ramp inverse() const noexcept { return {1.0f - from, 1.0f - to}; }
+
+  // Calls `apply(frame, gains)` for every four frames.
+  template <class Apply>
+  void forEach(Apply apply) const noexcept {
+    const float step = (to - from) / kBlockFrames;
+    if (step == 0.0f) {
+      const Vec4 gains = splat(to);
+      for (int frame = 0; frame < kBlockFrames; frame += 4) apply(frame, gains);
+      return;
+    }
+    Vec4 gains = from + step * Vec4{1, 2, 3, 4};
+    for (int frame = 0; frame < kBlockFrames; frame += 4, gains += 4 * step) apply(frame, gains);
+  }
+};
+
+// One block of stereo audio. While it is not `sounding` its samples are stale and stand for zeros,
+// which is what makes silence free.
+struct Signal {
+  alignas(16) float channels[2][kBlockFrames] = {};
+  bool sounding = false;
+
+  // Makes the samples safe to read and add to.
+  void open() noexcept {
+    if (!sounding) std::memset(channels, 0, sizeof channels);
+    sounding = true;
+  }
+
+  void copy(const Signal& other) noexcept {
+    sounding = other.sounding;
+    if (sounding) std::memcpy(channels, other.channels, sizeof channels);
+  }
+
+  void scale(Ramp left, Ramp right) noexcept {
+    sounding = sounding && !(left.is(0) && right.is(0));
+    if (!sounding || (left.is(1) && right.is(1))) return;
+    for (int side = 0; side < 2; ++side) {
+      float* to = channels[side];
+      (side ? right : left).forEach([to](int at, Vec4 gains) {
+        store(to + at, load(to + at) * gains);
+      });
+    }
+  }
+  void scale(Ramp gain) noexcept { scale(gain, gain); }
+
+  void add(const Signal& other, Ramp gain = {}) noexcept {
+    if (!other.sounding || gain.is(0)) return;
+    open();
+    for (int side = 0; side < 2; ++side) {
+      float* to = channels[side];
+      const float* from = other.channels[side];
+      gain.forEach(
+          [=](int at, Vec4 gains) { store(to + at, load(to + at) + load(from + at) * gains); });
+    }
+  }
+
+  // Moves toward `other`: a share of 1 leaves only that.
+  void crossfade(const Signal& other, Ramp share) noexcept {
+    scale(share.inverse());
+    add(other, share);
+  }
+
+  float peak(int side) const noexcept {
+    if (!sounding) return 0.0f;
+    Vec4 even{}, odd{};
+    for (int at = 0; at < kBlockFrames; at += 8) {
+      even = vmax(even, vabs(load(channels[side] + at)));
+      odd = vmax(odd, vabs(load(channels[side] + at + 4)));
+    }
+    return largestOf(vmax(even, odd));
+  }
+  float peak() const noexcept { return std::max(peak(0), peak(1)); }
+};
+
+}  // namespace kb

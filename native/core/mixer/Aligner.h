@@ -1,0 +1,48 @@
+#pragma once
+
+#include <vector>
+
+#include "base/CommandQueue.h"
+#include "base/Glide.h"
+
+namespace kb {
+
+// Delays a signal so that it meets a slower one. A change of delay is crossfaded.
+class Aligner {
+ public:
+  explicit Aligner(double sampleRateHz) : fade_(sampleRateHz) {}
+
+  // Control thread. Whoever owns this must outlive the posted change.
+  void setDelay(int frames, CommandQueue& commands);
+
+  // Audio thread.
+  void setSkipped(bool skipped) noexcept { skipped_ = skipped; }
+  bool delays() const noexcept { return !history_.empty(); }
+  void process(Signal& signal) noexcept {
+    if (delays()) {
+      delay(signal);
+    } else {
+      passUndelayed(signal);
+    }
+  }
+  // For a caller that skips `process` while nothing `delays()`.
+  void passUndelayed(const Signal& signal) noexcept { idle_ = !signal.sounding; }
+
+ private:
+  void grow(std::vector<float>& larger) noexcept;
+  void delay(Signal& signal) noexcept;
+  void read(int delayFrames, Signal& into) const noexcept;
+  int length() const noexcept { return static_cast<int>(history_.size() / 2); }
+
+  int postedFrames_ = 0, postedLength_ = 0;  // Control thread.
+
+  std::vector<float> history_;  // A ring for each side, end to end.
+  int writeAt_ = 0;
+  int heldFrames_ = 0;  // How much of the history is true; what came before is read as silence.
+  int quietFrames_ = 0;
+  bool idle_ = true, beganInSilence_ = true, skipped_ = false;
+  int wantedFrames_ = 0, frames_ = 0, fadingFromFrames_ = 0;
+  Glide fade_;
+};
+
+}  // namespace kb

@@ -1,0 +1,52 @@
+#include "mixer/EffectChain.h"
+
+namespace kb {
+
+void EffectChain::setLinks(const ChainLinks& links) noexcept {
+  wanted_ = links;
+  changing_ = true;
+  auto searchFrom = wanted_.begin();
+  for (ChainLink& link : links_) {
+    if (!link.slot) break;
+    const auto kept = std::find_if(searchFrom, wanted_.end(), [&](const ChainLink& other) {
+      return other.slot == link.slot && other.afterFader == link.afterFader;
+    });
+    link.slot->setPresent(kept != wanted_.end());
+    if (kept == wanted_.end()) {
+      link.key = nullptr;
+    } else {
+      link = *kept;
+      searchFrom = kept + 1;
+    }
+  }
+}
+
+void EffectChain::beginBlock() noexcept {
+  if (!changing_) return;
+  for (const ChainLink& link : links_) {
+    if (link.slot && link.slot->isLeaving()) return;
+  }
+  links_ = wanted_;
+  changing_ = false;
+  for (const ChainLink& link : links_) {
+    if (link.slot) link.slot->setPresent(true);
+  }
+}
+
+void EffectChain::process(Signal& audio, const TransportInfo& transport, bool afterFader) noexcept {
+  for (const ChainLink& link : links_) {
+    if (!link.slot) break;
+    if (link.afterFader != afterFader) continue;
+    link.slot->setBypassed(link.bypassed);
+    if (link.key) {
+      Signal key;
+      key.copy(*link.key);
+      link.slot->keyDelay.process(key);
+      link.slot->processEffect(audio, transport, &key);
+    } else {
+      link.slot->processEffect(audio, transport, nullptr);
+    }
+  }
+}
+
+}  // namespace kb

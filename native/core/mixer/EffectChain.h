@@ -1,0 +1,35 @@
+#pragma once
+
+#include <array>
+
+#include "mixer/Slot.h"
+
+namespace kb {
+
+// A return's own effect, and four slots.
+inline constexpr int kMaxChainLength = 5;
+
+// An effect in its place. The Mixer frees slots, so dropping one here frees nothing.
+struct ChainLink {
+  std::shared_ptr<Slot> slot;
+  bool bypassed = false;
+  bool afterFader = false;
+  const Signal* key = nullptr;
+};
+
+using ChainLinks = std::array<ChainLink, kMaxChainLength>;
+
+// A strip's effects. When their order changes, those that move or go first fade to dry; then the
+// new order takes over and they fade back in. So no change leaves a click or a gap. Audio thread.
+class EffectChain {
+ public:
+  void setLinks(const ChainLinks& links) noexcept;
+  void beginBlock() noexcept;
+  void process(Signal& audio, const TransportInfo& transport, bool afterFader) noexcept;
+
+ private:
+  ChainLinks links_, wanted_;
+  bool changing_ = false;
+};
+
+}  // namespace kb

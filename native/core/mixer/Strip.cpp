@@ -1,0 +1,116 @@
+#include "mixer/Strip.h"
+
+#include "base/Levels.h"
+#include "params/Controller.h"
+#include "params/Strip.h"
+
+namespace kb {
+
+// How long after its last live note a track goes on skipping its alignment.
+constexpr double kLiveSeconds = 4.0;
+
+Strip::Strip(double rateHz)
+    : delays(rateHz),
+      bay_(rateHz),
+      left_(rateHz, 1),
+      right_(rateHz, 1),
+      outputOn_(rateHz, 1),
+      sendsOn_(rateHz, 1),
+      sends_{Glide(rateHz), Glide(rateHz)},
+      liveBlocks_(static_cast<int>(kLiveSeconds * rateHz / kBlockFrames)) {}
+
+void Strip::rewire(Wiring& wiring) noexcept {
+  std::swap(wiring_, wiring);
+  bay_.setInstrument(wiring_.instrument, wiring_.instrumentBypassed);
+  chain_.setLinks(wiring_.effects);
+  outputOn_.aim(wiring_.outputOn ? 1 : 0);
+  sendsOn_.aim(wiring_.sendsOn ? 1 : 0);
+}
+
+void Strip::setParam(uint32_t index, float value, int frame) noexcept {
+  switch (index) {
+    case params::Strip::kVolumeDb:
+      volumeDb_ = value;
+      return aimFader();
+    case params::Strip::kPan:
+      pan_ = value;
+      return aimFader();
+    case params::Strip::kDelaySend:
+      return sends_[kDelaySend].aim(value);
+    case params::Strip::kReverbSend:
+      return sends_[kReverbSend].aim(value);
+    default:
+      const uint32_t controller = index - params::Strip::kCount;
+      const Event::Kind kind = controller == params::Controller::kBend       ? Event::kBend
+                               : controller == params::Controller::kPressure ? Event::kPressure
+                                                                             : Event::kController;
+      bay_.add(
+          {.kind = kind, .frame = static_cast<uint8_t>(frame), .id = controller, .value = value});
+  }
+}
+
+void Strip::aimFader() noexcept {
+  const float gain = faderGain(volumeDb_);
+  const auto [left, right] = panGains(pan_);
+  left_.aim(gain * left);
+  right_.aim(gain * right);
+}
+
+void Strip::followLivePlaying() noexcept {
+  if (liveBlocksLeft_ == 0) return;
+  const bool live = --liveBlocksLeft_ > 0;
+  delays.output.setSkipped(live);
+  for (Aligner& delay : delays.sends) delay.setSkipped(live);
+  for (Aligner& delay : delays.padSends) delay.setSkipped(live);
+}
+
+void Strip::process(const TransportInfo& transport) noexcept {
+  followLivePlaying();
+  bay_.process(preFader_, transport, wiring_.padTaps);
+  instrumentSounds_ = wiring_.instrument && preFader_.sounding;
+  delays.source.process(preFader_);
+  chain_.beginBlock();
+  chain_.process(preFader_, transport, false);
+
+  if (!std::exchange(sounded_, preFader_.sounding || output_.sounding)) {
+    for (Glide* gain : {&left_, &right_, &outputOn_, &sendsOn_, &sends_[0], &sends_[1]})
+      gain->snap();
+  }
+  const Ramp left = left_.next(), right = right_.next(), sendsOn = sendsOn_.next();
+  output_.copy(preFader_);
+  output_.scale(left, right);
+  send(kDelaySend, left, right, sendsOn);
+  send(kReverbSend, left, right, sendsOn);
+  chain_.process(output_, transport, true);
+  output_.scale(outputOn_.next());
+  delays.output.process(output_);
+
+  if (output_.sounding) {
+    for (int side = 0; side < 2; ++side) peaks_[side] = std::max(peaks_[side], output_.peak(side));
+    if (wiring_.output) wiring_.output->preFader_.add(output_);
+  }
+  unheard_.store(outputOn_.restsAt(0) && sendsOn_.restsAt(0) && !output_.sounding,
+                 std::memory_order_relaxed);
+}
+
+void Strip::send(Send send, Ramp left, Ramp right, Ramp open) noexcept {
+  if (!wiring_.returns[send]) return;
+  Signal& bus = wiring_.returns[send]->preFader_;
+  const Ramp level = sends_[send].next() * open;
+  if (Aligner& delay = delays.sends[send]; delay.delays()) {
+    sent_.copy(output_);
+    sent_.scale(level);
+    delay.process(sent_);
+    bus.add(sent_);
+  } else {
+    delay.passUndelayed(output_);
+    bus.add(output_, level);
+  }
+
+  Signal& pads = bay_.padSends[send];
+  pads.scale(left * open, right * open);
+  delays.padSends[send].process(pads);
+  bus.add(pads);
+}
+
+}  // namespace kb

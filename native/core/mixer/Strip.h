@@ -1,0 +1,79 @@
+#pragma once
+
+#include <atomic>
+
+#include "mixer/EffectChain.h"
+#include "mixer/InstrumentBay.h"
+
+namespace kb {
+
+// One channel: a track, a group, a return or the master.
+//
+//   instrument or input ─▶ effects ─▶ fader and pan ─┬▶ output
+//                                   └▶ side-chains   └▶ sends
+class Strip {
+ public:
+  // Built on the control thread. What it points to lives until a later wiring replaces it.
+  struct Wiring {
+    std::shared_ptr<Slot> instrument;
+    bool instrumentBypassed = false;
+    ChainLinks effects;
+    std::vector<PadTap> padTaps;
+    Strip* output = nullptr;
+    std::array<Strip*, kSendCount> returns{};
+    bool outputOn = true, sendsOn = true;
+  };
+
+  // The delays that align each of its paths with slower ones.
+  struct Delays {
+    explicit Delays(double rateHz)
+        : source(rateHz),
+          output(rateHz),
+          sends{Aligner(rateHz), Aligner(rateHz)},
+          padSends(sends) {}
+    Aligner source, output;
+    std::array<Aligner, kSendCount> sends, padSends;
+  };
+
+  explicit Strip(double sampleRateHz);
+
+  Delays delays;
+
+  // Any thread. True once it has faded out after its output and sends were turned off.
+  bool isUnheard() const noexcept { return unheard_.load(std::memory_order_relaxed); }
+
+  // What a side-chain hears: the sound before the fader, so that mute and solo leave it working.
+  const Signal& preFader() const noexcept { return preFader_; }
+
+  // Audio thread.
+  void rewire(Wiring& wiring) noexcept;
+  void setParam(uint32_t index, float value, int frame) noexcept;
+  void addEvent(const Event& event) noexcept { bay_.add(event); }
+  void markLive() noexcept { liveBlocksLeft_ = liveBlocks_; }
+  void beginBlock() noexcept { preFader_.sounding = false; }
+  void process(const TransportInfo& transport) noexcept;
+
+  // Audio thread, after `process`.
+  const Signal& output() const noexcept { return output_; }
+  bool instrumentIsHeard() const noexcept { return instrumentSounds_ && wiring_.outputOn; }
+  float takePeak(int side) noexcept { return std::exchange(peaks_[side], 0.0f); }
+
+ private:
+  void aimFader() noexcept;
+  void followLivePlaying() noexcept;
+  void send(Send send, Ramp left, Ramp right, Ramp open) noexcept;
+
+  Wiring wiring_;
+  InstrumentBay bay_;
+  EffectChain chain_;
+  Signal preFader_, output_, sent_;
+  float volumeDb_ = 0.0f, pan_ = 0.0f;
+  Glide left_, right_, outputOn_, sendsOn_;
+  std::array<Glide, kSendCount> sends_;
+  std::array<float, 2> peaks_{};
+  int liveBlocks_, liveBlocksLeft_ = 0;
+  bool sounded_ = false, instrumentSounds_ = false;
+  std::atomic<bool> unheard_{false};
+};
+
+}  // namespace kb

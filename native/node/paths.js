@@ -1,0 +1,14 @@
+import path from 'node:path';
+
+const roots = {assets: path.resolve('generated'), storage: path.resolve()};
+
+/** `assets` holds core.wasm and factory/; relative paths of the Files module start at `storage`. */
+export const setRoots = changed => Object.assign(roots, changed);
+
+export const assetPath = name => path.join(roots.assets, name);
+
+/** Where a path of the Files module lies on disk. */
+export const diskPath = filesPath =>
+  filesPath.startsWith('factory/')
+    ? assetPath(filesPath)
+    : path.resolve(roots.storage, filesPath);

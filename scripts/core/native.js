@@ -1,0 +1,38 @@
+import os from 'node:os';
+import {run} from '../lib/run';
+import {writeHeaders} from './writeHeaders';
+
+const FLAVOURS = {
+  address: {
+    flags: '-O1 -g1 -fsanitize=address,undefined -fno-sanitize-recover=all',
+  },
+  thread: {flags: '-O1 -g1 -fsanitize=thread'},
+  plain: {flags: '-O1'},
+  release: {flags: '-O3 -DNDEBUG'},
+  arm: {flags: '-O2 -static', compiler: 'aarch64-linux-gnu-g++'},
+};
+
+/** Builds one CMake target of the native core, and gives the program's path. */
+export const buildNative = (target, flavour, {testFiles = '.'} = {}) => {
+  const {flags, compiler = 'c++'} = FLAVOURS[flavour];
+  const folder = `build/${flavour}`;
+  const jobs =
+    process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? os.availableParallelism();
+  const quiet = {stdio: ['ignore', 'ignore', 'inherit']};
+  writeHeaders();
+  run(
+    'cmake',
+    [
+      '-S',
+      'native/core',
+      '-B',
+      folder,
+      `-DCMAKE_CXX_COMPILER=${compiler}`,
+      `-DCMAKE_CXX_FLAGS=${flags}`,
+      `-DTEST_FILES=${testFiles}`,
+    ],
+    quiet,
+  );
+  run('cmake', ['--build', folder, '--target', target, `-j${jobs}`], quiet);
+  return `${folder}/${target}`;
+};

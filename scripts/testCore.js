@@ -1,0 +1,7 @@
+/** npm run test:core -- [flavour] [pattern of test files] [doctest options] */
+import {buildNative} from './core/native';
+import {run} from './lib/run';
+
+const [flavour = 'address', testFiles, ...options] = process.argv.slice(2);
+
+run(buildNative('core-tests', flavour, {testFiles}), options);

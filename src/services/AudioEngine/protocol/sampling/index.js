@@ -1,0 +1,2 @@
+/** Areas by name. Each becomes the header messages/<name>.h. */
+export default {};
