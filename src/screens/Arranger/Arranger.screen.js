@@ -1,0 +1,3 @@
+const ArrangerScreen = () => null;
+
+export default ArrangerScreen;

@@ -1,0 +1,3 @@
+const DrumPadsScreen = () => null;
+
+export default DrumPadsScreen;

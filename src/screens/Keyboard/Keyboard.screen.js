@@ -1,0 +1,3 @@
+const KeyboardScreen = () => null;
+
+export default KeyboardScreen;

@@ -1,0 +1,3 @@
+const KitEditorScreen = () => null;
+
+export default KitEditorScreen;

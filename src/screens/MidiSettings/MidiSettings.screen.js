@@ -1,0 +1,3 @@
+const MidiSettingsScreen = () => null;
+
+export default MidiSettingsScreen;

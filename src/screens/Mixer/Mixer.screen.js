@@ -1,0 +1,3 @@
+const MixerScreen = () => null;
+
+export default MixerScreen;

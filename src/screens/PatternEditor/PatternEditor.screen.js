@@ -1,0 +1,3 @@
+const PatternEditorScreen = () => null;
+
+export default PatternEditorScreen;

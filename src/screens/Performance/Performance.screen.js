@@ -1,0 +1,3 @@
+const PerformanceScreen = () => null;
+
+export default PerformanceScreen;

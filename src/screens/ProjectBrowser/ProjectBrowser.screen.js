@@ -1,0 +1,3 @@
+const ProjectBrowserScreen = () => null;
+
+export default ProjectBrowserScreen;

@@ -1,0 +1,3 @@
+const SampleRecorderScreen = () => null;
+
+export default SampleRecorderScreen;

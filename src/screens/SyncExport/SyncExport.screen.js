@@ -1,0 +1,3 @@
+const SyncExportScreen = () => null;
+
+export default SyncExportScreen;

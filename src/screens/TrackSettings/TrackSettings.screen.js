@@ -1,0 +1,3 @@
+const TrackSettingsScreen = () => null;
+
+export default TrackSettingsScreen;

@@ -1,0 +1,3 @@
+import {stopAll} from '../../utils/stopAll';
+
+export const startMixingJobs = () => stopAll();
