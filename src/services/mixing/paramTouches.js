@@ -1,0 +1,36 @@
+/** Every hand on a parameter passes through here, whatever the control or the screen. */
+import EventEmitter from 'eventemitter3';
+import {paramSet} from '../../stores/edits/params';
+import {listen} from '../../utils/listen';
+import {newId} from '../../utils/newId';
+
+const emitter = new EventEmitter();
+
+/**
+ * The listener gets `{phase: 'begin' | 'move' | 'end', address, value, gestureId}`, with the value
+ * in real units. A move is told after the song has taken it. Gives the function that stops it.
+ */
+export const onParamTouch = listener => listen(emitter, 'touch', listener);
+
+/**
+ * A thunk that takes hold of a parameter, now at `startValue`. It gives `{move(value), end()}`, and all
+ * the moves make one undo step. Touches that share a `gestureId` share the step.
+ */
+export const touchParam =
+  (address, startValue, gestureId = newId()) =>
+  dispatch => {
+    let value = startValue;
+    const tell = phase =>
+      emitter.emit('touch', {phase, address, value, gestureId});
+    tell('begin');
+    return {
+      move: nextValue => {
+        if (nextValue !== value) {
+          value = nextValue;
+          dispatch(paramSet({...address, value}, gestureId));
+          tell('move');
+        }
+      },
+      end: () => tell('end'),
+    };
+  };
