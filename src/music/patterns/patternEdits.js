@@ -1,0 +1,101 @@
+import {sortBy} from 'lodash-es';
+import {withEntry, withFields, withoutEntries} from '../song/change';
+import {idsFrom} from '../song/ids';
+import {typedName, unusedName} from '../song/naming';
+import {clipsOf, lanesOf, notesOf} from '../song/queries';
+import {makePattern} from '../song/records';
+
+/** A track's patterns, in order of slot. */
+export const patternsOf = ({patterns}, trackId) =>
+  sortBy(
+    Object.values(patterns).filter(pattern => pattern.trackId === trackId),
+    'slotIndex',
+  );
+
+const firstFreeSlot = (patterns, fromIndex) => {
+  const taken = new Set(patterns.map(pattern => pattern.slotIndex));
+  let slotIndex = fromIndex;
+  while (taken.has(slotIndex)) {
+    slotIndex++;
+  }
+  return slotIndex;
+};
+
+/** Adds an empty pattern, in the first free slot from `slotIndex` on. */
+export const withNewPattern = (
+  song,
+  {trackId, patternId, name, lengthBars = 1, slotIndex = 0},
+) => {
+  const siblings = patternsOf(song, trackId);
+  const series = song.tracks[trackId].type === 'drum' ? 'Beat 1' : 'Part 1';
+  const pattern = makePattern({
+    id: patternId,
+    trackId,
+    name: unusedName(name ?? series, siblings),
+    lengthBars,
+    slotIndex: firstFreeSlot(siblings, slotIndex),
+  });
+  return withEntry(song, 'patterns', patternId, pattern);
+};
+
+/**
+ * Copies a pattern, with its notes and lanes, as `copyId`. The original is read from `source`,
+ * which may be an earlier state of the song.
+ */
+export const withPatternCopy = (
+  song,
+  {source = song, patternId, copyId, trackId: targetId, slotIndex},
+) => {
+  const original = source.patterns[patternId];
+  const trackId = targetId ?? original.trackId;
+  const siblings = patternsOf(song, trackId);
+  const nextId = idsFrom(copyId);
+  const copy = {
+    ...original,
+    id: copyId,
+    trackId,
+    name: unusedName(original.name, siblings),
+    slotIndex: firstFreeSlot(siblings, slotIndex ?? 0),
+  };
+  const notes = notesOf(source, patternId).map(note => ({
+    ...note,
+    id: nextId(),
+    patternId: copyId,
+  }));
+  const lanes = lanesOf(source, original.trackId)
+    .filter(lane => lane.patternId === patternId)
+    .map(lane => ({...lane, id: nextId(), trackId, patternId: copyId}));
+  return {
+    ...song,
+    patterns: {...song.patterns, [copyId]: copy},
+    notes: {...song.notes, [copyId]: notes},
+    lanes: {...song.lanes, [trackId]: [...lanesOf(song, trackId), ...lanes]},
+  };
+};
+
+/** Its clips, notes and lanes go with it. */
+export const withoutPattern = (song, {patternId}) => {
+  const {trackId} = song.patterns[patternId];
+  const others = list => list.filter(item => item.patternId !== patternId);
+  const emptied = withoutEntries(song, 'notes', [patternId]);
+  return {
+    ...withoutEntries(emptied, 'patterns', [patternId]),
+    clips: {...song.clips, [trackId]: others(clipsOf(song, trackId))},
+    lanes: {...song.lanes, [trackId]: others(lanesOf(song, trackId))},
+  };
+};
+
+export const withPatternName = (song, {patternId, name}) =>
+  withFields(song, 'patterns', patternId, {name: typedName(name)});
+
+/** Moves a pattern along its track, swapping places with any that is in the slot. */
+export const withPatternInSlot = (song, {patternId, slotIndex}) => {
+  const pattern = song.patterns[patternId];
+  const other = patternsOf(song, pattern.trackId).find(
+    sibling => sibling.slotIndex === slotIndex,
+  );
+  const cleared = other
+    ? withFields(song, 'patterns', other.id, {slotIndex: pattern.slotIndex})
+    : song;
+  return withFields(cleared, 'patterns', patternId, {slotIndex});
+};
