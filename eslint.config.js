@@ -63,7 +63,7 @@ module.exports = [
   },
   {
     files: ['src/**/*.js', 'native/ios/**/*.js'],
-    ignores: ['**/*.test.js'],
+    ignores: ['**/*.test.js', '**/*.web.js'],
     rules: {
       'no-console': 'error',
       'no-restricted-globals': [
@@ -95,7 +95,14 @@ module.exports = [
   layer(['services'], SEEN, {mayUseNative: true}),
   layer(SEEN, []),
   {
-    files: ['web/**', 'native/web/**', 'native/wasm/**', 'test/**', 'bench/**'],
+    files: [
+      '**/*.web.js',
+      'web/**',
+      'native/web/**',
+      'native/wasm/**',
+      'test/**',
+      'bench/**',
+    ],
     languageOptions: {
       globals: {...globals.browser, ...globals.audioWorklet, ...globals.worker},
     },

@@ -36,7 +36,7 @@ export const openLiveDevice = (bufferFrames, emit) => {
   let timer;
   let inputSeconds = 0;
   const waiting = [];
-  const whenReady = use => (engine ? use(engine) : waiting.push(use));
+  const whenReady = act => (engine ? act(engine) : waiting.push(act));
   const ready = createEngineNode(context, bytes => emit('reports', bytes)).then(
     created => {
       engine = created;
@@ -44,7 +44,7 @@ export const openLiveDevice = (bufferFrames, emit) => {
         () => tellTiming(engine, inputSeconds),
         CLOCK_CHECK_MS,
       );
-      waiting.splice(0).forEach(use => use(engine));
+      waiting.splice(0).forEach(act => act(engine));
       return {
         ...engine,
         setInputLatency: seconds =>

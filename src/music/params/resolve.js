@@ -7,7 +7,10 @@ import {CONTROLLER_PARAMS} from './controllerParams';
 import {PAD_PARAMS} from './padParams';
 import {STRIP_PARAMS} from './stripParams';
 
-/** `pluginParams` holds the parameter lists of loaded plug-ins, by slot id. */
+/**
+ * `pluginParams` holds the parameter lists of loaded plug-ins, by slot id. Each of those specs has
+ * a `stateValue`: where the plug-in's saved state puts it.
+ */
 export const paramsOfSlot = (slot, pluginParams) =>
   DEVICES[slot.componentId]?.params ?? pluginParams[slot.id] ?? [];
 
@@ -31,7 +34,8 @@ const findOwner = (song, trackId, place, pluginParams) => {
         slot && {
           slot,
           specs: paramsOfSlot(slot, pluginParams),
-          read: spec => slot.params[spec.key] ?? spec.defaultValue,
+          read: spec =>
+            slot.params[spec.key] ?? spec.stateValue ?? spec.defaultValue,
         }
       );
     }

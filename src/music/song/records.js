@@ -63,7 +63,7 @@ export const makeTrack = fields => ({
   kitId: null,
   /** The group bus that it feeds, or null for the master. */
   groupId: null,
-  /** `{audioFileId, timing}` while frozen; `timing` tells which tempo it was rendered at. */
+  /** `{audioFileId, signature}` while frozen; the signature is a digest of what was rendered. */
   frozen: null,
   ...fields,
 });
