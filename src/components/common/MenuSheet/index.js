@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import {View} from 'react-native';
+import {colors} from '../../../theme';
+import IconTile from '../IconTile';
+import Label from '../Label';
+import Sheet from '../Sheet';
+import Touchable from '../Touchable';
+import styles from './style';
+
+const MenuItem = ({
+  label,
+  detail,
+  icon,
+  color,
+  danger,
+  checked,
+  disabled,
+  onPress,
+}) => (
+  <Touchable
+    label={label}
+    accessibilityHint={detail}
+    role={checked === undefined ? 'button' : 'radio'}
+    aria-checked={checked}
+    disabled={disabled}
+    onPress={onPress}
+    style={[styles.item, checked && styles.checked]}>
+    {icon && (
+      <IconTile icon={icon} size={36} color={danger ? colors.danger : color} />
+    )}
+    <View style={styles.words}>
+      <Label variant="strong" lines={1} color={danger && colors.danger}>
+        {label}
+      </Label>
+      {Boolean(detail) && <Label variant="caption">{detail}</Label>}
+    </View>
+    {checked && <Check size={20} color={colors.selectedText} />}
+  </Touchable>
+);
+
+/** Items are MenuItem's props; falsy ones are skipped. Choosing one closes the sheet. */
+const MenuSheet = ({items, onClose, children, ...sheet}) => (
+  <Sheet onClose={onClose} {...sheet}>
+    {children}
+    <View style={styles.items}>
+      {items.filter(Boolean).map((item, place) => (
+        <MenuItem
+          key={place}
+          {...item}
+          onPress={() => {
+            onClose();
+            item.onPress();
+          }}
+        />
+      ))}
+    </View>
+  </Sheet>
+);
+
+export default MenuSheet;

@@ -1,0 +1,17 @@
+import {createPortal} from 'react-dom';
+import {Modal, View} from 'react-native';
+import styles from './style';
+
+const Overlay = ({label, onDismiss, children}) =>
+  onDismiss ? (
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  ) : (
+    createPortal(
+      <View style={[styles.layer, styles.aboveModals]}>{children}</View>,
+      document.body,
+    )
+  );
+
+export default Overlay;

@@ -1,0 +1,121 @@
+import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
+import {useRef} from 'react';
+import {FlatList, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import InSheetContext from '../../../context/InSheetContext';
+import useLayout from '../../../hooks/useLayout';
+import {COLUMN_WIDTH, spacing} from '../../../theme';
+import Overlay from '../Overlay';
+import SheetTitle from './SheetTitle';
+import styles, {HANDLE_HEIGHT} from './style';
+
+const SLIDE = {duration: 200, easing: Easing.out(Easing.cubic)};
+const TALLEST_SHARE = 0.88;
+
+/**
+ * A bottom sheet, open for as long as it is mounted. Its children scroll between `header` and
+ * `footer`; `list` takes FlatList props in their place. Only the handle drags it, so that the
+ * controls inside keep every touch.
+ */
+const Sheet = ({
+  title,
+  subtitle,
+  action,
+  header,
+  footer,
+  list,
+  tall = Boolean(list),
+  onClose,
+  children,
+}) => {
+  const sheet = useRef(null);
+  const insets = useSafeAreaInsets();
+  const {width, height, isSideways} = useLayout();
+  const openness = useSharedValue(-1);
+  const dim = useAnimatedStyle(() => ({opacity: 1 + openness.value}));
+
+  const slideAway = () =>
+    openness.value < 0 ? onClose() : sheet.current.close();
+  const room =
+    Math.min(
+      height * (isSideways ? 1 : TALLEST_SHARE),
+      height - insets.top - spacing.sm,
+    ) - HANDLE_HEIGHT;
+  const scrolling = {
+    keyboardShouldPersistTaps: 'handled',
+    indicatorStyle: 'white',
+    contentContainerStyle: styles.content,
+  };
+
+  return (
+    <Overlay label={title} onDismiss={slideAway}>
+      <Animated.View style={[styles.backdrop, dim]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={slideAway}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={openness}
+        animationConfigs={SLIDE}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        containerStyle={{
+          marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+        }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}>
+        <BottomSheetView>
+          <View
+            style={[
+              {
+                [tall ? 'height' : 'maxHeight']: room,
+                paddingBottom: insets.bottom,
+              },
+            ]}>
+            <InSheetContext value={true}>
+              <SheetTitle
+                title={title}
+                subtitle={subtitle}
+                action={action}
+                onClose={slideAway}
+              />
+              {header && <View style={styles.header}>{header}</View>}
+              {list ? (
+                <FlatList {...scrolling} {...list} />
+              ) : (
+                <ScrollView {...scrolling}>{children}</ScrollView>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </InSheetContext>
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </Overlay>
+  );
+};
+
+const Background = ({style}) => <View style={[style, styles.background]} />;
+
+const Handle = () => (
+  <View style={styles.handle}>
+    <View style={styles.grip} />
+  </View>
+);
+
+export default Sheet;

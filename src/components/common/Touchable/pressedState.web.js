@@ -1,0 +1,1 @@
+export const pressedState = isDown => ({'aria-pressed': isDown});

@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** True for whatever is drawn inside a bottom sheet. */
+export default createContext(false);

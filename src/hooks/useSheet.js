@@ -1,0 +1,16 @@
+import {useCallback, useMemo, useState} from 'react';
+
+const CLOSED = {name: null, subject: null};
+
+/** Which of a screen's sheets is open, and what it is about. `open` and `close` never change. */
+const useSheet = () => {
+  const [shown, setShown] = useState(CLOSED);
+  const open = useCallback(
+    (name, subject = null) => setShown({name, subject}),
+    [],
+  );
+  const close = useCallback(() => setShown(CLOSED), []);
+  return useMemo(() => ({...shown, open, close}), [shown, open, close]);
+};
+
+export default useSheet;
