@@ -1,0 +1,73 @@
+/** Playing by hand. These go straight to the engine, with no store update before them. */
+import {CONTROLLER_PARAMS} from '../../music/params/controllerParams';
+import {AudioEngine, liveEngine} from '../AudioEngine';
+
+export {onPlayed, onSoundingPitches} from './reports';
+
+const DEFAULT_VELOCITY = 100;
+const NO_STEPS = {
+  mode: 'off',
+  stepTicks: 1,
+  octaves: 1,
+  gate: 0.5,
+  latch: false,
+};
+
+let lastKey = 0;
+
+const sendNow = (name, fields) =>
+  liveEngine.send(name, {...fields, atSeconds: AudioEngine.nowSeconds()});
+
+/** Presses a key or a pad, and gives the voice to pass to `express` and `noteOff`. */
+export const noteOn = (trackId, pitch, velocity = DEFAULT_VELOCITY) => {
+  const voice = {strip: liveEngine.nodes.strip(trackId), key: ++lastKey};
+  sendNow('pressKey', {...voice, pitch, velocity});
+  return voice;
+};
+
+export const noteOff = voice => sendNow('releaseKey', voice);
+
+/** Bend is in semitones, and the others from 0 to 1. */
+export const express = (voice, {bend = 0, pressure = 0, slide = 0}) =>
+  sendNow('expressKey', {...voice, bend, pressure, slide});
+
+/** Sounds a pad or a note for a moment, to audition it. It is never recorded or arpeggiated. */
+export const triggerPad = (
+  trackId,
+  pitch,
+  velocity = DEFAULT_VELOCITY,
+  seconds = 0.2,
+) =>
+  liveEngine.send('triggerPad', {
+    strip: liveEngine.nodes.strip(trackId),
+    pitch,
+    velocity,
+    seconds,
+  });
+
+/** `key` is one of `CONTROLLER_PARAMS`, such as 'cc1' or 'bend'; the value is in its range. */
+export const moveController = (trackId, key, value) =>
+  sendNow('moveController', {
+    strip: liveEngine.nodes.strip(trackId),
+    controller: CONTROLLER_PARAMS.findIndex(spec => spec.key === key),
+    value,
+  });
+
+/** The pedal keeps released notes on, so it is recorded as their length. */
+export const setSustain = (trackId, on) =>
+  moveController(trackId, 'cc64', on ? 127 : 0);
+
+/** Takes `{mode, stepTicks, octaves, gate, latch}`, with the gate from 0 to 1; or null for off. */
+export const setArpeggiator = (trackId, settings) =>
+  liveEngine.send('setStepper', {
+    ...NO_STEPS,
+    ...settings,
+    strip: liveEngine.nodes.strip(trackId),
+  });
+
+/** Null turns it off. A track has either a repeater or an arpeggiator. */
+export const setRepeater = (trackId, stepTicks) =>
+  setArpeggiator(trackId, stepTicks && {mode: 'repeat', stepTicks});
+
+/** Lets go of every live note, the sustain pedal and any latched chord. */
+export const allNotesOff = () => liveEngine.send('releaseAllKeys');

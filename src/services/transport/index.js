@@ -1,0 +1,102 @@
+/** The transport's verbs, as thunks. */
+import {clamp} from 'lodash-es';
+import {MAX_BARS} from '../../music/limits';
+import {songEndTick} from '../../music/song/queries';
+import {barsToTicks} from '../../music/time';
+import {selectProject, selectSettings, selectSong} from '../../stores/selector';
+import {
+  selectIsPlaying,
+  selectIsRecording,
+} from '../../stores/selectors/transport';
+import {transportChanged} from '../../stores/slices/transport';
+import {liveEngine} from '../AudioEngine';
+import {commandTransport, heardPosition} from './position';
+
+export {heardPosition, onPosition} from './position';
+
+const homeTick = project =>
+  project.loopOn ? barsToTicks(project.loopStartBar, project) : 0;
+
+const isPastTheEnd = (tick, song) =>
+  tick >=
+  Math.max(
+    songEndTick(song),
+    song.project.loopOn
+      ? barsToTicks(song.project.loopEndBar, song.project)
+      : 0,
+  );
+
+export const seek = wantedTick => (dispatch, getState) => {
+  const lastTick = barsToTicks(MAX_BARS, selectProject(getState()));
+  const tick = clamp(Math.round(wantedTick), 0, lastTick);
+  commandTransport(() => liveEngine.send('seek', {tick}), {tick});
+};
+
+const start = countInBars =>
+  commandTransport(() => {
+    liveEngine.send('countIn', {bars: countInBars});
+    liveEngine.send('play', {untilTick: -1});
+  });
+
+export const play = () => (dispatch, getState) => {
+  const song = selectSong(getState());
+  if (selectIsPlaying(getState())) {
+    return;
+  }
+  if (isPastTheEnd(heardPosition().tick, song)) {
+    dispatch(seek(homeTick(song.project)));
+  }
+  start(0);
+  dispatch(transportChanged({playing: true}));
+};
+
+/** Stays where it is. The store hears first, so that a recording ends at a moving position. */
+export const pause = () => dispatch => {
+  dispatch(transportChanged({playing: false}));
+  commandTransport(() => liveEngine.send('stop'), {
+    playing: false,
+    countingIn: false,
+  });
+};
+
+/** Goes back to the start of the loop, or of the song. */
+export const stop = () => (dispatch, getState) => {
+  dispatch(pause());
+  dispatch(seek(homeTick(selectProject(getState()))));
+};
+
+export const togglePlay = () => (dispatch, getState) =>
+  dispatch(selectIsPlaying(getState()) ? pause() : play());
+
+/** Punches in while playing; otherwise starts after the count-in. */
+export const record = () => (dispatch, getState) => {
+  if (selectIsPlaying(getState())) {
+    dispatch(transportChanged({recording: true}));
+    return;
+  }
+  const {countInBars} = selectSettings(getState());
+  liveEngine.batch(() => {
+    start(countInBars);
+    dispatch(
+      transportChanged({
+        playing: true,
+        recording: true,
+        countingIn: countInBars > 0,
+      }),
+    );
+  });
+};
+
+/** Punching out leaves the song playing. */
+export const toggleRecord = () => (dispatch, getState) =>
+  dispatch(
+    selectIsRecording(getState())
+      ? transportChanged({recording: false})
+      : record(),
+  );
+
+/** For the rest of this recording, the song plays on past the loop's end. */
+export const suspendLoop = () => transportChanged({loopSuspended: true});
+
+/** Changes the tempo that is shared with peers, and leaves the song's own alone. */
+export const proposeTempo = tempo => liveEngine.send('proposeTempo', {tempo});

@@ -1,0 +1,5 @@
+export const selectIsPlaying = state => state.transport.playing;
+export const selectIsCountingIn = state => state.transport.countingIn;
+export const selectIsRecording = state => state.transport.recording;
+export const selectIsLoopSuspended = state => state.transport.loopSuspended;
+export const selectSharedTempo = state => state.transport.sharedTempo;
