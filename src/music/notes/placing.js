@@ -1,0 +1,70 @@
+/** Edits that add notes or take them away. */
+import {ceilTick} from '../grid';
+import {idsFrom} from '../song/ids';
+import {notesOf} from '../song/queries';
+import {makeNote} from '../song/records';
+import {
+  chosenNotes,
+  isChosenBy,
+  spanOf,
+  withNotes,
+  withNotesPlaced,
+} from './noteList';
+import {growPatternTo} from './patternLength';
+
+/** Each of `notes` needs a startTick and a pitch, and gets a new id. */
+export const addNotes = (song, {patternId, notes, idSeed}) => {
+  if (notes.length === 0) {
+    return song;
+  }
+  const nextId = idsFrom(idSeed);
+  return withNotesPlaced(song, patternId, {
+    placed: notes.map(note => makeNote({...note, id: nextId(), patternId})),
+    others: notesOf(song, patternId),
+  });
+};
+
+export const deleteNotesWhere = (song, patternId, isDoomed) => {
+  const notes = notesOf(song, patternId);
+  const kept = notes.filter(note => !isDoomed(note));
+  return kept.length === notes.length ? song : withNotes(song, patternId, kept);
+};
+
+export const deleteNotes = (song, choice) =>
+  deleteNotesWhere(song, choice.patternId, isChosenBy(choice));
+
+/** Puts the first of `notes`, which are in order, at `atTick`. The pattern grows to play them all. */
+export const pasteNotes = (song, {patternId, notes, atTick, idSeed}) => {
+  if (notes.length === 0) {
+    return song;
+  }
+  const shiftTicks = atTick - notes[0].startTick;
+  const copies = notes.map(note => ({
+    ...note,
+    startTick: note.startTick + shiftTicks,
+  }));
+  const lastTick = copies[copies.length - 1].startTick;
+  return addNotes(growPatternTo(song, patternId, lastTick + 1), {
+    patternId,
+    notes: copies,
+    idSeed,
+  });
+};
+
+/** Where a copy of some notes would follow them, a whole number of steps later. */
+export const tickAfter = (notes, gridTicks) => {
+  const {startTick, endTick} = spanOf(notes);
+  return startTick + ceilTick(endTick - startTick, gridTicks);
+};
+
+export const duplicateNotes = (song, {gridTicks, idSeed, ...choice}) => {
+  const notes = chosenNotes(song, choice);
+  return notes.length === 0
+    ? song
+    : pasteNotes(song, {
+        patternId: choice.patternId,
+        notes,
+        atTick: tickAfter(notes, gridTicks),
+        idSeed,
+      });
+};
