@@ -1,5 +1,6 @@
 /** Songs for tests and benchmarks. Ids are plain, so that a test can name what it built. */
 import {range, sortBy} from 'lodash-es';
+import {seededRandom} from '../../src/music/random';
 import {withEntry, withFields} from '../../src/music/song/change';
 import {Component} from '../../src/music/song/components';
 import {bareSong} from '../../src/music/song/newSong';
@@ -94,15 +95,6 @@ export const buildSong = ({tracks = [], audioFiles = [], ...project} = {}) => {
 /** Notes for `buildSong`, alike but for their starts. */
 export const notesAt = (startTicks, fields) =>
   startTicks.map(startTick => ({startTick, ...fields}));
-
-/** Gives a function that draws the same numbers, from 0 up to 1, for the same seed. */
-export const seededRandom = seed => {
-  let state = seed;
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return state / 2 ** 32;
-  };
-};
 
 const LARGE = {tracks: 64, bars: 500, notes: 100000, bigPatternNotes: 5000};
 const BIG_PATTERN_BARS = 64;

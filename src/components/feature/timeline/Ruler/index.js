@@ -1,0 +1,54 @@
+import {Text} from 'react-native';
+import useDrawnSpan from '../../../../hooks/useDrawnSpan';
+import {ticksPerBar, ticksPerBeat} from '../../../../music/time';
+import {xInSpan} from '../../../../utils/viewport/drawnArea';
+import {gridStepTicks, stepsInSpan} from '../../../../utils/viewport/gridSteps';
+import ViewportLayer from '../ViewportLayer';
+import ViewportSurface from '../ViewportSurface';
+import styles from './style';
+
+const MIN_NUMBER_PX = 40;
+
+const numberAt = (tick, meter) => {
+  const bar = Math.floor(tick / ticksPerBar(meter)) + 1;
+  const beat = (tick % ticksPerBar(meter)) / ticksPerBeat(meter) + 1;
+  return beat === 1 ? `${bar}` : `${bar}.${beat}`;
+};
+
+/**
+ * Bar numbers along a viewport, and beats once there is room. Those within `litSpan`,
+ * `{startTick, endTick}`, stand out. `children(span)` is drawn under them, and the other props are
+ * those of a `ViewportSurface`.
+ */
+const Ruler = ({viewport, meter, litSpan, style, children, ...handlers}) => {
+  const span = useDrawnSpan(viewport);
+  const stepTicks = gridStepTicks(meter, span.pxPerTick, MIN_NUMBER_PX);
+  const isLit = tick => tick >= litSpan?.startTick && tick < litSpan?.endTick;
+
+  return (
+    <ViewportSurface
+      viewport={viewport}
+      axis="x"
+      label="Ruler"
+      style={[styles.ruler, style]}
+      {...handlers}>
+      <ViewportLayer viewport={viewport} span={span} axis="x">
+        {children?.(span)}
+        {stepsInSpan(span, stepTicks).map(tick => (
+          <Text
+            key={tick}
+            maxFontSizeMultiplier={1.2}
+            style={[
+              styles.number,
+              isLit(tick) && styles.lit,
+              {left: xInSpan(span, tick)},
+            ]}>
+            {numberAt(tick, meter)}
+          </Text>
+        ))}
+      </ViewportLayer>
+    </ViewportSurface>
+  );
+};
+
+export default Ruler;

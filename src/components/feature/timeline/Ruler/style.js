@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+import {colors, fonts, spacing} from '../../../../theme';
+
+export const RULER_HEIGHT = 30;
+
+export default StyleSheet.create({
+  ruler: {height: RULER_HEIGHT},
+  number: {
+    position: 'absolute',
+    bottom: 0,
+    width: 64,
+    paddingLeft: spacing.sm,
+    color: colors.secondary,
+    fontFamily: fonts.regular,
+    fontSize: 12,
+    lineHeight: RULER_HEIGHT,
+    pointerEvents: 'none',
+  },
+  lit: {color: colors.selectedText},
+});

@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+  origin: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'left top',
+    pointerEvents: 'box-none',
+  },
+  // Lets a browser scroll the layer without painting it again.
+  sliding: {willChange: 'transform'},
+});

@@ -1,0 +1,111 @@
+import {noop} from 'lodash-es';
+import {coast, scrollAtEdges} from './motion';
+
+export const AXES = {xy: {x: 1, y: 1}, x: {x: 1, y: 0}, y: {x: 0, y: 1}};
+
+/** A scroll that starts this much more along one axis than the other keeps to it. */
+const STRAIGHT_RATIO = 2;
+
+/**
+ * Decides what the fingers on a timeline mean. One finger belongs to the surface's owner if
+ * `onDragStart` takes it, and scrolls otherwise; two always scroll and zoom. Positions come in as
+ * pixels of the surface, and reach the owner as the viewport's points.
+ */
+export const createTouchRouter = (viewport, axes, getHandlers) => {
+  let touch = null;
+  let stopMotion = noop;
+
+  const pointAt = position => ({
+    ...viewport.pointAt(position),
+    ...(axes.y ? null : {y: position.y}),
+  });
+
+  const finishDrag = outcome => {
+    const {drag, finger} = touch;
+    touch.drag = null;
+    stopMotion();
+    if (outcome === 'cancel' && drag?.cancel) {
+      drag.cancel();
+    } else {
+      drag?.end?.(pointAt(finger));
+    }
+  };
+
+  const moveDrag = () => touch.drag.move(pointAt(touch.finger));
+
+  return {
+    begin: ({x, y}) => {
+      stopMotion();
+      touch = {start: {x, y}, finger: {x, y}, axes, drag: null, kind: 'tap'};
+      viewport.setHeld(true);
+    },
+
+    addFinger: () => {
+      if (touch) {
+        finishDrag('cancel');
+        Object.assign(touch, {kind: 'pinch', axes});
+      }
+    },
+
+    longPress: () => {
+      if (touch?.kind === 'tap' && getHandlers().onLongPress) {
+        touch.kind = 'hold';
+        getHandlers().onLongPress(pointAt(touch.start));
+      }
+    },
+
+    tap: () => {
+      if (touch?.kind === 'tap') {
+        getHandlers().onTap?.(pointAt(touch.start));
+      }
+    },
+
+    startMoving: ({x, y}) => {
+      const {kind, start} = touch;
+      if (kind === 'pinch') {
+        return;
+      }
+      const drag = getHandlers().onDragStart?.(pointAt(start), {
+        isHeld: kind === 'hold',
+      });
+      Object.assign(touch, {kind: 'move', finger: {x, y}, drag});
+      if (drag) {
+        moveDrag();
+        stopMotion = scrollAtEdges(viewport, {
+          start,
+          axes,
+          getFinger: () => touch.finger,
+          onScroll: moveDrag,
+        });
+      } else {
+        const [across, down] = [x - start.x, y - start.y].map(Math.abs);
+        touch.axes = {
+          x: down > across * STRAIGHT_RATIO ? 0 : axes.x,
+          y: across > down * STRAIGHT_RATIO ? 0 : axes.y,
+        };
+      }
+    },
+
+    move: ({x, y, changeX, changeY}) => {
+      touch.finger = {x, y};
+      if (touch.drag) {
+        moveDrag();
+      } else {
+        viewport.scrollBy(-changeX * touch.axes.x, -changeY * touch.axes.y);
+      }
+    },
+
+    stopMoving: ({velocityX, velocityY, canceled}) => {
+      if (touch.drag) {
+        finishDrag(canceled ? 'cancel' : 'end');
+      } else if (touch.kind === 'move' && !canceled) {
+        const {x, y} = touch.axes;
+        stopMotion = coast(viewport, -velocityX * x, -velocityY * y);
+      }
+    },
+
+    release: () => viewport.setHeld(false),
+
+    stop: () => stopMotion(),
+  };
+};
