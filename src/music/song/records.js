@@ -105,6 +105,8 @@ export const makeClip = fields => ({
   audioFileId: null,
   /** How far into its pattern it starts. */
   offsetTicks: 0,
+  /** Set on the later parts of a long import: notes of the clip before it sound on. */
+  continuesPrevious: false,
   // The rest is for audio clips.
   name: null,
   offsetSeconds: 0,
