@@ -1,3 +1,3 @@
-import {stopAll} from '../../utils/stopAll';
+import {followLevels} from './stripLevels';
 
-export const startMixingJobs = () => stopAll();
+export const startMixingJobs = followLevels;

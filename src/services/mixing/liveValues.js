@@ -6,22 +6,29 @@ import EventEmitter from 'eventemitter3';
 import {listen} from '../../utils/listen';
 
 const emitter = new EventEmitter();
-const values = new Map();
+const played = new Map();
+const touched = new Map();
 
 const keyOf = ({trackId, paramId}) => `${trackId}\n${paramId}`;
 
-/** In real units. Null hands the control back to the song's value. */
-export const showLiveValue = (address, value) => {
+const showIn = values => (address, value) => {
   const key = keyOf(address);
   if (value === null) {
     values.delete(key);
   } else {
     values.set(key, value);
   }
-  emitter.emit(key, value);
+  emitter.emit(key);
 };
 
-export const liveValueOf = address => values.get(keyOf(address)) ?? null;
+/** Takes an address and a value in real units. Null hands the control back to the song's value. */
+export const showLiveValue = showIn(played);
+
+/** The same for the value under a finger, which wins over a lane's. */
+export const showTouchedValue = showIn(touched);
+
+export const liveValueOf = address =>
+  touched.get(keyOf(address)) ?? played.get(keyOf(address)) ?? null;
 
 export const onLiveValue = (address, listener) =>
   listen(emitter, keyOf(address), listener);

@@ -3,6 +3,7 @@ import EventEmitter from 'eventemitter3';
 import {paramSet} from '../../stores/edits/params';
 import {listen} from '../../utils/listen';
 import {newId} from '../../utils/newId';
+import {showTouchedValue} from './liveValues';
 
 const emitter = new EventEmitter();
 
@@ -20,8 +21,10 @@ export const touchParam =
   (address, startValue, gestureId = newId()) =>
   dispatch => {
     let value = startValue;
-    const tell = phase =>
+    const tell = phase => {
       emitter.emit('touch', {phase, address, value, gestureId});
+      showTouchedValue(address, phase === 'end' ? null : value);
+    };
     tell('begin');
     return {
       move: nextValue => {

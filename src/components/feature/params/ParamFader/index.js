@@ -1,0 +1,6 @@
+import Fader from '../../../common/Fader';
+import ParamControl from '../ParamControl';
+
+const ParamFader = props => <ParamControl Control={Fader} {...props} />;
+
+export default ParamFader;

@@ -1,0 +1,47 @@
+import {useCallback, useRef, useSyncExternalStore} from 'react';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {liveValueOf, onLiveValue} from '../services/mixing/liveValues';
+import {touchParam} from '../services/mixing/paramTouches';
+import {selectParam} from '../stores/selectors/params';
+
+/**
+ * Binds a control to the parameter at an address. Gives `{spec, value, isAutomated}` and the verbs
+ * of one touch: `begin(gestureId?)`, `move(value)` and `end()`. The value follows a playing lane,
+ * except under a finger. `spec` is null while the address names nothing.
+ */
+const useParam = ({trackId, paramId}) => {
+  const dispatch = useDispatch();
+  const touch = useRef(null);
+  const address = {trackId, paramId};
+  const stored = useSelector(
+    state => selectParam(state, address),
+    shallowEqual,
+  );
+  const liveValue = useSyncExternalStore(
+    useCallback(
+      listener => onLiveValue({trackId, paramId}, listener),
+      [trackId, paramId],
+    ),
+    () => liveValueOf(address),
+  );
+  const value = liveValue ?? stored.value;
+
+  const end = () => {
+    touch.current?.end();
+    touch.current = null;
+  };
+
+  return {
+    ...stored,
+    value,
+    begin: gestureId => {
+      end();
+      touch.current =
+        stored.spec && dispatch(touchParam(address, value, gestureId));
+    },
+    move: nextValue => touch.current?.move(nextValue),
+    end,
+  };
+};
+
+export default useParam;
