@@ -100,7 +100,12 @@ export const copyIdsFrom = (idSeed, count) =>
 
 const asCopies = (clips, idSeed) => {
   const ids = copyIdsFrom(idSeed, clips.length);
-  return clips.map((clip, index) => ({...clip, id: ids[index]}));
+  return clips.map((clip, index) => ({
+    ...clip,
+    id: ids[index],
+    continuesPrevious:
+      clip.continuesPrevious && clips[index - 1]?.trackId === clip.trackId,
+  }));
 };
 
 /** Repeats the clips straight after the last of them. The copies share their patterns. */

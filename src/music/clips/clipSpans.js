@@ -1,5 +1,6 @@
 /** A clip as a span of ticks: the steps that every change to the arrangement is made of. */
 import {sortBy} from 'lodash-es';
+import {wrapTick} from '../grid';
 import {withEntry} from '../song/change';
 import {
   clipEndTick,
@@ -8,8 +9,6 @@ import {
   patternTicks,
 } from '../song/queries';
 import {secondsToTick, tickToSeconds, ticksPerBar, ticksToBars} from '../time';
-
-export const wrapped = (value, length) => ((value % length) + length) % length;
 
 export const spanOf = (clip, meter) => ({
   startTick: clipStartTick(clip, meter),
@@ -74,13 +73,13 @@ const offsetAt = (song, clip, tick) => {
     const seconds = fileSecondsAt(song, clip, tick);
     return {
       offsetSeconds: clip.loop
-        ? wrapped(seconds, fileSecondsOf(song, clip))
+        ? wrapTick(seconds, fileSecondsOf(song, clip))
         : Math.max(seconds, 0),
     };
   }
   const ticks = clip.offsetTicks + tick - clipStartTick(clip, song.project);
   const lengthTicks = patternTicks(song.patterns[clip.patternId], song.project);
-  return {offsetTicks: ticks < 0 ? wrapped(ticks, lengthTicks) : ticks};
+  return {offsetTicks: ticks < 0 ? wrapTick(ticks, lengthTicks) : ticks};
 };
 
 /** Moves a clip's edges, while what it plays stays where it is in the song. */
@@ -106,6 +105,7 @@ export const partWithin = (song, clip, fromTick, toTick) => {
   return [
     {
       ...reframed(song, clip, {startTick, endTick}),
+      continuesPrevious: keepsStart && clip.continuesPrevious,
       fadeInSeconds: keepsStart ? clip.fadeInSeconds : 0,
       fadeOutSeconds: keepsEnd ? clip.fadeOutSeconds : 0,
     },

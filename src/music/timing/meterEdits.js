@@ -1,10 +1,6 @@
 import {mapValues, uniqBy} from 'lodash-es';
-import {
-  fileSecondsAt,
-  fileSecondsOf,
-  spanOf,
-  wrapped,
-} from '../clips/clipSpans';
+import {fileSecondsAt, fileSecondsOf, spanOf} from '../clips/clipSpans';
+import {wrapTick} from '../grid';
 import {
   MAX_BARS,
   MAX_PATTERN_BARS,
@@ -88,7 +84,7 @@ const playsNote = (song, patternId, clip) => {
   const heardTicks = clip ? lengthTicksOf(clip, song.project) : loopTicks;
   return ({startTick}) =>
     startTick < loopTicks &&
-    wrapped(startTick - (clip?.offsetTicks ?? 0), loopTicks) < heardTicks;
+    wrapTick(startTick - (clip?.offsetTicks ?? 0), loopTicks) < heardTicks;
 };
 
 const heardUntilSeconds = (song, clip) =>

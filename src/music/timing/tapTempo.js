@@ -1,5 +1,5 @@
-import {clamp} from 'lodash-es';
-import {MAX_TEMPO, MIN_TEMPO} from '../limits';
+import {MIN_TEMPO} from '../limits';
+import {limitTempo} from './tempoEdits';
 
 const TAPS_AVERAGED = 8;
 const MINUTE_MS = 60000;
@@ -17,5 +17,5 @@ export const tappedTempo = tapsMs => {
     return null;
   }
   const beatMs = (tapsMs[beats] - tapsMs[0]) / beats;
-  return clamp(Math.round(MINUTE_MS / beatMs), MIN_TEMPO, MAX_TEMPO);
+  return limitTempo(Math.round(MINUTE_MS / beatMs));
 };

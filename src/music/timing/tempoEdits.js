@@ -1,12 +1,14 @@
-import {mapValues, round, sortBy} from 'lodash-es';
+import {clamp, mapValues, round, sortBy} from 'lodash-es';
 import {keepingSeconds} from '../clips/clipSpans';
 import {MAX_TEMPO, MIN_TEMPO} from '../limits';
 import {Refusal} from '../Refusal';
 import {withProjectFields} from '../song/change';
 import {clipsOf} from '../song/queries';
 
+export const limitTempo = tempo => clamp(tempo, MIN_TEMPO, MAX_TEMPO);
+
 const checkedTempo = tempo => {
-  if (!(tempo >= MIN_TEMPO && tempo <= MAX_TEMPO)) {
+  if (tempo !== limitTempo(tempo)) {
     throw new Refusal(`Tempo runs from ${MIN_TEMPO} to ${MAX_TEMPO} BPM.`);
   }
   return round(tempo, 2);

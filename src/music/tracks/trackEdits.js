@@ -26,7 +26,8 @@ const leastUsedColor = tracks =>
     color => tracks.filter(track => track.color === color).length,
   );
 
-const withKit = (song, trackId, kit, samples) => {
+/** Gives a track its own copy of a kit, and adds the samples that come with it. */
+export const withKit = (song, trackId, kit, samples) => {
   const kitId = `${trackId}-kit`;
   const owned = withFields(song, 'tracks', trackId, {kitId});
   return Object.values(samples).reduce(
@@ -128,23 +129,38 @@ const withoutAll = (song, keysByTable) =>
     song,
   );
 
+/** The kit goes, with the samples that only it used. */
+export const withoutKit = (song, trackId) => {
+  const rest = withoutEntries(song, 'kits', [song.tracks[trackId].kitId]);
+  return withoutEntries(
+    withFields(rest, 'tracks', trackId, {kitId: null}),
+    'samples',
+    difference(sampleIdsInUse(song), sampleIdsInUse(rest)),
+  );
+};
+
+/** Removes the slots, lanes and mappings of a track or a bus, and the side-chains that listen to it. */
+export const withoutStripParts = (song, stripId) => ({
+  ...withoutAll(withoutSideChainsFrom(song, stripId), {
+    lanes: [stripId],
+    slots: [stripId],
+  }),
+  midiMappings: song.midiMappings.filter(item => item.trackId !== stripId),
+});
+
 /** Removes a track with all that is its alone, and every reference to it. */
 export const withoutTrack = (song, {trackId}) => {
   const patternIds = patternsOf(song, trackId).map(({id}) => id);
-  const rest = withoutAll(withoutSideChainsFrom(song, trackId), {
+  const stripped = withoutStripParts(withoutKit(song, trackId), trackId);
+  const rest = withoutAll(stripped, {
     tracks: [trackId],
     clips: [trackId],
-    lanes: [trackId],
-    slots: [trackId],
-    kits: [song.tracks[trackId].kitId],
     patterns: patternIds,
     notes: patternIds,
   });
-  return {
-    ...withoutAll(rest, {
-      samples: difference(sampleIdsInUse(song), sampleIdsInUse(rest)),
-      audioFiles: difference(audioFileIdsInUse(song), audioFileIdsInUse(rest)),
-    }),
-    midiMappings: song.midiMappings.filter(item => item.trackId !== trackId),
-  };
+  return withoutEntries(
+    rest,
+    'audioFiles',
+    difference(audioFileIdsInUse(song), audioFileIdsInUse(rest)),
+  );
 };

@@ -1,4 +1,17 @@
+import {
+  withBarsDeleted,
+  withBarsDuplicated,
+  withBarsInserted,
+} from '../../music/timing/barRanges';
 import {withMeter} from '../../music/timing/meterEdits';
+import {
+  withLoop,
+  withLoopToggled,
+  withMarker,
+  withMarkerMoved,
+  withSongLooped,
+  withoutMarker,
+} from '../../music/timing/rulerEdits';
 import {withTempo, withoutTempoChange} from '../../music/timing/tempoEdits';
 import {defineEdit} from '../slices/song';
 
@@ -7,4 +20,20 @@ export const tempoChangeRemoved = defineEdit(
   'tempoChangeRemoved',
   withoutTempoChange,
 );
-export const meterSet = defineEdit('meterSet', withMeter);
+
+/** With `source`, the song before the last change of meter, that change is replaced by this one. */
+export const meterSet = defineEdit('meterSet', (song, payload) =>
+  withMeter(payload.source ?? song, payload),
+);
+
+export const loopToggled = defineEdit('loopToggled', withLoopToggled);
+export const loopSet = defineEdit('loopSet', withLoop);
+export const songLooped = defineEdit('songLooped', withSongLooped);
+
+export const markerNamed = defineEdit('markerNamed', withMarker);
+export const markerMoved = defineEdit('markerMoved', withMarkerMoved);
+export const markerDeleted = defineEdit('markerDeleted', withoutMarker);
+
+export const barsInserted = defineEdit('barsInserted', withBarsInserted);
+export const barsDeleted = defineEdit('barsDeleted', withBarsDeleted);
+export const barsDuplicated = defineEdit('barsDuplicated', withBarsDuplicated);

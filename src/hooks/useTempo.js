@@ -1,0 +1,44 @@
+import {useRef} from 'react';
+import {useSelector, useStore} from 'react-redux';
+import {tempoAtTick} from '../music/time';
+import {tappedTempo, withTap} from '../music/timing/tapTempo';
+import {proposeTempo} from '../services/transport';
+import {tempoSet} from '../stores/edits/timing';
+import {selectProject, selectSong} from '../stores/selector';
+import {selectSharedTempo} from '../stores/selectors/transport';
+import {newId} from '../utils/newId';
+
+/**
+ * The tempo from `tick` on. `begin()` gives a setter whose calls make one undo step. While peers
+ * share a tempo, it stands in for the song's first.
+ */
+const useTempo = tick => {
+  const store = useStore();
+  const ownTempo = useSelector(state =>
+    tempoAtTick(tick, selectProject(state)),
+  );
+  const sharedTempo = useSelector(selectSharedTempo);
+  const isShared = tick === 0 && sharedTempo !== null;
+  const tapping = useRef({tapsMs: []});
+
+  const begin = () => {
+    const source = selectSong(store.getState());
+    const gestureId = newId();
+    return isShared
+      ? proposeTempo
+      : tempo => store.dispatch(tempoSet({tempo, tick, source}, gestureId));
+  };
+
+  const tap = () => {
+    const tapsMs = withTap(tapping.current.tapsMs, Date.now());
+    const tempo = tappedTempo(tapsMs);
+    tapping.current = {tapsMs, set: tempo ? tapping.current.set : begin()};
+    if (tempo) {
+      tapping.current.set(tempo);
+    }
+  };
+
+  return {tempo: isShared ? sharedTempo : ownTempo, isShared, begin, tap};
+};
+
+export default useTempo;
