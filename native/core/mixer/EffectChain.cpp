@@ -21,7 +21,7 @@ void EffectChain::setLinks(const ChainLinks& links) noexcept {
   }
 }
 
-void EffectChain::beginBlock() noexcept {
+void EffectChain::beginBlock(bool stripSounds) noexcept {
   if (!changing_) return;
   for (const ChainLink& link : links_) {
     if (link.slot && link.slot->isLeaving()) return;
@@ -29,7 +29,9 @@ void EffectChain::beginBlock() noexcept {
   links_ = wanted_;
   changing_ = false;
   for (const ChainLink& link : links_) {
-    if (link.slot) link.slot->setPresent(true);
+    if (!link.slot) break;
+    link.slot->setPresent(true);
+    if (stripSounds) link.slot->wakeGently();
   }
 }
 

@@ -24,7 +24,7 @@ using ChainLinks = std::array<ChainLink, kMaxChainLength>;
 class EffectChain {
  public:
   void setLinks(const ChainLinks& links) noexcept;
-  void beginBlock() noexcept;
+  void beginBlock(bool stripSounds) noexcept;
   void process(Signal& audio, const TransportInfo& transport, bool afterFader) noexcept;
 
  private:

@@ -25,7 +25,12 @@ class Slot {
   // Audio thread.
   void setBypassed(bool bypassed) noexcept { bypassed_ = bypassed; }
   bool bypassed() const noexcept { return bypassed_; }
-  void setPresent(bool present) noexcept { present_ = present; }
+  void setPresent(bool present) noexcept {
+    present_ = present;
+    if (!present) presentFrames_ = 0;
+  }
+  // Waking from silence skips the fades. A slot that joins a sounding strip must not.
+  void wakeGently() noexcept { asleep_ = false; }
   bool isLeaving() const noexcept { return !present_ && !asleep_ && !presence_.restsAt(0); }
   void processEffect(Signal& audio, const TransportInfo& transport, const Signal* key) noexcept;
 

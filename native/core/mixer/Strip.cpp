@@ -69,7 +69,7 @@ void Strip::process(const TransportInfo& transport) noexcept {
   bay_.process(preFader_, transport, wiring_.padTaps);
   instrumentSounds_ = wiring_.instrument && preFader_.sounding;
   delays.source.process(preFader_);
-  chain_.beginBlock();
+  chain_.beginBlock(sounded_);
   chain_.process(preFader_, transport, false);
 
   if (!std::exchange(sounded_, preFader_.sounding || output_.sounding)) {
