@@ -27,6 +27,9 @@ const cppType = type =>
     ? `std::span<const ${CPP_TYPES[type.slice(0, -2)]}>`
     : (CPP_TYPES[type] ?? type);
 
+const cppValue = value =>
+  Array.isArray(value) ? `std::to_array<double>({${value}})` : value;
+
 const header = (
   includes,
   namespace,
@@ -50,13 +53,13 @@ ${lines(fields, ([key]) => `    visit(self.${key});`)}
 
 const areaHeader = ({constants, enums, messages}) =>
   header(
-    ['<cstdint>', '<span>'],
+    ['<array>', '<cstdint>', '<span>'],
     'wire',
     [
       lines(
         constants,
         ([name, value]) =>
-          `inline constexpr auto ${constantName(name)} = ${value};`,
+          `inline constexpr auto ${constantName(name)} = ${cppValue(value)};`,
       ),
       lines(
         enums,
