@@ -3,5 +3,8 @@ import {buildNative} from './core/native';
 import {run} from './lib/run';
 
 const [flavour = 'address', testFiles, ...options] = process.argv.slice(2);
+const command = [buildNative('core-tests', flavour, {testFiles}), ...options];
+const [program, ...args] =
+  flavour === 'arm' ? ['qemu-aarch64', ...command] : command;
 
-run(buildNative('core-tests', flavour, {testFiles}), options);
+run(program, args);

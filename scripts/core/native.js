@@ -12,27 +12,31 @@ const FLAVOURS = {
   arm: {flags: '-O2 -static', compiler: 'aarch64-linux-gnu-g++'},
 };
 
-/** Builds one CMake target of the native core, and gives the program's path. */
-export const buildNative = (target, flavour, {testFiles = '.'} = {}) => {
+const cmake = (...args) =>
+  run('cmake', args, {stdio: ['ignore', 'ignore', 'inherit']});
+
+/** Sets up one flavour of the native build, and gives its folder. */
+export const configureNative = (flavour, {testFiles = '.'} = {}) => {
   const {flags, compiler = 'c++'} = FLAVOURS[flavour];
   const folder = `build/${flavour}`;
+  writeHeaders();
+  cmake(
+    '-S',
+    'native/core',
+    '-B',
+    folder,
+    `-DCMAKE_CXX_COMPILER=${compiler}`,
+    `-DCMAKE_CXX_FLAGS=${flags}`,
+    `-DTEST_FILES=${testFiles}`,
+  );
+  return folder;
+};
+
+/** Builds one CMake target of the native core, and gives the program's path. */
+export const buildNative = (target, flavour, options) => {
+  const folder = configureNative(flavour, options);
   const jobs =
     process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? os.availableParallelism();
-  const quiet = {stdio: ['ignore', 'ignore', 'inherit']};
-  writeHeaders();
-  run(
-    'cmake',
-    [
-      '-S',
-      'native/core',
-      '-B',
-      folder,
-      `-DCMAKE_CXX_COMPILER=${compiler}`,
-      `-DCMAKE_CXX_FLAGS=${flags}`,
-      `-DTEST_FILES=${testFiles}`,
-    ],
-    quiet,
-  );
-  run('cmake', ['--build', folder, '--target', target, `-j${jobs}`], quiet);
+  cmake('--build', folder, '--target', target, `-j${jobs}`);
   return `${folder}/${target}`;
 };

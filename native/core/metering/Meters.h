@@ -51,7 +51,8 @@ class Meters {
                                               .integratedLufs = integratedLufs(),
                                               .truePeak = truePeak_,
                                               .load = load_,
-                                              .latencyFrames = mixer_.latencyFrames()});
+                                              .latencyFrames = mixer_.latencyFrames(),
+                                              .sampleRateHz = context_.sampleRateHz});
   }
 
   EngineContext& context_;

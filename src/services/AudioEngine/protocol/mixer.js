@@ -49,6 +49,7 @@ export default {
       truePeak: 'f32',
       load: 'f32',
       latencyFrames: 'i32',
+      sampleRateHz: 'f64',
     },
   },
 };
