@@ -1,8 +1,10 @@
 import {pick} from 'lodash-es';
 import {controllerParamId} from '../../music/params/address';
 import {CONTROLLER_PARAMS} from '../../music/params/controllerParams';
+import {selectCurrentTrack, selectSong} from '../../stores/selector';
 import {liveEngine} from '../AudioEngine';
 import {STAMP} from '../AudioEngine/protocol/sequencer/transport';
+import {keepEngineTold} from '../feed/keepEngineTold';
 
 const DETAILS = {
   noteOn: ({id, pitch, value}) => ({id, pitch, velocity: value}),
@@ -32,3 +34,12 @@ export const onPlayed = listener =>
 /** Hears the list of pitches that sound on the current track, each time it changes. */
 export const onSoundingPitches = listener =>
   liveEngine.onReport('soundingPitches', ({pitches}) => listener([...pitches]));
+
+/** The live engine's number for the selected track, or 0. */
+export const currentStripOf = state =>
+  liveEngine.nodes.strip(selectSong(state) && selectCurrentTrack(state)?.id);
+
+export const watchCurrentTrack = store =>
+  keepEngineTold(store, currentStripOf, strip =>
+    liveEngine.send('watchPitches', {strip}),
+  );

@@ -10,6 +10,9 @@ import {stopAll} from '../../utils/stopAll';
 import {watchStore} from '../../utils/watchStore';
 import {AudioEngine, liveEngine} from '../AudioEngine';
 import {keepEngineTold} from '../feed/keepEngineTold';
+import {watchCurrentTrack} from '../livePlay/reports';
+import {followAutomation} from './automation';
+import {followLaunches} from './launching';
 import {
   commandTransport,
   followPositionReports,
@@ -46,6 +49,9 @@ export const startTransportJobs = store => {
   restAt(0);
   return stopAll(
     followPositionReports(adopt),
+    followAutomation(store),
+    followLaunches(store),
+    watchCurrentTrack(store),
     watchStore(store, selectFolder, () => restAt(0)),
     AudioEngine.on('reset', () => restAt(Math.max(heardPosition().tick, 0))),
     AudioEngine.on('interrupted', () => store.dispatch(pause())),

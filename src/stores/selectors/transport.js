@@ -3,3 +3,5 @@ export const selectIsCountingIn = state => state.transport.countingIn;
 export const selectIsRecording = state => state.transport.recording;
 export const selectIsLoopSuspended = state => state.transport.loopSuspended;
 export const selectSharedTempo = state => state.transport.sharedTempo;
+export const selectLaunches = state => state.transport.launches;
+export const selectQueuedLaunches = state => state.transport.queuedLaunches;

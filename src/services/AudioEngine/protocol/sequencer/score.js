@@ -15,6 +15,7 @@ export const PARAM_TARGETS = {
   mins: 'f32[]',
   maxes: 'f32[]',
   curves: 'u8[]',
+  storedValues: 'f32[]',
 };
 
 /** Patterns and lanes go by numbers from 1 up. Each belongs to a strip, and leaves with it. */
@@ -60,7 +61,6 @@ export default {
       lanes: 'u32[]',
       patterns: 'u32[]',
       ...PARAM_TARGETS,
-      storedValues: 'f32[]',
     },
     setLanePoints: {strip: 'u32', lane: 'u32', ticks: 'i32[]', values: 'f32[]'},
     /** A touched parameter does not follow its lanes. */

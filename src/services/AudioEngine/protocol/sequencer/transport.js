@@ -1,3 +1,5 @@
+import {MAX_FOLLOWED_TEMPO, MIN_FOLLOWED_TEMPO} from '../../../../music/limits';
+
 /**
  * What leaves the speaker at `atSeconds`. `pass` counts the loop's wraps since the start.
  * `steadyTick` never jumps, and runs on while stopped. During a count-in, `tick` lies before the start.
@@ -12,6 +14,7 @@ export const STAMP = {
 };
 
 export default {
+  constants: {minTempo: MIN_FOLLOWED_TEMPO, maxTempo: MAX_FOLLOWED_TEMPO},
   messages: {
     setTempo: {tempo: 'f64', changeTicks: 'f64[]', changeTempos: 'f64[]'},
     setTimeSignature: {timeSigNum: 'i32', timeSigDen: 'i32'},

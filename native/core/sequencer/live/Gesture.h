@@ -1,0 +1,20 @@
+#pragma once
+
+#include "sequencer/Outlet.h"
+
+namespace kb::sequencing {
+
+// Something that the player did, on the screen or on hardware.
+struct Gesture {
+  enum Kind : uint8_t { kPress, kRelease, kExpress, kController };
+
+  Kind kind = kPress;
+  uint32_t strip = 0;
+  uint32_t id = 0;  // One press of a key, or a controller.
+  double atSeconds = 0;
+  uint8_t pitch = 0;
+  float value = 0;  // A velocity, or a controller's value.
+  Expression expression;
+};
+
+}  // namespace kb::sequencing

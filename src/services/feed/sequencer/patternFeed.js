@@ -1,0 +1,113 @@
+import {notesOf, patternTicks} from '../../../music/song/queries';
+import {ticksPerBar} from '../../../music/time';
+
+const numbersByEngine = new WeakMap();
+
+/** The numbers by which an engine knows the song's patterns, by pattern id. */
+export const patternNumbersOf = engine => numbersByEngine.get(engine);
+
+/** One pass with no callbacks, since a pattern of thousands is sent at every step of a drag. */
+const noteColumns = notes => {
+  const count = notes.length;
+  const startTicks = new Int32Array(count);
+  const durationTicks = new Int32Array(count);
+  const pitches = new Uint8Array(count);
+  const velocities = new Uint8Array(count);
+  const chances = new Float32Array(count);
+  const ratchets = new Uint8Array(count);
+  const pointCounts = new Uint32Array(count);
+  const curves = [];
+  for (let at = 0; at < count; at++) {
+    const note = notes[at];
+    startTicks[at] = note.startTick;
+    durationTicks[at] = note.durationTicks;
+    pitches[at] = note.pitch;
+    velocities[at] = note.velocity;
+    chances[at] = note.chance;
+    ratchets[at] = note.ratchet;
+    if (note.mpe) {
+      pointCounts[at] = note.mpe.ticks.length;
+      curves.push(note.mpe);
+    }
+  }
+  const joined = key =>
+    curves.flatMap(curve => curve.ticks.map((tick, at) => curve[key][at] ?? 0));
+  return {
+    startTicks,
+    durationTicks,
+    pitches,
+    velocities,
+    chances,
+    ratchets,
+    pointCounts,
+    pointTicks: joined('ticks'),
+    bends: joined('bend'),
+    pressures: joined('pressure'),
+    slides: joined('slide'),
+  };
+};
+
+/** Sends each pattern that changed, whole. */
+export const createPatternFeed = engine => {
+  const numbers = new Map();
+  const sent = new Map();
+  let lastNumber = 0;
+  numbersByEngine.set(engine, numbers);
+
+  const remove = id =>
+    engine.send('removePattern', {
+      strip: sent.get(id).strip,
+      pattern: numbers.get(id),
+    });
+
+  const send = (pattern, notes, meter) => {
+    const {id, swingPercent, swingTicks} = pattern;
+    const strip = engine.nodes.strip(pattern.trackId);
+    if (!sent.has(id)) {
+      numbers.set(id, ++lastNumber);
+    } else if (sent.get(id).strip !== strip) {
+      remove(id);
+    }
+    sent.set(id, {pattern, notes, strip});
+    engine.send('setPattern', {
+      strip,
+      pattern: numbers.get(id),
+      lengthTicks: patternTicks(pattern, meter),
+      swingPercent,
+      swingTicks,
+      ...noteColumns(notes),
+    });
+  };
+
+  return ({song}, before) => {
+    const {patterns, project} = song;
+    const barsChanged =
+      ticksPerBar(project) !== ticksPerBar(before.song.project);
+    if (
+      !barsChanged &&
+      patterns === before.song.patterns &&
+      song.notes === before.song.notes
+    ) {
+      return;
+    }
+    sent.forEach((last, id) => {
+      const notes = notesOf(song, id);
+      if (!patterns[id]) {
+        remove(id);
+        sent.delete(id);
+        numbers.delete(id);
+      } else if (
+        barsChanged ||
+        patterns[id] !== last.pattern ||
+        notes !== last.notes
+      ) {
+        send(patterns[id], notes, project);
+      }
+    });
+    if (patterns !== before.song.patterns) {
+      Object.values(patterns)
+        .filter(({id}) => !sent.has(id))
+        .forEach(pattern => send(pattern, notesOf(song, pattern.id), project));
+    }
+  };
+};
