@@ -1,5 +1,7 @@
 #pragma once
 
+#include <memory>
+
 #include "base/Wire.h"
 #include "loader/FileSource.h"
 
@@ -9,10 +11,15 @@ namespace kb {
 // another answers JavaScript's questions.
 class Loader {
  public:
-  explicit Loader(FileSource&) {}
+  explicit Loader(FileSource& files);
+  ~Loader();
 
   // The answers last until the next call.
-  wire::Cells serve(wire::Cells) { return {}; }
+  wire::Cells serve(wire::Cells requests);
+
+ private:
+  struct Parts;
+  std::unique_ptr<Parts> parts_;
 };
 
 }  // namespace kb

@@ -1,2 +1,5 @@
+import loader from './loader';
+import sampler from './sampler';
+
 /** Areas by name. Each becomes the header messages/<name>.h. */
-export default {};
+export default {loader, sampler};

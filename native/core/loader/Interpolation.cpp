@@ -1,0 +1,102 @@
+#include "loader/Interpolation.h"
+
+#include <cmath>
+#include <numbers>
+#include <vector>
+
+#include "base/Vec4.h"
+
+namespace kb {
+namespace loading {
+namespace {
+
+// Reading faster than one frame a step needs a lower cutoff, so a wider kernel. There is one for
+// every whole tone up to four octaves.
+constexpr int kKernelsPerOctave = 6, kKernelCount = 4 * kKernelsPerOctave + 1;
+constexpr double kNarrowestTaps = 32, kNarrowestPhases = 128;
+constexpr double kWindowSharpness = 10.5;
+
+struct Kernel {
+  explicit Kernel(double width)
+      : taps(8 * static_cast<int>(std::ceil(kNarrowestTaps * width / 8))),
+        phases(static_cast<int>(std::ceil(kNarrowestPhases / width))) {
+    const int half = taps / 2;
+    weights.reserve(static_cast<size_t>(phases + 1) * taps);
+    for (int phase = 0; phase <= phases; ++phase) {
+      for (int tap = 1 - half; tap <= half; ++tap) {
+        const double away = tap - static_cast<double>(phase) / phases;
+        const double angle = std::numbers::pi * away / width, edge = away / half;
+        // An exponential of a semicircle: as good as Kaiser's window, with no Bessel function.
+        const double window = std::exp(kWindowSharpness * (std::sqrt(1 - edge * edge) - 1));
+        weights.push_back(
+            static_cast<float>(window / width * (angle == 0 ? 1 : std::sin(angle) / angle)));
+      }
+    }
+  }
+
+  int taps, phases;
+  std::vector<float> weights;  // A row of taps for each phase between two frames.
+};
+
+const Kernel& kernelFor(double step) {
+  static const std::vector<Kernel> kernels = [] {
+    std::vector<Kernel> all;
+    all.reserve(kKernelCount);
+    for (int index = 0; index < kKernelCount; ++index) {
+      all.emplace_back(std::exp2(static_cast<double>(index) / kKernelsPerOctave));
+    }
+    return all;
+  }();
+  const double index = std::ceil(std::log2(std::abs(step)) * kKernelsPerOctave - 1e-6);
+  return kernels[static_cast<size_t>(std::clamp<double>(index, 0, kKernelCount - 1))];
+}
+
+template <bool kStereo>
+void convolve(Sides from, double position, double step, std::array<float*, 2> to, int frames) {
+  const Kernel& kernel = kernelFor(step);
+  const int taps = kernel.taps;
+  for (int frame = 0; frame < frames; ++frame) {
+    const double at = position + frame * step, whole = std::floor(at);
+    const double phase = (at - whole) * kernel.phases;
+    const int row = std::min(static_cast<int>(phase), kernel.phases - 1);
+    const Vec4 blend = splat(static_cast<float>(phase - row));
+    const float* weights = &kernel.weights[static_cast<size_t>(row) * taps];
+    const auto first = static_cast<ptrdiff_t>(whole) + 1 - taps / 2;
+
+    Vec4 left{}, right{};
+    for (int tap = 0; tap < taps; tap += 8) {
+      const auto weightsAt = [&](int index) {
+        const Vec4 before = load(weights + index);
+        return before + (load(weights + taps + index) - before) * blend;
+      };
+      const Vec4 low = weightsAt(tap), high = weightsAt(tap + 4);
+      const auto weigh = [&](const float* side) {
+        return load(side + first + tap) * low + load(side + first + tap + 4) * high;
+      };
+      left += weigh(from[0]);
+      if constexpr (kStereo) right += weigh(from[1]);
+    }
+    to[0][frame] = sumOf(left);
+    to[1][frame] = sumOf(kStereo ? right : left);
+  }
+}
+
+}  // namespace
+}  // namespace loading
+
+void prepareInterpolation() { loading::kernelFor(1); }
+
+void interpolate(Sides from, double position, double step, std::array<float*, 2> to,
+                 int frames) noexcept {
+  if (step == 1 && position == std::floor(position)) {
+    for (int side = 0; side < 2; ++side) {
+      std::copy_n(from[side] + static_cast<ptrdiff_t>(position), frames, to[side]);
+    }
+  } else if (from[0] == from[1]) {
+    loading::convolve<false>(from, position, step, to, frames);
+  } else {
+    loading::convolve<true>(from, position, step, to, frames);
+  }
+}
+
+}  // namespace kb

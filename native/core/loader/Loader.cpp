@@ -1,0 +1,25 @@
+#include "loader/Loader.h"
+
+#include "loader/AudioServer.h"
+#include "messages/all.h"
+
+namespace kb {
+
+struct Loader::Parts {
+  explicit Parts(FileSource& files) : context{files} {}
+
+  LoaderContext context;
+  loading::AudioServer audio{context};
+};
+
+Loader::Loader(FileSource& files) : parts_(std::make_unique<Parts>(files)) {}
+
+Loader::~Loader() = default;
+
+wire::Cells Loader::serve(wire::Cells requests) {
+  parts_->context.answers.clear();
+  wire::dispatch(requests, [this](const auto& request) { wire::offer(request, parts_->audio); });
+  return parts_->context.answers.cells();
+}
+
+}  // namespace kb
