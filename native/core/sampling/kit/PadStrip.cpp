@@ -1,0 +1,55 @@
+#include "sampling/kit/PadStrip.h"
+
+#include "base/Levels.h"
+
+namespace kb::sampling {
+
+using params::Pad;
+
+PadStrip::PadStrip(double rateHz)
+    : drive_(rateHz),
+      filter_(rateHz),
+      left_(rateHz, 1),
+      right_(rateHz, 1),
+      sends_{Glide(rateHz), Glide(rateHz)} {
+  std::ranges::transform(Pad::kRanges, values_.begin(), &ParamRange::defaultValue);
+}
+
+void PadStrip::setParam(uint32_t index, float value) noexcept {
+  value = values_[index] = std::clamp(value, Pad::kRanges[index].min, Pad::kRanges[index].max);
+  switch (index) {
+    case Pad::kGainDb:
+    case Pad::kPan: {
+      const float gain = faderGain(values_[Pad::kGainDb]);
+      const auto [left, right] = panGains(values_[Pad::kPan]);
+      left_.aim(gain * left);
+      return right_.aim(gain * right);
+    }
+    case Pad::kFilterHz:
+      return filter_.setCutoff(value);
+    case Pad::kDrive:
+      return drive_.setAmount(value);
+    case Pad::kDelaySend:
+      return sends_[kDelaySend].aim(value);
+    case Pad::kReverbSend:
+      return sends_[kReverbSend].aim(value);
+    default:
+      return;
+  }
+}
+
+void PadStrip::wake() noexcept {
+  drive_.wake();
+  filter_.wake();
+  for (Glide* gain : {&left_, &right_, &sends_[0], &sends_[1]}) gain->snap();
+}
+
+void PadStrip::process(Signal& voices, const DeviceBlock& block) noexcept {
+  drive_.process(voices);
+  filter_.process(voices);
+  voices.scale(left_.next(), right_.next());
+  block.audio.add(voices);
+  for (int send = 0; send < kSendCount; ++send) block.padSends[send].add(voices, sends_[send].next());
+}
+
+}  // namespace kb::sampling

@@ -1,0 +1,104 @@
+#include "sampling/kit/Sampler.h"
+
+namespace kb::sampling {
+
+constexpr float kCutMs = 5;
+constexpr float kBendRangeSemis = 2;
+
+Sampler::Sampler(double sampleRateHz, bool playsKeys)
+    : sampleRateHz_(sampleRateHz),
+      playsKeys_(playsKeys),
+      pads_(kNotes, {PadStrip(sampleRateHz)}),
+      channel_(sampleRateHz) {
+  voices_.reserve(kMaxVoices + kFadingVoices);
+  soundingPads_.reserve(kNotes);
+}
+
+void Sampler::swapSound(uint32_t note, PadSound& sound) noexcept {
+  if (sound.source) rootNote_ = static_cast<int>(note);
+  std::swap(pads_[note].sound, sound);
+}
+
+void Sampler::setParam(uint32_t index, float value, int) noexcept {
+  const uint32_t note = index / params::Pad::kCount;
+  if (note < kNotes) pads_[note].strip.setParam(index % params::Pad::kCount, value);
+}
+
+void Sampler::process(const DeviceBlock& block) noexcept {
+  const bool wasSilent = soundingPads_.empty();
+  for (const Event& event : block.events) take(event);
+  if (soundingPads_.empty()) return;
+
+  std::erase_if(soundingPads_, [&](int note) { return !renderPad(note, block); });
+  std::erase_if(voices_, [](const Voice& voice) { return voice.hasEnded(); });
+  const auto [left, right] = channel_.nextGains(wasSilent);
+  block.audio.scale(left, right);
+  for (Signal& send : block.padSends) send.scale(left, right);
+}
+
+void Sampler::take(const Event& event) noexcept {
+  if (channel_.take(event)) releaseLifted(event.frame);
+  if (event.kind == Event::kNoteOn) return start(event);
+  if (event.kind == Event::kBend) bendSemis_ = event.value * kBendRangeSemis;
+  for (Voice& voice : voices_) {
+    if (event.kind == Event::kSilence) voice.cut(event.frame, framesOf(kCutMs));
+    if (event.kind == Event::kNoteOff && voice.id == event.id) voice.keyIsDown = false;
+    if (event.kind == Event::kNoteBend && voice.id == event.id) voice.bendSemis = event.value;
+  }
+  if (event.kind == Event::kNoteOff && !channel_.sustaining()) releaseLifted(event.frame);
+}
+
+void Sampler::start(const Event& hit) noexcept {
+  const int note = playsKeys_ ? rootNote_ : static_cast<int>(hit.pitch % kNotes);
+  auto& [strip, sound] = pads_[note];
+  for (Voice& voice : voices_) {
+    if (sound.chokeGroup >= 0 && voice.chokeGroup() == sound.chokeGroup) {
+      voice.cut(hit.frame, framesOf(kCutMs));
+    }
+  }
+  if (!sound.source) return;
+
+  makeRoom(hit.frame);
+  voices_.emplace_back(sound, note, hit, framesOf(strip.param(params::Pad::kAttackMs)));
+  if (std::ranges::count(soundingPads_, note) == 0) {
+    soundingPads_.push_back(note);
+    strip.wake();
+  }
+}
+
+void Sampler::makeRoom(int frame) noexcept {
+  if (voices_.size() < kMaxVoices) return;
+  if (voices_.size() - std::ranges::count_if(voices_, &Voice::isCut) >= kMaxVoices) {
+    std::ranges::find(voices_, false, &Voice::isCut)->cut(frame, framesOf(kCutMs));
+  }
+  if (voices_.size() == kMaxVoices + kFadingVoices) {
+    voices_.erase(std::ranges::find_if(voices_, &Voice::isCut));
+  }
+}
+
+void Sampler::releaseLifted(int frame) noexcept {
+  for (Voice& voice : voices_) {
+    if (voice.keyIsDown) continue;
+    voice.release(frame, framesOf(pads_[voice.padNote].strip.param(params::Pad::kReleaseMs)));
+  }
+}
+
+bool Sampler::renderPad(int note, const DeviceBlock& block) noexcept {
+  PadStrip& strip = pads_[note].strip;
+  const float semis = strip.param(params::Pad::kPitchSemis) + bendSemis_;
+  Signal sum;
+  sum.open();
+  bool hasVoices = false;
+  for (Voice& voice : voices_) {
+    if (voice.padNote != note) continue;
+    voice.render(sum, semis + voice.bendSemis + static_cast<float>(voice.pitch - note));
+    hasVoices = hasVoices || !voice.hasEnded();
+  }
+  strip.process(sum, block);
+  for (PadTap& tap : block.padTaps) {
+    if (tap.padNote == note) tap.signal.copy(sum);
+  }
+  return hasVoices || strip.rings();
+}
+
+}  // namespace kb::sampling

@@ -1,0 +1,42 @@
+#pragma once
+
+#include "sampling/kit/Sound.h"
+
+namespace kb::sampling {
+
+// Loads the pads' sounds, shares them between pads, and frees those that nothing holds any more.
+// Since it always keeps the last reference, the audio thread never frees one. Control thread.
+class SoundBank {
+ public:
+  // A stretch of a file at some speed, as `ReadAudio` describes it.
+  struct Key {
+    uint32_t file;
+    int channels;
+    double origin, step;
+    int64_t frames;
+    auto operator<=>(const Key&) const = default;
+  };
+
+  explicit SoundBank(Fetcher& fetcher) : fetcher_(fetcher) {}
+
+  // It loads for as long as the caller holds it. Null if there is no memory for it.
+  std::shared_ptr<const Sound> find(const Key& key);
+
+  void poll();
+
+ private:
+  struct Loading {
+    Key key;
+    std::weak_ptr<Sound> sound;
+    int64_t askedFrames = 0;
+  };
+
+  void askForMore(Loading& loading);
+
+  Fetcher& fetcher_;
+  std::map<Key, std::shared_ptr<Sound>> sounds_;
+  std::multimap<int64_t, Loading> loading_;  // By length, so that a long sound delays no short one.
+  int pollsToSweep_ = 0;
+};
+
+}  // namespace kb::sampling
