@@ -85,7 +85,7 @@ export const plate =
         const decay = lowDecay * (highDecay / lowDecay) ** Math.sqrt(height);
         return [
           lowHz + (highHz - lowHz) * height,
-          0.12 + take.random() ** 4,
+          (0.12 + take.random() ** 4) * (1 - height ** 3),
           decay * (0.7 + 0.5 * take.random()),
           TURN * take.random() + 2.4 * take.scatter(),
         ];

@@ -113,7 +113,7 @@ export default {
     layers(
       [
         0.8,
-        plate({count: 420, lowHz: 320, lowDecay: 4.2, highDecay: 2}),
+        plate({count: 420, lowHz: 320, lowDecay: 4.8, highDecay: 2.6}),
         highPass(2600, 0.4),
       ],
       [
@@ -149,7 +149,7 @@ export default {
       ],
       [
         1,
-        plate({count: 700, lowHz: 2600, lowDecay: 3.6, highDecay: 1.9}),
+        plate({count: 700, lowHz: 2600, lowDecay: 4.4, highDecay: 2.5}),
         swell(0.018),
       ],
       [0.5, wideNoise, fade(2.2), bandPass(6500, 0.5)],

@@ -1,3 +1,8 @@
+import {selectFolder} from '../../stores/selector';
 import {stopAll} from '../../utils/stopAll';
+import {watchStore} from '../../utils/watchStore';
+import {forgetPeaks} from './peaks';
+import {reportFailedSounds} from './reportFailedSounds';
 
-export const startSamplingJobs = () => stopAll();
+export const startSamplingJobs = store =>
+  stopAll(reportFailedSounds(store), watchStore(store, selectFolder, forgetPeaks));
