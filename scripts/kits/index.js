@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import {wavHeader} from '../../src/formats/wav/header';
+import {wavHeader} from '../../src/formats/wavHeader';
 import {FACTORY_SOUNDS} from '../../src/music/kits/factory';
 import {buildIfChanged, filesUnder} from '../lib/files';
 import {renderSound} from './renderSound';

@@ -80,10 +80,9 @@ bool hasSoundWidth(const AudioFormat& format) {
 
 AudioFormat withData(AudioFormat format, const Container& file, uint64_t offset, uint64_t bytes) {
   if (format.encoding == Encoding::kCompressed) return {Fault::kCompressed};
-  const bool isPossible = hasSoundWidth(format) && format.channels >= 1 &&
-                          format.channels <= kMaxFileChannels &&
-                          format.sampleRateHz >= kLowestRateHz &&
-                          format.sampleRateHz <= kHighestRateHz;
+  const bool isPossible =
+      hasSoundWidth(format) && format.channels >= 1 && format.channels <= kMaxFileChannels &&
+      format.sampleRateHz >= kLowestRateHz && format.sampleRateHz <= kHighestRateHz;
   if (!isPossible) return {Fault::kBadFormat};
   format.dataOffset = std::min(offset, file.size);
   format.frames = static_cast<int64_t>(std::min(bytes, file.size - format.dataOffset) /

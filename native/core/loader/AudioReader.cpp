@@ -43,7 +43,8 @@ Stretch& AudioReader::read(int64_t firstFrame, int frames, bool repeats) {
   const auto place = [&](int64_t fileStart) {
     const int64_t from = std::max<int64_t>(fileStart, 0);
     const int64_t to = std::min<int64_t>(fileStart + length, frames);
-    if (from < to) readInside(from - fileStart, static_cast<int>(to - from), static_cast<int>(from));
+    if (from < to)
+      readInside(from - fileStart, static_cast<int>(to - from), static_cast<int>(from));
   };
   if (!repeats || length == 0) {
     place(-firstFrame);

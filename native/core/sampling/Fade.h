@@ -27,8 +27,8 @@ class Fade {
   }
 
   Vec4 at(int frame) const noexcept {
-    const Vec4 line = static_cast<float>(level_ + slope_ * frame) +
-                      static_cast<float>(slope_) * Vec4{0, 1, 2, 3};
+    const Vec4 line =
+        static_cast<float>(level_ + slope_ * frame) + static_cast<float>(slope_) * Vec4{0, 1, 2, 3};
     return vmin(vmax(line, splat(0)), splat(1));
   }
 

@@ -7,7 +7,11 @@ const LEVEL_RATIO = 8;
 
 /** A power of two: fine for a short sound, and never coarser than a few milliseconds. */
 export const framesPerPeakFor = frames =>
-  clamp(2 ** Math.floor(Math.log2(frames / FEWEST_PEAKS)), 1, MOST_FRAMES_PER_PEAK);
+  clamp(
+    2 ** Math.floor(Math.log2(frames / FEWEST_PEAKS)),
+    1,
+    MOST_FRAMES_PER_PEAK,
+  );
 
 const largestOf = (peaks, from, to) => {
   let largest = 0;
@@ -25,7 +29,10 @@ export const peakLevels = (peaks, framesPerPeak) => {
   const coarser = new Float32Array(Math.ceil(peaks.length / LEVEL_RATIO)).map(
     (_, at) => largestOf(peaks, at * LEVEL_RATIO, (at + 1) * LEVEL_RATIO),
   );
-  return [...peakLevels(coarser, framesPerPeak * LEVEL_RATIO), {peaks, framesPerPeak}];
+  return [
+    ...peakLevels(coarser, framesPerPeak * LEVEL_RATIO),
+    {peaks, framesPerPeak},
+  ];
 };
 
 /** The largest sample between two frames, reaching at most a quarter of that span beyond them. */
@@ -47,7 +54,9 @@ export const peakColumns = (waveform, {startFrac, endFrac, count, loop}) => {
   return Array.from({length: count}, (_, column) => {
     const from = startFrac * frames + column * columnFrames;
     if (!loop) {
-      return from < frames ? peakBetween(waveform, from, from + columnFrames) : null;
+      return from < frames
+        ? peakBetween(waveform, from, from + columnFrames)
+        : null;
     }
     const to = (from % frames) + columnFrames;
     return Math.max(

@@ -5,4 +5,7 @@ import {forgetPeaks} from './peaks';
 import {reportFailedSounds} from './reportFailedSounds';
 
 export const startSamplingJobs = store =>
-  stopAll(reportFailedSounds(store), watchStore(store, selectFolder, forgetPeaks));
+  stopAll(
+    reportFailedSounds(store),
+    watchStore(store, selectFolder, forgetPeaks),
+  );

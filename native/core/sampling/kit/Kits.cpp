@@ -75,8 +75,9 @@ void Kits::startTuning(LoadingPad& pad) {
   const double step = sound.stepAt(sound.tunedSemis), frames = sound.framesLeft(0, step);
   const bool playsAsItIs = step == 1 && !sound.reverse;
   if (playsAsItIs || frames > kMaxTunedFrames) return;
-  sound.tuned = bank_.find({pad.wanted.file, fetcher_.inspect(pad.wanted.file)->channels,
-                            sound.origin(), sound.direction() * step, static_cast<int64_t>(frames)});
+  sound.tuned =
+      bank_.find({pad.wanted.file, fetcher_.inspect(pad.wanted.file)->channels, sound.origin(),
+                  sound.direction() * step, static_cast<int64_t>(frames)});
 }
 
 void Kits::hand(const LoadingPad& pad) {

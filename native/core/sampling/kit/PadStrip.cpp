@@ -49,7 +49,8 @@ void PadStrip::process(Signal& voices, const DeviceBlock& block) noexcept {
   filter_.process(voices);
   voices.scale(left_.next(), right_.next());
   block.audio.add(voices);
-  for (int send = 0; send < kSendCount; ++send) block.padSends[send].add(voices, sends_[send].next());
+  for (int send = 0; send < kSendCount; ++send)
+    block.padSends[send].add(voices, sends_[send].next());
 }
 
 }  // namespace kb::sampling

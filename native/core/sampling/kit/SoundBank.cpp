@@ -30,7 +30,8 @@ void SoundBank::poll() {
 void SoundBank::askForMore(Loading& loading) {
   const Key& key = loading.key;
   const int64_t first = loading.askedFrames;
-  const auto frames = static_cast<int>(std::min<int64_t>(key.frames - first, Fetcher::kChunkFrames));
+  const auto frames =
+      static_cast<int>(std::min<int64_t>(key.frames - first, Fetcher::kChunkFrames));
   loading.askedFrames += frames;
   fetcher_.fetch({.file = key.file,
                   .origin = key.origin + static_cast<double>(first) * key.step,

@@ -55,7 +55,11 @@ export const createKitFeed = engine => {
       PAD_PARAMS.forEach(({path}, index) => {
         const value = get(pad, path);
         if (value !== get(held, path)) {
-          engine.send('setParam', {node, index: padParamIndex(note, index), value});
+          engine.send('setParam', {
+            node,
+            index: padParamIndex(note, index),
+            value,
+          });
         }
       });
     };

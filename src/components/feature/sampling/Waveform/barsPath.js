@@ -6,7 +6,10 @@ export const barsPath = (columns, {width, height, barWidth, gain}) => {
       if (peak === null) {
         return '';
       }
-      const length = Math.max(Math.min(peak * gain, 1) * (height - barWidth), 0.1);
+      const length = Math.max(
+        Math.min(peak * gain, 1) * (height - barWidth),
+        0.1,
+      );
       const [x, y] = [(column + 0.5) * pitch, (height - length) / 2];
       return `M${x.toFixed(1)} ${y.toFixed(1)}v${length.toFixed(1)}`;
     })

@@ -60,7 +60,12 @@ const Waveform = ({
       ]}>
       {bars !== null && (
         <Svg width={width} height={height} style={styles.drawing}>
-          <Path d={bars} stroke={color} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+          <Path
+            d={bars}
+            stroke={color}
+            strokeWidth={BAR_WIDTH}
+            strokeLinecap="round"
+          />
         </Svg>
       )}
       {waveform.status === 'failed' && (

@@ -1,0 +1,72 @@
+/** A sound is `{id, name, collection, isFactory, path, sampleRate, channels, durationMs}`. */
+import {FACTORY_SOUNDS} from '../../music/kits/factory';
+import {makeSample} from '../../music/song/records';
+import {newId} from '../../utils/newId';
+import {Files, UNFINISHED_SUFFIX} from '../Files';
+import {createShelf} from './shelf';
+
+const FOLDER = 'library/sounds';
+const shelf = createShelf(FOLDER);
+
+const pathOf = soundId => `${FOLDER}/${soundId}.wav`;
+
+/** A copy that fails or is killed halfway never takes the name that it was meant for. */
+const copyWhole = async (from, to) => {
+  const aside = `${to}.${newId()}${UNFINISHED_SUFFIX}`;
+  try {
+    await Files.copy(from, aside);
+    await Files.move(aside, to);
+  } catch (error) {
+    await Files.remove(aside);
+    throw error;
+  }
+};
+
+const userSound = record => ({
+  ...record,
+  path: pathOf(record.id),
+  collection: 'My sounds',
+  isFactory: false,
+});
+
+/** The user's sounds, then the factory's. */
+export const listSounds = async () => [
+  ...(await shelf.list()).map(userSound),
+  ...FACTORY_SOUNDS,
+];
+
+/** Copies a WAV file into the library, and gives its sound. */
+export const addSound = async (
+  path,
+  {name, sampleRate, channels, durationMs},
+) => {
+  const record = {id: newId(), name, sampleRate, channels, durationMs};
+  await copyWhole(path, pathOf(record.id));
+  await shelf.put(record);
+  return userSound(record);
+};
+
+export const removeSound = async soundId => {
+  await shelf.remove(soundId);
+  await Files.remove(pathOf(soundId));
+};
+
+/** Copies a sound into a project's folder, unless it is there, and gives its sample record. */
+export const bringSound = async (
+  {id, path, name, sampleRate, channels, durationMs},
+  folder,
+) => {
+  const fileUri = `${id}.wav`;
+  if (!(await Files.stat(`${folder}/${fileUri}`))) {
+    await copyWhole(path, `${folder}/${fileUri}`);
+  }
+  return makeSample({
+    id,
+    libraryId: id,
+    fileUri,
+    name,
+    sampleRate,
+    channels,
+    durationMs,
+  });
+};
