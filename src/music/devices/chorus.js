@@ -1,5 +1,8 @@
 import {amount, hertz, milliseconds} from './kinds';
 
+/** At full depth the delay swings each way by this share of itself, up to this long. */
+export const CHORUS_SWING = {share: 0.8, ms: 5};
+
 export const CHORUS = {
   name: 'Chorus',
   role: 'effect',

@@ -2,6 +2,12 @@ import {amount, choice, decibels, hertz} from './kinds';
 
 export const DRIVE_SHAPES = ['Soft', 'Tube', 'Hard', 'Fold'];
 
+/** A peak of this level leaves as it came, however hard it is driven. */
+export const DRIVE_STEADY_LEVEL = 0.25;
+
+/** How far off centre the tube's curve sits, which gives it even harmonics. */
+export const TUBE_BIAS = 0.3;
+
 export const DRIVE = {
   name: 'Drive',
   role: 'effect',

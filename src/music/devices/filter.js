@@ -3,6 +3,12 @@ import {amount, choice, hertz, semitones} from './kinds';
 /** The numbers are slopes, in dB an octave. Glaze has the same filter. */
 export const FILTER_TYPES = ['Low 12', 'Low 24', 'Band', 'High'];
 
+/** Full resonance doubles Q this many times. */
+export const RESONANCE_OCTAVES = 4;
+
+/** No filter is tuned above this share of the sample rate. */
+export const HIGHEST_CUTOFF_SHARE = 0.47;
+
 export const FILTER = {
   name: 'Filter',
   role: 'effect',

@@ -16,7 +16,6 @@ export const WAVES = ['Saw', 'Pulse', 'Triangle', 'Sine'];
 export const LFO_SHAPES = ['Sine', 'Ramp', 'Square', 'Random'];
 /** Mono starts its envelopes on every note; Legato only when no other key is held. */
 export const VOICE_MODES = ['Poly', 'Mono', 'Legato'];
-export const MAX_UNISON = 4;
 
 const ATTACK_MS = [0.5, 10000];
 const FALL_MS = [5, 20000];
@@ -30,7 +29,7 @@ export const GLAZE = {
       choice('osc1Wave', 'Wave 1', WAVES),
       amount('osc1Level', 'Level 1', 1),
       amount('pulseWidth', 'Pulse width', 0.5, [0.05, 0.95]),
-      // Oscillator 2 bends the phase of oscillator 1, whatever its own level.
+      // A sine at oscillator 2's pitch bends this one's phase, whatever oscillator 2's level.
       amount('fm', 'FM', 0),
       amount('fmEnvelope', 'FM envelope', 0),
     ]),
@@ -43,7 +42,7 @@ export const GLAZE = {
     ...grouped('Layers', [
       amount('subLevel', 'Sub', 0),
       amount('noiseLevel', 'Noise', 0),
-      count('unison', 'Unison', 1, [1, MAX_UNISON]),
+      count('unison', 'Unison', 1, [1, 4]),
       cents('unisonCents', 'Detune', 14, [0, 50]),
       amount('unisonWidth', 'Width', 0.7),
     ]),

@@ -1,0 +1,68 @@
+#pragma once
+
+#include "devices/glaze/Waves.h"
+#include "devices/parts/FilterShape.h"
+
+namespace kb::devices {
+
+// What a voice's filter and amplifier keep from one block to the next.
+struct FilterMemory {
+  Vec4 integrators{};  // Band and low of the first stage, then of the second.
+  float warp = 0.0f, gain = 0.0f;
+};
+
+// One voice's block, on its way to the filter.
+struct FilterLane {
+  alignas(16) Waves::Canvas canvas;
+  Vec4 warps, gains;  // At the end of each step.
+  float pan;
+  wire::FilterType type;
+  FilterMemory* memory;
+};
+
+// Filters, amplifies and sums the voices of one block. Each frame of a filter needs the one before,
+// so here a vector holds one frame of four voices. Audio thread.
+class FilterBank {
+ public:
+  // The sum is added to `midAndSide`'s first channel, and the sum weighted by pan to its second.
+  FilterBank(Ramp resonance, Signal& midAndSide) noexcept
+      : resonance_(resonance), output_(midAndSide) {}
+
+  // `fill` is given a lane, and sets all of it.
+  template <class Fill>
+  void add(Fill fill) noexcept {
+    fill(lanes_[count_]);
+    if (++count_ == lanes_.size()) finish();
+  }
+
+  // Runs the lanes that are still waiting.
+  void finish() noexcept;
+
+ private:
+  // The `FilterShape` of each lane, for outputs that are doubled.
+  struct Shapes {
+ Vec4 damping, dry, band, low;
+};
+
+  // Without `kAnyType`, all four are Low 12.
+  template <bool kAnyType>
+  void run() noexcept;
+
+  template <class Read>
+  Vec4 gather(Read read) const noexcept {
+    return Vec4{read(lanes_[0]), read(lanes_[1]), read(lanes_[2]), read(lanes_[3])};
+  }
+  template <class Read>
+  Quad gatherFours(Read read) const noexcept {
+    return transposed({read(lanes_[0]), read(lanes_[1]), read(lanes_[2]), read(lanes_[3])});
+  }
+  Shapes shapesAt(float resonance) const noexcept;
+
+  Ramp resonance_;
+  Signal& output_;
+  std::array<FilterLane, 4> lanes_;
+  FilterMemory silence_;
+  size_t count_ = 0;
+};
+
+}  // namespace kb::devices

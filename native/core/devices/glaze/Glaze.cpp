@@ -1,0 +1,57 @@
+#include "devices/glaze/Glaze.h"
+
+namespace kb::devices {
+
+Glaze::Glaze(double rateHz)
+    : patch_(rateHz), channel_(rateHz), rumbleCut_(rateHz), rumbleWarp_(warpOf(kRumbleHz, rateHz)) {}
+
+void Glaze::playEvents(std::span<const Event> events) noexcept {
+  auto event = events.begin();
+  for (int step = 0; step < kSteps; ++step) {
+    for (; event != events.end() && event->frame < (step + 1) * kStepFrames; ++event) {
+      if (channel_.take(*event)) pool_.liftPedal();
+      patch_.take(*event);
+      pool_.take(*event, channel_.sustaining());
+    }
+    for (Voice& voice : pool_.voices()) voice.step(step, patch_);
+  }
+}
+
+void Glaze::renderVoices(Signal& audio) noexcept {
+  FilterBank bank(patch_.resonance, audio);
+  for (Voice& voice : pool_.voices()) {
+    bank.add([&](FilterLane& lane) { voice.render(waves_, patch_, lane); });
+  }
+  bank.finish();
+
+  float *left = audio.channels[0], *right = audio.channels[1];
+  patch_.knobs.ramp(Patch::kUnisonWidth).forEach([=](int at, Vec4 widths) {
+    const Vec4 mid = load(left + at), side = load(right + at) * widths;
+    store(left + at, mid - side);
+    store(right + at, mid + side);
+  });
+}
+
+void Glaze::process(const DeviceBlock& block) noexcept {
+  const auto isSilent = [this] { return pool_.voices().empty() && !rumbleCut_.rings(); };
+  const bool wasSilent = isSilent();
+  if (wasSilent && block.events.empty()) return;
+
+  patch_.advanceKnobs(wasSilent);
+  pool_.followCircuit();
+  playEvents(block.events);
+  patch_.advanceControllers(wasSilent);
+  if (isSilent()) return;
+
+  block.audio.open();
+  renderVoices(block.audio);
+  pool_.dropEnded();
+
+  rumbleCut_.aim(rumbleWarp_, patch_.usesFm ? FilterShape::highPass() : FilterShape{});
+  if (wasSilent) rumbleCut_.restart();
+  rumbleCut_.process(block.audio);
+  const auto [left, right] = channel_.nextGains(wasSilent);
+  block.audio.scale(left, right);
+}
+
+}  // namespace kb::devices

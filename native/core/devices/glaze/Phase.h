@@ -1,0 +1,74 @@
+#pragma once
+
+#include "base/Signal.h"
+#include "devices/parts/VecMath.h"
+
+namespace kb::devices {
+
+// An oscillator's way through one block. A cycle is the whole range of an integer, so a phase wraps
+// by itself, and the frames at which it does are known exactly.
+struct Phase {
+  static constexpr double kCycle = 0x1p32;
+
+  uint32_t before = 0;  // At the frame before the block.
+  int32_t step = 0;
+  // With FM, what is added at the frame before the block and then at each of its frames.
+  const uint32_t* bends = nullptr;
+
+  static uint32_t ofCycles(double cycles) noexcept {
+    return static_cast<uint32_t>(static_cast<int64_t>(cycles * kCycle));
+  }
+
+  uint32_t after(int frames) const noexcept { return before + static_cast<uint32_t>(step) * frames; }
+
+  Phase shifted(Ramp cycles) const noexcept {
+    const uint32_t drift = ofCycles((double{cycles.to} - cycles.from) / kBlockFrames);
+    return {before + ofCycles(cycles.from), static_cast<int32_t>(step + drift), bends};
+  }
+
+  // Calls `take(frame, places, levels)` for every four frames. Places rise from −1 to 1, and wrap.
+  template <class Take>
+  void forEach(Ramp level, Take take) const noexcept {
+    UintVec4 phases{after(1), after(2), after(3), after(4)};
+    const uint32_t stride = 4 * static_cast<uint32_t>(step);
+    const auto run = [&](auto bendsAt) {
+      level.forEach([&](int frame, Vec4 levels) {
+        take(frame, toFloats((IntVec4)(phases + bendsAt(frame))) * 0x1p-31f, levels);
+        phases += stride;
+      });
+    };
+    if (!bends) return run([](int) { return 0u; });
+    run([from = bends + 1](int frame) {
+      UintVec4 four;
+      std::memcpy(&four, from + frame, sizeof four);
+      return four;
+    });
+  }
+
+  // Calls `take(frame, lateness, speed)` for the first frame after each wrap. The wrap was
+  // `lateness` frames before it, and `speed` is in places a frame: negative when running backward.
+  template <class Take>
+  void forEachWrap(Take take) const noexcept {
+    const auto tell = [&](int frame, uint32_t past, int32_t moved) {
+      const auto distance = static_cast<float>(moved);
+      take(frame, static_cast<float>(static_cast<int32_t>(past)) / distance, distance * 0x1p-31f);
+    };
+    constexpr uint32_t kWrapsAt = 1u << 31;
+    if (!bends && step > 0) {
+      for (int frames = 0;;) {
+        const uint32_t wait = ~(after(frames) - kWrapsAt) / static_cast<uint32_t>(step);
+        if (wait >= static_cast<uint32_t>(kBlockFrames - frames)) return;
+        frames += static_cast<int>(wait) + 1;
+        tell(frames - 1, after(frames) - kWrapsAt, step);
+      }
+    }
+    const auto pastAt = [&](int frames) { return after(frames) + (bends ? bends[frames] : 0) - kWrapsAt; };
+    for (int frame = 0; frame < kBlockFrames; ++frame) {
+      const uint32_t from = pastAt(frame), to = pastAt(frame + 1);
+      const auto moved = static_cast<int32_t>(to - from);
+      if ((to < from) != (moved < 0)) tell(frame, to, moved);
+    }
+  }
+};
+
+}  // namespace kb::devices

@@ -1,0 +1,93 @@
+#include "devices/glaze/Waves.h"
+
+#include <vector>
+
+#include "devices/parts/WindowedSinc.h"
+
+namespace kb::devices {
+
+namespace {
+
+// Brings a square to the power of a saw.
+constexpr float kPulseLevel = 0.6f;
+
+template <class Shape>
+void addPlain(Waves::Canvas& canvas, const Phase& phase, Ramp level, Shape shape) noexcept {
+  phase.forEach(level, [=, to = &canvas[Waves::kReach]](int at, Vec4 places, Vec4 levels) {
+    store(to + at, load(to + at) + shape(places) * levels);
+  });
+}
+
+}  // namespace
+
+const Waves& Waves::shared() {
+  static const Waves waves;
+  return waves;
+}
+
+// A filtered jump is the integral of the filter's response, and a corner the integral of that.
+Waves::Waves() {
+  constexpr int kPoints = 2 * kReach * kRows;
+  std::vector<double> jump(kPoints + 1), corner(kPoints + 1);
+  for (int point = 0; point < kPoints; ++point) {
+    jump[point + 1] = jump[point] + windowedSinc((point + 0.5) / kRows - kReach, 0.43, kReach, 7.5);
+    corner[point + 1] = corner[point] + (jump[point] + jump[point + 1]) / (2 * kRows);
+  }
+  for (int row = 0; row <= kRows; ++row) {
+    for (int tap = 0; tap < 2 * kReach; ++tap) {
+      const int point = tap * kRows + row;
+      const double passed = tap >= kReach ? 1 : 0, frames = 1.0 * point / kRows - kReach;
+      jumps_[row][tap] = static_cast<float>(jump[point] / jump.back() - passed);
+      corners_[row][tap] = static_cast<float>(corner[point] / jump.back() - passed * frames);
+    }
+  }
+}
+
+template <class SizeOf>
+void Waves::correctWraps(Canvas& canvas, const Corrections& table, const Phase& phase, Ramp level,
+                         SizeOf sizeOf) noexcept {
+  phase.forEachWrap([&](int frame, float lateness, float speed) {
+    const float along = static_cast<float>(frame) / kBlockFrames;
+    const float size = sizeOf(speed) * (level.from + (level.to - level.from) * along);
+    const int row = std::min(static_cast<int>(lateness * kRows), kRows - 1);
+    const float later = size * (lateness * kRows - static_cast<float>(row)), earlier = size - later;
+    for (int tap = 0; tap < 2 * kReach; tap += 4) {
+      float* to = &canvas[frame + tap];
+      store(to, load(to) + (load(&table[row][tap]) * earlier + load(&table[row + 1][tap]) * later));
+    }
+  });
+}
+
+void Waves::addSaw(Canvas& canvas, const Phase& phase, Ramp level) const noexcept {
+  addPlain(canvas, phase, level, [](Vec4 places) { return places; });
+  correctWraps(canvas, jumps_, phase, level, [](float speed) { return speed > 0 ? -2.0f : 2.0f; });
+}
+
+void Waves::addTriangle(Canvas& canvas, const Phase& phase, Ramp level) const noexcept {
+  addPlain(canvas, phase, level, [](Vec4 places) { return 2.0f * vabs(places) - 1.0f; });
+  correctWraps(canvas, corners_, phase, level, [](float speed) { return -4 * std::abs(speed); });
+  correctWraps(canvas, corners_, phase.shifted({0.5f, 0.5f}), level,
+               [](float speed) { return 4 * std::abs(speed); });
+}
+
+// Each is shifted so that its fundamental is in step with the sine's, and no two cancel.
+void Waves::add(Canvas& canvas, wire::Wave wave, const Phase& phase, Ramp level,
+                Ramp width) const noexcept {
+  if (level.is(0)) return;
+  switch (wave) {
+    case wire::Wave::kSaw:
+      return addSaw(canvas, phase, level);
+    case wire::Wave::kPulse:
+      for (const float edge : {1.0f, -1.0f}) {
+        addSaw(canvas, phase.shifted({0.25f - edge * width.from / 2, 0.25f - edge * width.to / 2}),
+               level * Ramp{edge * kPulseLevel, edge * kPulseLevel});
+      }
+      return;
+    case wire::Wave::kTriangle:
+      return addTriangle(canvas, phase.shifted({0.25f, 0.25f}), level);
+    case wire::Wave::kSine:
+      return addPlain(canvas, phase, level, [](Vec4 places) { return sinPi(places); });
+  }
+}
+
+}  // namespace kb::devices
