@@ -1,46 +1,53 @@
 #pragma once
 
 #include <array>
-#include <cmath>
-#include <numbers>
+#include <utility>
 
 #include "base/Signal.h"
+#include "base/WindowedSinc.h"
 
 namespace kb {
 
-// Finds the peaks between samples, by looking at four points in each frame. Audio thread.
+// Finds the peaks between samples, by looking at eight points in each frame. Audio thread.
 class TruePeak {
  public:
-  static constexpr int kTaps = 24;
+  static constexpr int kTaps = 32;
   // Each result covers the time from this many frames ago up to the frame after it.
   static constexpr int kLatencyFrames = kTaps / 2;
 
   TruePeak() {
-    using std::numbers::pi;
     const auto weight = [](double distance) {
-      const double window = 0.54 + 0.46 * std::cos(pi * distance / kLatencyFrames);
-      return window * std::sin(pi * distance) / (pi * distance);
+      return windowedSinc(distance, 0.5, kLatencyFrames, 7);
     };
     for (int pair = 0; pair < kLatencyFrames; ++pair) {
       const double near = weight(pair + 0.25), far = weight(pair + 0.75);
-      weights_[pair] = {static_cast<float>(weight(pair + 0.5)),
-                        static_cast<float>((near + far) / 2), static_cast<float>((near - far) / 2)};
+      weights_[pair] = {splat(static_cast<float>(weight(pair + 0.5))),
+                        splat(static_cast<float>((near + far) / 2)),
+                        splat(static_cast<float>((near - far) / 2))};
+      mostGain_ += 2 * std::abs(weights_[pair].half[0]);
     }
   }
 
-  // Writes, for each frame, the highest level on either side.
-  void measure(const Signal& signal, float (&peaks)[kBlockFrames]) noexcept {
+  void forget() noexcept {
+    recent_ = {};
+    lastPeak_ = 0.0f;
+  }
+
+  // Writes, for each frame, the highest level on either side; or zeros, which is much quicker, if
+  // none can be above `floor`.
+  void measure(const Signal& signal, float (&peaks)[kBlockFrames], float floor = 0.0f) noexcept {
     std::fill_n(peaks, kBlockFrames, 0.0f);
-    if (!signal.sounding && !sounded_) return;
-    sounded_ = signal.sounding;
+    const float peak = signal.peak(), highest = std::max(std::exchange(lastPeak_, peak), peak);
+    if (highest == 0.0f) return;
     for (int side = 0; side < 2; ++side) {
-      float* recent = recent_[side];
+      float* recent = recent_[side].data();
       std::copy_n(recent + kBlockFrames, kTaps, recent);
       if (signal.sounding) {
         std::copy_n(signal.channels[side], kBlockFrames, recent + kTaps);
       } else {
         std::fill_n(recent + kTaps, kBlockFrames, 0.0f);
       }
+      if (highest * mostGain_ <= floor) continue;
       for (int at = 0; at < kBlockFrames; at += 4) {
         store(peaks + at, vmax(load(peaks + at), peaksAfter(recent + at + kLatencyFrames)));
       }
@@ -49,10 +56,11 @@ class TruePeak {
 
  private:
   struct Weights {
-    float half, even, odd;
+    Vec4 half, even, odd;
   };
 
-  // The points a quarter and three quarters of the way mirror each other: they are even ± odd.
+  // Points that mirror each other about the middle of a frame are even ± odd. The quarters come
+  // from the filter, and the eighths from the parabola of the fourth order through those.
   Vec4 peaksAfter(const float* frames) const noexcept {
     Vec4 half{}, even{}, odd{};
     for (int pair = 0; pair < kLatencyFrames; ++pair) {
@@ -61,12 +69,16 @@ class TruePeak {
       even += weights_[pair].even * (before + after);
       odd += weights_[pair].odd * (before - after);
     }
-    return vmax(vmax(vabs(load(frames)), vabs(half)), vabs(even) + vabs(odd));
+    const Vec4 sum = load(frames) + load(frames + 1), difference = load(frames) - load(frames + 1);
+    const Vec4 inner = vabs(90 * half + 40 * even - sum) + vabs(80 * odd - 4 * difference);
+    const Vec4 outer = vabs(168 * even - 70 * half + 15 * sum) + vabs(112 * odd + 20 * difference);
+    return vmax(vmax(vabs(load(frames)), vabs(half)),
+                vmax(vabs(even) + vabs(odd), vmax(inner, outer) / 128));
   }
 
   std::array<Weights, kLatencyFrames> weights_{};
-  float recent_[2][kTaps + kBlockFrames] = {};
-  bool sounded_ = false;
+  std::array<std::array<float, kTaps + kBlockFrames>, 2> recent_{};
+  float mostGain_ = 0.0f, lastPeak_ = 0.0f;
 };
 
 }  // namespace kb

@@ -44,7 +44,8 @@ void Delay::feed(const Signal& input, const Signal& echo) noexcept {
 }
 
 void Delay::render(const DeviceBlock& block) noexcept {
-  double seconds = wire::kDelayQuarters[knobs_.choice<size_t>(kTime)] * 60 / std::max(block.transport.tempoBpm, 1.0);
+  double seconds = wire::kDelayQuarters[knobs_.choice<size_t>(kTime)] * 60 /
+                   std::max(block.transport.tempoBpm, 1.0);
   while (seconds > kLongestEchoSeconds) seconds /= 2;
   echoFrames_ = static_cast<int>(std::lround(seconds * rateHz_));
 

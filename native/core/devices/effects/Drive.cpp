@@ -47,7 +47,9 @@ Drive::Drive(double rateHz)
   rumbleCut_.aim(warpOf(kRumbleHz / 2, rateHz), FilterShape::highPass());
 }
 
-void Drive::retune() noexcept { tone_.aim(warpOf(knobs_[kToneHz], rateHz_), FilterShape::lowPass()); }
+void Drive::retune() noexcept {
+  tone_.aim(warpOf(knobs_[kToneHz], rateHz_), FilterShape::lowPass());
+}
 
 void Drive::restart() noexcept {
   for (Oversampler& oversampler : oversamplers_) oversampler.forget();
@@ -59,7 +61,8 @@ void Drive::restart() noexcept {
 }
 
 void Drive::render(const DeviceBlock& block) noexcept {
-  if (const auto wanted = knobs_.choice<wire::DriveShape>(kShape); wanted != shape_ && leavingShare_.restsAt(0)) {
+  if (const auto wanted = knobs_.choice<wire::DriveShape>(kShape);
+      wanted != shape_ && leavingShare_.restsAt(0)) {
     leavingShape_ = std::exchange(shape_, wanted);
     leavingShare_ = Glide(rateHz_, 1);
     leavingShare_.aim(0);
@@ -68,10 +71,12 @@ void Drive::render(const DeviceBlock& block) noexcept {
   const Ramp leaving = leavingShare_.next();
   const auto shape = [&](float* points) {
     // Rounding off at −160 dB keeps the curves' high powers from becoming denormal.
-    drive.forEach([=](int at, Vec4 gains) { store(points + at, (load(points + at) * gains + 0.1f) - 0.1f); });
+    drive.forEach(
+        [=](int at, Vec4 gains) { store(points + at, (load(points + at) * gains + 0.1f) - 0.1f); });
     leaving.forEach([&](int at, Vec4 shares) {
       const Vec4 input = load(points + at), output = driveCurve(shape_, input);
-      store(points + at, leaving.is(0) ? output : output + (driveCurve(leavingShape_, input) - output) * shares);
+      store(points + at,
+            leaving.is(0) ? output : output + (driveCurve(leavingShape_, input) - output) * shares);
     });
     makeup.forEach([=](int at, Vec4 gains) { store(points + at, load(points + at) * gains); });
   };

@@ -64,7 +64,8 @@ void Limiter::render(const DeviceBlock& block) noexcept {
     if (from == 1.0f && gain_ == 1.0f) continue;
     lowestGain = std::min(lowestGain, gain_);
     for (int at = 0; at < kChunkFrames; at += 4) {
-      const Vec4 gains = from + (gain_ - from) / kChunkFrames * (static_cast<float>(at) + Vec4{1, 2, 3, 4});
+      const Vec4 gains =
+          from + (gain_ - from) / kChunkFrames * (static_cast<float>(at) + Vec4{1, 2, 3, 4});
       for (float* side : audio.channels) store(side + start + at, load(side + start + at) * gains);
     }
   }

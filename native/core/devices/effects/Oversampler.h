@@ -1,7 +1,7 @@
 #pragma once
 
 #include "base/Signal.h"
-#include "devices/parts/WindowedSinc.h"
+#include "base/WindowedSinc.h"
 
 namespace kb::devices {
 
@@ -20,7 +20,8 @@ class Oversampler {
         const double frames = tap + (phase + 0.5) / kPhases - kTaps / 2.0;
         sum += weights[tap] = windowedSinc(frames, 0.47, kTaps / 2.0, 7.5);
       }
-      for (int tap = 0; tap < kTaps; ++tap) weights_[phase][tap] = static_cast<float>(weights[tap] / sum);
+      for (int tap = 0; tap < kTaps; ++tap)
+        weights_[phase][tap] = static_cast<float>(weights[tap] / sum);
     }
   }
 
@@ -54,7 +55,8 @@ class Oversampler {
   }
 
   // Eight sums at a time, so that none waits for another.
-  static void addFiltered(const History& history, const float* weights, float gain, float* to) noexcept {
+  static void addFiltered(const History& history, const float* weights, float gain,
+                          float* to) noexcept {
     for (int at = 0; at < kBlockFrames; at += 32) {
       Vec4 sums[8] = {};
       for (int tap = 0; tap < kTaps; ++tap) {

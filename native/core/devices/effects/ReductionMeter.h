@@ -17,7 +17,8 @@ class ReductionMeter {
     inputPeak_ = std::max(inputPeak_, inputPeak);
     reductionDb_ = std::max(reductionDb_, reductionDb);
     if (!context_.isReportBlock) return;
-    context_.reports.pushIfRoomy(wire::GainReduction{node_, 20 * std::log10(inputPeak_), reductionDb_});
+    context_.reports.pushIfRoomy(
+        wire::GainReduction{node_, 20 * std::log10(inputPeak_), reductionDb_});
     showsRest_ = isResting();
     inputPeak_ = kFloor;
     reductionDb_ = 0.0f;

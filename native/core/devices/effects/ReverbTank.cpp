@@ -61,7 +61,8 @@ void ReverbTank::lose() noexcept {
     const Vec4 keepStep = (losses.keep - keep) * (4.0f / kBlockFrames);
     auto* rows = blocks_ + 4 * group;
     for (int at = 0; at < kBlockFrames; at += 4, feed += feedStep, keep += keepStep) {
-      Quad frames = transposed({load(rows[0] + at), load(rows[1] + at), load(rows[2] + at), load(rows[3] + at)});
+      Quad frames = transposed(
+          {load(rows[0] + at), load(rows[1] + at), load(rows[2] + at), load(rows[3] + at)});
       for (Vec4& frame : frames) frame = state = feed * frame + keep * state;
       frames = transposed(frames);
       for (int row = 0; row < 4; ++row) store(rows[row] + at, frames[row]);
@@ -73,10 +74,12 @@ void ReverbTank::lose() noexcept {
 // The quarter makes up for the two Hadamard transforms that follow.
 void ReverbTank::turnPairs() noexcept {
   const Vec4 from = turns_;
-  turns_ = wrappedHalfTurns(from + kTurnsPerSecond * static_cast<float>(2 * kBlockFrames / rateHz_));
+  turns_ =
+      wrappedHalfTurns(from + kTurnsPerSecond * static_cast<float>(2 * kBlockFrames / rateHz_));
   const auto sineOf = [](Vec4 angles) { return sinPi(wrappedHalfTurns(angles)) / 4; };
   const Vec4 sines = sineOf(from), sineSteps = (sineOf(turns_) - sines) / float{kBlockFrames};
-  const Vec4 cosines = sineOf(from + 0.5f), cosineSteps = (sineOf(turns_ + 0.5f) - cosines) / float{kBlockFrames};
+  const Vec4 cosines = sineOf(from + 0.5f),
+             cosineSteps = (sineOf(turns_ + 0.5f) - cosines) / float{kBlockFrames};
   for (int pair = 0; pair < kLines / 2; ++pair) {
     const int angle = pair % 4;
     Vec4 sine = sines[angle] + sineSteps[angle] * Vec4{1, 2, 3, 4};
@@ -96,15 +99,19 @@ void ReverbTank::turnPairs() noexcept {
 void ReverbTank::scatter(const Signal& input) noexcept {
   for (int at = 0; at < kBlockFrames; at += 4) {
     const Vec4 left = load(input.channels[0] + at), right = load(input.channels[1] + at);
-    const Quad entries[] = {{left, right, -right, left}, {-right, left, left, right},
-                            {left, -left, right, -right}, {right, -right, -left, -left}};
+    const Quad entries[] = {{left, right, -right, left},
+                            {-right, left, left, right},
+                            {left, -left, right, -right},
+                            {right, -right, -left, -left}};
     Quad groups[kGroups];
     for (int group = 0; group < kGroups; ++group) {
       const auto* rows = blocks_ + 4 * group;
-      groups[group] = hadamard({load(rows[0] + at), load(rows[1] + at), load(rows[2] + at), load(rows[3] + at)});
+      groups[group] = hadamard(
+          {load(rows[0] + at), load(rows[1] + at), load(rows[2] + at), load(rows[3] + at)});
     }
     for (int group = 0; group < kGroups; ++group) {
-      const Quad mixed = hadamard({groups[0][group], groups[1][group], groups[2][group], groups[3][group]});
+      const Quad mixed =
+          hadamard({groups[0][group], groups[1][group], groups[2][group], groups[3][group]});
       for (int row = 0; row < 4; ++row) {
         store(blocks_[4 * group + row] + at, flushed(mixed[row] + entries[group][row]));
       }

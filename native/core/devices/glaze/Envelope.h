@@ -21,7 +21,8 @@ class Envelope {
       const auto fall = [&](float ms) {
         return static_cast<float>(std::pow(double{kFallen}, kStepFrames * 1000 / (ms * rateHz)));
       };
-      return {static_cast<float>(1000 / (attackMs * rateHz)), fall(decayMs), sustain, fall(releaseMs)};
+      return {static_cast<float>(1000 / (attackMs * rateHz)), fall(decayMs), sustain,
+              fall(releaseMs)};
     }
   };
 

@@ -31,7 +31,8 @@ void FilterBank::run() noexcept {
   const Shapes shapes = resonance_.is(resonance_.to) ? before : shapesAt(resonance_.to);
   Vec4 bandWeight = before.band;
   const Vec4 bandStep = (shapes.band - bandWeight) * (1.0f / kBlockFrames);
-  const Vec4 steep = gather([](auto& lane) { return lane.type == wire::FilterType::kLow24 ? 1.0f : 0.0f; });
+  const Vec4 steep =
+      gather([](auto& lane) { return lane.type == wire::FilterType::kLow24 ? 1.0f : 0.0f; });
   const Vec4 firstWeight = shapes.low - steep, secondWeight = steep / 2;
   const Vec4 pans = gather([](auto& lane) { return lane.pan; });
   const bool isSpread = largestOf(vabs(pans)) > 0;
@@ -46,7 +47,8 @@ void FilterBank::run() noexcept {
   auto secondTuning = Svf::Tuning::of(firstWarp, splat(kSteepDamping));
 
   for (int step = 0; step < kSteps; ++step) {
-    const auto retune = tuning.stepToward(Svf::Tuning::of(warps[step], shapes.damping), kStepFrames);
+    const auto retune =
+        tuning.stepToward(Svf::Tuning::of(warps[step], shapes.damping), kStepFrames);
     const auto secondRetune =
         secondTuning.stepToward(Svf::Tuning::of(warps[step], splat(kSteepDamping)), kStepFrames);
     const Vec4 gainStep = (gains[step] - gain) * (1.0f / kStepFrames);
@@ -65,7 +67,8 @@ void FilterBank::run() noexcept {
       const Quad out{runFrame(in[0]), runFrame(in[1]), runFrame(in[2]), runFrame(in[3])};
       addAcross(output_.channels[0] + at, out);
       if (isSpread) {
-        addAcross(output_.channels[1] + at, {out[0] * pans, out[1] * pans, out[2] * pans, out[3] * pans});
+        addAcross(output_.channels[1] + at,
+                  {out[0] * pans, out[1] * pans, out[2] * pans, out[3] * pans});
       }
     }
   }
@@ -80,8 +83,8 @@ void FilterBank::run() noexcept {
 void FilterBank::finish() noexcept {
   if (count_ == 0) return;
   for (size_t spare = count_; spare < lanes_.size(); ++spare) {
- lanes_[spare] = {.type = lanes_[0].type, .memory = &silence_};
-}
+    lanes_[spare] = {.type = lanes_[0].type, .memory = &silence_};
+  }
   const bool allLow12 = std::ranges::all_of(
       lanes_, [](const FilterLane& lane) { return lane.type == wire::FilterType::kLow12; });
   allLow12 ? run<false>() : run<true>();

@@ -41,8 +41,8 @@ class FilterBank {
  private:
   // The `FilterShape` of each lane, for outputs that are doubled.
   struct Shapes {
- Vec4 damping, dry, band, low;
-};
+    Vec4 damping, dry, band, low;
+  };
 
   // Without `kAnyType`, all four are Low 12.
   template <bool kAnyType>

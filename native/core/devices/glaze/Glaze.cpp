@@ -3,7 +3,10 @@
 namespace kb::devices {
 
 Glaze::Glaze(double rateHz)
-    : patch_(rateHz), channel_(rateHz), rumbleCut_(rateHz), rumbleWarp_(warpOf(kRumbleHz, rateHz)) {}
+    : patch_(rateHz),
+      channel_(rateHz),
+      rumbleCut_(rateHz),
+      rumbleWarp_(warpOf(kRumbleHz, rateHz)) {}
 
 void Glaze::playEvents(std::span<const Event> events) noexcept {
   auto event = events.begin();

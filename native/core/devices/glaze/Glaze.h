@@ -12,7 +12,9 @@ class Glaze final : public Device {
  public:
   explicit Glaze(double sampleRateHz);
 
-  void setParam(uint32_t index, float value, int) noexcept override { patch_.knobs.set(index, value); }
+  void setParam(uint32_t index, float value, int) noexcept override {
+    patch_.knobs.set(index, value);
+  }
   void process(const DeviceBlock& block) noexcept override;
 
  private:

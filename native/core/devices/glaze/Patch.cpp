@@ -21,7 +21,9 @@ void Patch::take(const Event& event) noexcept {
   if (event.kind == Event::kBend) bend = event.value;
   if (event.kind == Event::kPressure) pressure = event.value / 127;
   if (event.kind != Event::kController) return;
-  const auto offCentre = [&] { return event.value / Controller::kRanges[event.id].defaultValue - 1; };
+  const auto offCentre = [&] {
+    return event.value / Controller::kRanges[event.id].defaultValue - 1;
+  };
   if (event.id == Controller::kCc1) wheel = event.value / 127;
   if (event.id == Controller::kCc71) addedResonance_.aim(offCentre() / 2);
   if (event.id == Controller::kCc74) brightness = offCentre();

@@ -19,7 +19,9 @@ struct Phase {
     return static_cast<uint32_t>(static_cast<int64_t>(cycles * kCycle));
   }
 
-  uint32_t after(int frames) const noexcept { return before + static_cast<uint32_t>(step) * frames; }
+  uint32_t after(int frames) const noexcept {
+    return before + static_cast<uint32_t>(step) * frames;
+  }
 
   Phase shifted(Ramp cycles) const noexcept {
     const uint32_t drift = ofCycles((double{cycles.to} - cycles.from) / kBlockFrames);
@@ -62,7 +64,9 @@ struct Phase {
         tell(frames - 1, after(frames) - kWrapsAt, step);
       }
     }
-    const auto pastAt = [&](int frames) { return after(frames) + (bends ? bends[frames] : 0) - kWrapsAt; };
+    const auto pastAt = [&](int frames) {
+      return after(frames) + (bends ? bends[frames] : 0) - kWrapsAt;
+    };
     for (int frame = 0; frame < kBlockFrames; ++frame) {
       const uint32_t from = pastAt(frame), to = pastAt(frame + 1);
       const auto moved = static_cast<int32_t>(to - from);

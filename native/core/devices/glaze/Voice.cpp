@@ -24,7 +24,8 @@ Voice::Voice(const Patch& patch, const Event& noteOn, int copy, int copies) noex
       seed_(0x9e3779b9u * (noteOn.pitch + 1) * (copy * copy + copy + 1)),
       key_(noteOn.pitch),
       velocity_(noteOn.value),
-      position_(copies == 1 ? 0 : static_cast<float>(2 * copy) / static_cast<float>(copies - 1) - 1),
+      position_(copies == 1 ? 0
+                            : static_cast<float>(2 * copy) / static_cast<float>(copies - 1) - 1),
       share_(1 / std::sqrt(static_cast<float>(copies))),
       circuit_(patch.circuit),
       age_(-noteOn.frame),
@@ -107,7 +108,8 @@ Voice::Movement Voice::move(const Patch& patch) noexcept {
 }
 
 // Whatever opens the filter deepens FM too, since a sine has nothing for a filter to let through.
-Oscillators::Aim Voice::aimOscillators(const Patch& patch, const Movement& movement) const noexcept {
+Oscillators::Aim Voice::aimOscillators(const Patch& patch,
+                                       const Movement& movement) const noexcept {
   const auto& knobs = patch.knobs;
   const ParamRange& widths = Patch::kRanges[Patch::kPulseWidth];
   const float width = knobs[Patch::kPulseWidth] + movement.lfo * knobs[Patch::kLfoToPulse] * 0.45f;
@@ -129,8 +131,9 @@ void Voice::aimFilter(const Patch& patch, const Movement& movement, FilterLane& 
   const auto& knobs = patch.knobs;
   const float semis = movement.brightSemis + movement.lfo * knobs[Patch::kLfoFilterSemis] +
                       (pitch() + bend_.value() - kMiddleC) * knobs[Patch::kKeyTracking];
-  const Vec4 octaves = steps(cutoffOctaves_, patch.cutoffOctaves + semis * (1.0f / 12)) +
-                       steps(sweepOctaves_, knobs[Patch::kEnvelopeSemis] * (1.0f / 12)) * load(sweepLevels_);
+  const Vec4 octaves =
+      steps(cutoffOctaves_, patch.cutoffOctaves + semis * (1.0f / 12)) +
+      steps(sweepOctaves_, knobs[Patch::kEnvelopeSemis] * (1.0f / 12)) * load(sweepLevels_);
   lane.warps = tanPi(clamped(exp2Of(clamped(octaves, -20, 0)), 1e-4f, wire::kHighestCutoffShare));
 
   // Every second key spreads its copies the other way, so that neither side is always the flat one.

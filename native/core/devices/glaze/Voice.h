@@ -1,8 +1,8 @@
 #pragma once
 
 #include "devices/glaze/FilterBank.h"
-#include "devices/parts/Lfo.h"
 #include "devices/glaze/Oscillators.h"
+#include "devices/parts/Lfo.h"
 
 namespace kb::devices {
 

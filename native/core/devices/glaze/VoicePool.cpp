@@ -81,7 +81,8 @@ void VoicePool::moveLatestNote(const Event& noteOn) noexcept {
 }
 
 void VoicePool::makeRoom(size_t voices) noexcept {
-  for (size_t sounding = std::ranges::count_if(voices_, isSounding); sounding + voices > kMaxSounding; --sounding) {
+  for (size_t sounding = std::ranges::count_if(voices_, isSounding);
+       sounding + voices > kMaxSounding; --sounding) {
     std::ranges::min_element(voices_, {}, &Voice::hold)->fadeOut();
   }
   // Only a flood of notes gets here, and the youngest of its victims has hardly begun to sound.

@@ -2,7 +2,7 @@
 
 #include <vector>
 
-#include "devices/parts/WindowedSinc.h"
+#include "base/WindowedSinc.h"
 
 namespace kb::devices {
 

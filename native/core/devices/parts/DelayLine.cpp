@@ -17,8 +17,10 @@ void DelayLine::write(const float* block) noexcept {
 }
 
 void DelayLine::copyPast(int frames, float* block) const noexcept {
-  std::copy_n(&samples_[writeAt_ - frames + (frames > writeAt_ ? ringFrames_ : 0)], kBlockFrames, block);
-  if (frames > filledFrames_) std::fill_n(block, std::min(frames - filledFrames_, kBlockFrames), 0.0f);
+  std::copy_n(&samples_[writeAt_ - frames + (frames > writeAt_ ? ringFrames_ : 0)], kBlockFrames,
+              block);
+  if (frames > filledFrames_)
+    std::fill_n(block, std::min(frames - filledFrames_, kBlockFrames), 0.0f);
 }
 
 void DelayLine::read(int frames, float* block) noexcept {

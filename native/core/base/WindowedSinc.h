@@ -3,7 +3,7 @@
 #include <cmath>
 #include <numbers>
 
-namespace kb::devices {
+namespace kb {
 
 // A low-pass filter's response at `frames` from its centre. `cutoff` is a share of the sample rate,
 // and a higher `taper` buys a deeper stop band with a wider slope.
@@ -14,4 +14,4 @@ inline double windowedSinc(double frames, double cutoff, double halfLength, doub
   return 2 * cutoff * window * (angle == 0 ? 1 : std::sin(angle) / angle);
 }
 
-}  // namespace kb::devices
+}  // namespace kb
