@@ -83,7 +83,7 @@ void FilterBank::run() noexcept {
 void FilterBank::finish() noexcept {
   if (count_ == 0) return;
   for (size_t spare = count_; spare < lanes_.size(); ++spare) {
-    lanes_[spare] = {.type = lanes_[0].type, .memory = &silence_};
+    lanes_[spare] = FilterLane{.type = lanes_[0].type, .memory = &silence_};
   }
   const bool allLow12 = std::ranges::all_of(
       lanes_, [](const FilterLane& lane) { return lane.type == wire::FilterType::kLow12; });
