@@ -73,7 +73,7 @@ void NotePlayer::review(const Stretch& stretch, PatternClips clips) noexcept {
     });
   }
   std::erase_if(held_, [&](const Held& held) {
-    if (!held.confirmed) outlet_.end(stretch.frameOf(stretch.from), held.note);
+    if (!held.confirmed) outlet_.end(stretch.startFrame, held.note);
     return !held.confirmed;
   });
 }
