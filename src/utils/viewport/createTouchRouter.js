@@ -57,6 +57,8 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
     tap: () => {
       if (touch?.kind === 'tap') {
         getHandlers().onTap?.(pointAt(touch.start));
+      } else if (touch?.kind === 'hold') {
+        getHandlers().onLongPressLift?.(pointAt(touch.start));
       }
     },
 
@@ -65,8 +67,10 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
       if (kind === 'pinch') {
         return;
       }
+      const [across, down] = [x - start.x, y - start.y].map(Math.abs);
       const drag = getHandlers().onDragStart?.(pointAt(start), {
         isHeld: kind === 'hold',
+        isSideways: across >= down,
       });
       Object.assign(touch, {kind: 'move', finger: {x, y}, drag});
       if (drag) {
@@ -78,7 +82,6 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
           onScroll: moveDrag,
         });
       } else {
-        const [across, down] = [x - start.x, y - start.y].map(Math.abs);
         touch.axes = {
           x: down > across * STRAIGHT_RATIO ? 0 : axes.x,
           y: across > down * STRAIGHT_RATIO ? 0 : axes.y,

@@ -52,7 +52,7 @@ export const createViewport = ({pxPerTick, y = 0, ...firstBounds}) => {
       moveTo({});
     },
 
-    /** Under a finger, a small zoom only stretches what is drawn, and the playhead turns no page. */
+    /** Under a finger, a small zoom only stretches what is drawn, and nothing is revealed. */
     setHeld: held => {
       isHeld = held;
       moveTo({});
@@ -89,7 +89,10 @@ export const createViewport = ({pxPerTick, y = 0, ...firstBounds}) => {
     },
 
     /** Scrolls as little as will show a row. */
-    revealRow: (top, bottom) =>
-      moveTo({y: Math.min(Math.max(view.y, bottom - view.height), top)}),
+    revealRow: (top, bottom) => {
+      if (!isHeld) {
+        moveTo({y: Math.min(Math.max(view.y, bottom - view.height), top)});
+      }
+    },
   };
 };

@@ -2,6 +2,7 @@
  * React draws a little more than is in view, and that drawing is then slid and stretched without it.
  * Each function gives back what is `drawn` for as long as it will do.
  */
+import {clamp} from 'lodash-es';
 
 /** Drawn beyond each side, as a share of the window. */
 const SPARE_ACROSS = 0.5;
@@ -47,3 +48,14 @@ export const drawnBandFor = ({y, height}, drawn) =>
 
 /** Where a tick is drawn, from the left of a span. */
 export const xInSpan = (span, tick) => (tick - span.fromTick) * span.pxPerTick;
+
+/** Enough to hide a rounded corner. */
+const OVERHANG_PX = 16;
+
+/** `{left, width}` of a stretch of ticks, cut off a little beyond the span. */
+export const boxInSpan = (span, {startTick, endTick}) => {
+  const [left, right] = [startTick, endTick].map(tick =>
+    clamp(xInSpan(span, tick), -OVERHANG_PX, span.widthPx + OVERHANG_PX),
+  );
+  return {left, width: right - left};
+};

@@ -8,13 +8,17 @@ import styles from './style';
 
 const WHEEL_PX_TO_DOUBLE = 200;
 
+/** A browser follows a touch with a click, which would land on whatever the tap had just opened. */
+const preventClick = event => event.cancelable && event.preventDefault();
+
 /**
  * An area that scrolls and zooms a viewport, along `axis`: 'x' for a ruler, 'y' for a column of
  * headers, or 'xy' for the one area whose size is the viewport's own.
  *
- * Handlers get points of the content, `{tick, y, pxPerTick}`: `onTap(point)`, `onLongPress(point)`
- * and `onDragStart(point, {isHeld})`. The last takes the finger by giving `{move, end, cancel}`, and
- * the view then scrolls only at its edges. A drag with no `cancel` is ended instead.
+ * Handlers get points of the content, `{tick, y, pxPerTick}`: `onTap`, `onLongPress`,
+ * `onLongPressLift` (if the finger never moved) and `onDragStart(point, {isHeld, isSideways})`. The
+ * last takes the finger by giving `{move, end, cancel}`, and the view then scrolls only at its
+ * edges. A drag with no `cancel` is ended instead.
  */
 const ViewportSurface = ({
   viewport,
@@ -51,6 +55,7 @@ const ViewportSurface = ({
         aria-label={label}
         collapsable={false}
         onLayout={measure}
+        onTouchEnd={preventClick}
         style={[styles.surface, style]}>
         {children}
       </View>
