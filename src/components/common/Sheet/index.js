@@ -1,6 +1,6 @@
 import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
 import {useRef} from 'react';
-import {FlatList, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -11,6 +11,7 @@ import InSheetContext from '../../../context/InSheetContext';
 import useLayout from '../../../hooks/useLayout';
 import {COLUMN_WIDTH, spacing} from '../../../theme';
 import Overlay from '../Overlay';
+import SheetBody from './SheetBody';
 import SheetTitle from './SheetTitle';
 import styles, {HANDLE_HEIGHT} from './style';
 
@@ -18,9 +19,8 @@ const SLIDE = {duration: 200, easing: Easing.out(Easing.cubic)};
 const TALLEST_SHARE = 0.88;
 
 /**
- * A bottom sheet, open for as long as it is mounted. Its children scroll between `header` and
- * `footer`; `list` takes FlatList props in their place. Only the handle drags it, so that the
- * controls inside keep every touch.
+ * A bottom sheet, open for as long as it is mounted. It is as high as its content, or always `tall`,
+ * or fills the screen if `full`. Only the handle drags it, so the controls inside keep every touch.
  */
 const Sheet = ({
   title,
@@ -29,7 +29,9 @@ const Sheet = ({
   header,
   footer,
   list,
-  tall = Boolean(list),
+  fixed,
+  full,
+  tall = Boolean(list) || fixed || full,
   onClose,
   children,
 }) => {
@@ -43,14 +45,9 @@ const Sheet = ({
     openness.value < 0 ? onClose() : sheet.current.close();
   const room =
     Math.min(
-      height * (isSideways ? 1 : TALLEST_SHARE),
+      height * (isSideways || full ? 1 : TALLEST_SHARE),
       height - insets.top - spacing.sm,
     ) - HANDLE_HEIGHT;
-  const scrolling = {
-    keyboardShouldPersistTaps: 'handled',
-    indicatorStyle: 'white',
-    contentContainerStyle: styles.content,
-  };
 
   return (
     <Overlay label={title} onDismiss={slideAway}>
@@ -75,7 +72,9 @@ const Sheet = ({
         keyboardBlurBehavior="restore"
         topInset={insets.top}
         containerStyle={{
-          marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+          marginHorizontal: full
+            ? insets.left
+            : Math.max(0, (width - COLUMN_WIDTH) / 2),
         }}
         backgroundComponent={Background}
         handleComponent={Handle}
@@ -96,11 +95,9 @@ const Sheet = ({
                 onClose={slideAway}
               />
               {header && <View style={styles.header}>{header}</View>}
-              {list ? (
-                <FlatList {...scrolling} {...list} />
-              ) : (
-                <ScrollView {...scrolling}>{children}</ScrollView>
-              )}
+              <SheetBody list={list} fixed={fixed}>
+                {children}
+              </SheetBody>
               {footer && <View style={styles.footer}>{footer}</View>}
             </InSheetContext>
           </View>

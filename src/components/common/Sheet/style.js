@@ -33,5 +33,6 @@ export default StyleSheet.create({
   words: {flex: 1},
   header: {...block, paddingBottom: spacing.sm},
   content: {...block, flexGrow: 1, paddingBottom: spacing.lg},
+  fixed: {flex: 1},
   footer: {...block, paddingTop: spacing.xs, paddingBottom: spacing.lg},
 });

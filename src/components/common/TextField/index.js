@@ -1,5 +1,5 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext, useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import InSheetContext from '../../../context/InSheetContext';
 import {MAX_FONT_SCALE, colors} from '../../../theme';
@@ -12,6 +12,7 @@ const TextField = ({
   accessibilityLabel = label,
   icon: Icon,
   error,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -21,6 +22,16 @@ const TextField = ({
   const [isFocused, setFocused] = useState(false);
   // A sheet rises above the keyboard only for its own kind of input.
   const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  const inputRef = useRef(null);
+  useEffect(() => {
+    if (autoFocus) {
+      // A frame later, since a sheet that has just closed first hands the focus back.
+      const frame = requestAnimationFrame(() =>
+        inputRef.current.focus({preventScroll: true}),
+      );
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [autoFocus]);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && <Label variant="caption">{label}</Label>}
@@ -32,6 +43,7 @@ const TextField = ({
         ]}>
         {Icon && <Icon size={18} color={colors.secondary} />}
         <Input
+          ref={inputRef}
           aria-label={accessibilityLabel}
           autoCorrect={false}
           keyboardAppearance="dark"
