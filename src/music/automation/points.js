@@ -1,5 +1,5 @@
 /** A lane's points are `{tick, value}` in order, joined by straight lines and level beyond the ends. */
-import {sortedIndexBy, sortedLastIndexBy} from 'lodash-es';
+import {sortBy, sortedIndexBy, sortedLastIndexBy} from 'lodash-es';
 
 /** Under half a step of a MIDI controller. */
 const UNHEARD_DIFFERENCE = 0.003;
@@ -66,3 +66,7 @@ export const repeatPoints = (points, lengthTicks) => {
   const second = [pointAt(0), ...points.slice(indexAfter(points, 0))];
   return [...first, ...second.map(later)];
 };
+
+/** Carries a freehand stroke on from the point `from` to `to`, over anything that it doubles back on. */
+export const extendStroke = (stroke, from, to) =>
+  withStroke(stroke, from.tick === to.tick ? [to] : sortBy([from, to], 'tick'));

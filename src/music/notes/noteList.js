@@ -3,9 +3,6 @@ import {isMatch, maxBy, minBy} from 'lodash-es';
 import {withEntry} from '../song/change';
 import {notesOf, patternTicks} from '../song/queries';
 
-export const MIN_VELOCITY = 1;
-export const MAX_VELOCITY = 127;
-
 export const noteEndTick = note => note.startTick + note.durationTicks;
 
 /** One number for a note's tick and pitch. */

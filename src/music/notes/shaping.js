@@ -3,15 +3,11 @@ import {clamp, findLast, maxBy, minBy, sortedLastIndex} from 'lodash-es';
 import {seededRandom} from '../random';
 import {ALL_PITCHES} from '../scales';
 import {notesOf} from '../song/queries';
-import {
-  MAX_VELOCITY,
-  MIN_VELOCITY,
-  changeNotes,
-  chosenNotes,
-  patternEndTick,
-  spotOf,
-} from './noteList';
+import {VELOCITY} from './noteFields';
+import {changeNotes, chosenNotes, patternEndTick, spotOf} from './noteList';
 
+/** A fine nudge: about 5 ms at 120 BPM. */
+export const NUDGE_TICKS = 10;
 const HUMAN_TICKS = 20;
 const HUMAN_VELOCITY = 10;
 
@@ -105,7 +101,7 @@ export const humaniseNotes = (song, {seed, ...choice}) => {
     takenSpots.add(spot);
     return {
       startTick: stays ? startTick : strayTick,
-      velocity: stray(velocity, HUMAN_VELOCITY, MIN_VELOCITY, MAX_VELOCITY),
+      velocity: stray(velocity, HUMAN_VELOCITY, VELOCITY.min, VELOCITY.max),
     };
   });
 };

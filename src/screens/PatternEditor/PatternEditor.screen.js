@@ -1,3 +1,48 @@
-const PatternEditorScreen = () => null;
+import {useSelector} from 'react-redux';
+import EditorSheets from '../../components/feature/editor/EditorSheets';
+import EditorTools from '../../components/feature/editor/EditorTools';
+import NoPattern from '../../components/feature/editor/NoPattern';
+import PatternEditor from '../../components/feature/editor/PatternEditor';
+import ProjectFrame from '../../components/feature/frame/ProjectFrame';
+import useEditorMenu from '../../hooks/editor/useEditorMenu';
+import useLayout from '../../hooks/useLayout';
+import useSheet from '../../hooks/useSheet';
+import {selectCurrentPattern, selectCurrentTrack} from '../../stores/selector';
+import {counted} from '../../utils/counted';
+
+const PatternEditorScreen = () => {
+  const {isSideways} = useLayout();
+  const track = useSelector(selectCurrentTrack);
+  const pattern = useSelector(selectCurrentPattern);
+  const sheet = useSheet();
+  const menuItems = useEditorMenu(sheet.open);
+  return (
+    <ProjectFrame
+      title={pattern?.name ?? track?.name ?? 'Edit'}
+      subtitle={
+        pattern
+          ? `${track.name} · ${counted(pattern.lengthBars, 'bar')}`
+          : undefined
+      }
+      picksTrack={Boolean(track)}
+      menuItems={menuItems}>
+      {pattern ? (
+        <>
+          <EditorTools pattern={pattern} openSheet={sheet.open} />
+          <PatternEditor
+            ownsKeys
+            isLow={isSideways}
+            track={track}
+            pattern={pattern}
+            openSheet={sheet.open}
+          />
+          <EditorSheets sheet={sheet} pattern={pattern} color={track.color} />
+        </>
+      ) : (
+        <NoPattern track={track} />
+      )}
+    </ProjectFrame>
+  );
+};
 
 export default PatternEditorScreen;

@@ -14,6 +14,7 @@ import {
   setNoteValues,
 } from '../../music/notes/shaping';
 import {paintSteps} from '../../music/notes/steps';
+import {appendPattern} from '../../music/patterns/appendPattern';
 import {withFields, withProjectFields} from '../../music/song/change';
 import {defineEdit} from '../slices/song';
 
@@ -29,6 +30,7 @@ export const notesMadeLegato = defineEdit('notesMadeLegato', makeLegato);
 export const notesHumanised = defineEdit('notesHumanised', humaniseNotes);
 export const stepsPainted = defineEdit('stepsPainted', paintSteps);
 
+export const patternAppended = defineEdit('patternAppended', appendPattern);
 export const patternBarsSet = defineEdit('patternBarsSet', setPatternBars);
 export const patternDoubled = defineEdit('patternDoubled', doublePattern);
 

@@ -1,5 +1,41 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {songOpened} from '../song';
 
-const editor = createSlice({name: 'editor', initialState: {}, reducers: {}});
+const FRESH = {
+  /** 'draw' or 'select'. */
+  tool: 'draw',
+  /** Null follows the meter. */
+  gridTicks: null,
+  strengthPercent: 100,
+  isFolded: false,
+  showsKitsAsRoll: false,
+  selectedIds: [],
+  /** The length of the next note drawn; null is one step. */
+  drawnTicks: null,
+  clipboard: [],
+};
 
+/** The Pattern Editor's tools and selection. None of it is saved or undone. */
+const editor = createSlice({
+  name: 'editor',
+  initialState: FRESH,
+  reducers: {
+    editorChanged: (state, {payload}) => ({...state, ...payload}),
+    gridChosen: (state, {payload: gridTicks}) => {
+      state.gridTicks = gridTicks;
+      state.drawnTicks = null;
+    },
+    notesSelected: {
+      prepare: notes => ({payload: notes.map(note => note.id)}),
+      reducer: (state, {payload: noteIds}) => {
+        state.selectedIds = noteIds;
+      },
+    },
+  },
+  // Notes can be pasted from one song into another.
+  extraReducers: builder =>
+    builder.addCase(songOpened, ({clipboard}) => ({...FRESH, clipboard})),
+});
+
+export const {editorChanged, gridChosen, notesSelected} = editor.actions;
 export default editor.reducer;

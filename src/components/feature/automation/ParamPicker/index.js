@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import {useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {paramGroups, searchParams} from '../../../../music/params/catalogue';
+import {selectPluginParams, selectSong} from '../../../../stores/selector';
+import {colors} from '../../../../theme';
+import EmptyState from '../../../common/EmptyState';
+import Label from '../../../common/Label';
+import SearchField from '../../../common/SearchField';
+import Sheet from '../../../common/Sheet';
+import Touchable from '../../../common/Touchable';
+import {pressedState} from '../../../common/Touchable/pressedState';
+import styles from './style';
+
+const ParamRow = ({title, spec, isFirst, isChosen, onPress}) => (
+  <>
+    {isFirst && (
+      <Label
+        variant="section"
+        role="heading"
+        aria-level={3}
+        lines={1}
+        style={styles.title}>
+        {title}
+      </Label>
+    )}
+    <Touchable
+      label={`${title} ${spec.name}`}
+      style={[styles.row, isChosen && styles.chosen]}
+      onPress={onPress}
+      {...pressedState(isChosen)}>
+      <Label variant="strong" lines={1} style={styles.name}>
+        {spec.name}
+      </Label>
+      {Boolean(spec.group) && <Label variant="caption">{spec.group}</Label>}
+      {isChosen && <Check size={20} color={colors.selectedText} />}
+    </Touchable>
+  </>
+);
+
+/** A sheet of every parameter of a track or bus. Those in `chosenIds` are ticked. */
+const ParamPicker = ({
+  trackId,
+  title = 'Choose a parameter',
+  chosenIds = [],
+  onPick,
+  onClose,
+}) => {
+  const song = useSelector(selectSong);
+  const pluginParams = useSelector(selectPluginParams);
+  const [query, setQuery] = useState('');
+  const rows = useMemo(
+    () =>
+      searchParams(paramGroups(song, trackId, pluginParams), query).flatMap(
+        group =>
+          group.params.map((row, at) => ({
+            ...row,
+            title: group.title,
+            isFirst: at === 0,
+          })),
+      ),
+    [song, trackId, pluginParams, query],
+  );
+  return (
+    <Sheet
+      title={title}
+      header={
+        <SearchField
+          placeholder="Search parameters"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      list={{
+        data: rows,
+        initialNumToRender: 16,
+        keyExtractor: row => row.paramId,
+        renderItem: ({item}) => (
+          <ParamRow
+            {...item}
+            isChosen={chosenIds.includes(item.paramId)}
+            onPress={() => {
+              onClose();
+              onPick(item.paramId);
+            }}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon={Search}
+            title="No such parameter"
+            message="Try the name of a control, a pad or a device."
+          />
+        ),
+      }}
+      onClose={onClose}
+    />
+  );
+};
+
+export default ParamPicker;

@@ -1,0 +1,93 @@
+import Magnet from 'lucide-react-native/icons/magnet';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import {memo} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import useLayout from '../../../../hooks/useLayout';
+import {gridLabel} from '../../../../music/grid';
+import {ROOT_NAMES, scaleOf} from '../../../../music/scales';
+import {
+  selectEditor,
+  selectGridTicks,
+  selectKey,
+  selectPlaysKit,
+  selectShowsSteps,
+} from '../../../../stores/selectors/editor';
+import {editorChanged} from '../../../../stores/slices/editor';
+import {counted} from '../../../../utils/counted';
+import Chip from '../../../common/Chip';
+import ChipRow from '../../../common/ChipRow';
+
+const keyName = (key, isBrief) => {
+  const scale = scaleOf(key);
+  return (
+    scale &&
+    `${ROOT_NAMES[key.scaleRoot]} ${isBrief ? scale.shortLabel : scale.name}`
+  );
+};
+
+const EditorTools = ({pattern, openSheet}) => {
+  const dispatch = useDispatch();
+  const {isWide} = useLayout();
+  const tool = useSelector(state => selectEditor(state).tool);
+  const grid = gridLabel(useSelector(selectGridTicks));
+  const key = keyName(useSelector(selectKey), !isWide);
+  const playsKit = useSelector(selectPlaysKit);
+  const showsSteps = useSelector(selectShowsSteps);
+  const length = counted(pattern.lengthBars, 'bar');
+  const choose = next => dispatch(editorChanged({tool: next}));
+
+  const select = (
+    <Chip
+      label="Select"
+      icon={SquareDashed}
+      iconOnly={!isWide}
+      selected={tool === 'select'}
+      onPress={() => choose(tool === 'select' ? 'draw' : 'select')}
+    />
+  );
+  const swing = (
+    <Chip
+      label={`Swing ${Math.round(pattern.swingPercent)}%`}
+      onPress={() => openSheet('swing')}
+    />
+  );
+  return (
+    <ChipRow>
+      {!showsSteps && (
+        <>
+          <Chip
+            label="Draw"
+            icon={Pencil}
+            selected={tool === 'draw'}
+            onPress={() => choose('draw')}
+          />
+          {select}
+        </>
+      )}
+      <Chip
+        label={grid}
+        accessibilityLabel={`Grid ${grid}`}
+        icon={Magnet}
+        onPress={() => openSheet('grid')}
+      />
+      {showsSteps && swing}
+      <Chip label="Quantize" onPress={() => openSheet('quantize')} />
+      {!playsKit && (
+        <Chip
+          label={key ?? 'Scale'}
+          accessibilityLabel={key && `Scale ${key}`}
+          onPress={() => openSheet('scale')}
+        />
+      )}
+      <Chip
+        label={length}
+        accessibilityLabel={`Length ${length}`}
+        onPress={() => openSheet('length')}
+      />
+      {showsSteps ? select : swing}
+    </ChipRow>
+  );
+};
+
+export default memo(EditorTools);

@@ -1,0 +1,150 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {memo, useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import useLaneParam from '../../../../hooks/useLaneParam';
+import useLayout from '../../../../hooks/useLayout';
+import {NOTE_FIELDS, VELOCITY} from '../../../../music/notes/noteFields';
+import {
+  laneAdded,
+  laneCleared,
+  laneDeleted,
+} from '../../../../stores/edits/lanes';
+import {
+  selectPatternLanes,
+  selectRows,
+} from '../../../../stores/selectors/editor';
+import {colors} from '../../../../theme';
+import ChipRow from '../../../common/ChipRow';
+import IconButton from '../../../common/IconButton';
+import Label from '../../../common/Label';
+import AutomationLane from '../../automation/AutomationLane';
+import ParamPicker from '../../automation/ParamPicker';
+import NoteValueLane from '../NoteValueLane';
+import LaneTab from './LaneTab';
+import styles from './style';
+
+const VALUES_HEIGHT = 60;
+const AUTOMATION_HEIGHT = 104;
+
+const AutomationTab = ({lane, ...tab}) => (
+  <LaneTab name={useLaneParam(lane).name} {...tab} />
+);
+
+/** Empties a lane, or takes away one that is empty. */
+const LaneEraser = ({lane}) => {
+  const dispatch = useDispatch();
+  const isEmpty = lane.points.length === 0;
+  const edit = isEmpty ? laneDeleted : laneCleared;
+  return (
+    <IconButton
+      icon={isEmpty ? Trash2 : Eraser}
+      size={18}
+      color={colors.secondary}
+      label={isEmpty ? 'Remove lane' : 'Clear lane'}
+      onPress={() => dispatch(edit({trackId: lane.trackId, laneId: lane.id}))}
+    />
+  );
+};
+
+/** The lanes under a grid, one open at a time. A tap on the open one's name folds it away. */
+const LaneStrip = ({
+  viewport,
+  track,
+  pattern,
+  grid,
+  insetLeft,
+  startsOpen,
+  ...stems
+}) => {
+  const dispatch = useDispatch();
+  const {isSideways} = useLayout();
+  const lanes = useSelector(selectPatternLanes);
+  const row = useSelector(selectRows).find(({pitch}) => pitch === stems.pitch);
+  const [openKey, setOpenKey] = useState(startsOpen ? VELOCITY.key : null);
+  const [isPicking, setPicking] = useState(false);
+
+  const paramIds = lanes.map(({target}) => target.paramId);
+  const spec = NOTE_FIELDS.find(({key}) => key === openKey);
+  const lane = lanes[paramIds.indexOf(openKey)];
+  const tabFor = key => ({
+    isOpen: key === openKey,
+    onPress: () => setOpenKey(key === openKey ? null : key),
+  });
+  const [velocityTab, ...otherTabs] = NOTE_FIELDS.map(({key, name}) => (
+    <LaneTab key={key} name={name} {...tabFor(key)} />
+  ));
+  const add = paramId => {
+    dispatch(laneAdded({trackId: track.id, patternId: pattern.id, paramId}));
+    setOpenKey(paramId);
+  };
+
+  return (
+    <View role="group" aria-label="Lanes">
+      <View style={styles.row}>
+        <View style={styles.tabs}>
+          <ChipRow style={styles.tabRow}>
+            {velocityTab}
+            {[...lanes].reverse().map(each => (
+              <AutomationTab
+                key={each.id}
+                lane={each}
+                {...tabFor(each.target.paramId)}
+              />
+            ))}
+            {otherTabs}
+          </ChipRow>
+        </View>
+        <LaneTab
+          name="+ Lane"
+          label="Add lane"
+          onPress={() => setPicking(true)}
+        />
+      </View>
+      {Boolean(spec || lane) && (
+        <View style={[styles.row, styles.lane]}>
+          <View style={[styles.side, {width: insetLeft}]}>
+            {lane && <LaneEraser lane={lane} />}
+            {spec && row && (
+              <Label variant="caption" lines={2} style={styles.rowName}>
+                {row.name}
+              </Label>
+            )}
+          </View>
+          <View style={styles.fill}>
+            {lane ? (
+              <AutomationLane
+                viewport={viewport}
+                lane={lane}
+                color={track.color}
+                height={isSideways ? VALUES_HEIGHT : AUTOMATION_HEIGHT}
+                grid={grid}
+              />
+            ) : (
+              <NoteValueLane
+                viewport={viewport}
+                patternId={pattern.id}
+                spec={spec}
+                color={track.color}
+                height={VALUES_HEIGHT}
+                {...stems}
+              />
+            )}
+          </View>
+        </View>
+      )}
+      {isPicking && (
+        <ParamPicker
+          trackId={track.id}
+          title="Automate"
+          chosenIds={paramIds}
+          onPick={add}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default memo(LaneStrip);

@@ -1,0 +1,53 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useDispatch, useSelector} from 'react-redux';
+import {patternsOf} from '../../../../music/patterns/patternEdits';
+import {notesOf} from '../../../../music/song/queries';
+import {startPattern} from '../../../../services/editing/startPattern';
+import {patternDeleted} from '../../../../stores/edits/patterns';
+import {selectSong} from '../../../../stores/selector';
+import {patternChosen} from '../../../../stores/slices/workspace';
+import {counted} from '../../../../utils/counted';
+import MenuSheet from '../../../common/MenuSheet';
+
+const PatternsSheet = ({pattern, onClose}) => {
+  const dispatch = useDispatch();
+  const song = useSelector(selectSong);
+  const {trackId} = pattern;
+  const items = [
+    ...patternsOf(song, trackId).map(({id, name, lengthBars}) => ({
+      label: name,
+      detail: `${counted(lengthBars, 'bar')} · ${counted(notesOf(song, id).length, 'note')}`,
+      checked: id === pattern.id,
+      onPress: () => dispatch(patternChosen({trackId, patternId: id})),
+    })),
+    {
+      label: 'New pattern',
+      icon: Plus,
+      onPress: () => dispatch(startPattern({trackId})),
+    },
+    {
+      label: 'Duplicate this pattern',
+      icon: Copy,
+      onPress: () => dispatch(startPattern({trackId, originalId: pattern.id})),
+    },
+    {
+      label: 'Delete this pattern',
+      detail: 'Its clips go with it.',
+      icon: Trash2,
+      danger: true,
+      onPress: () => dispatch(patternDeleted({patternId: pattern.id})),
+    },
+  ];
+  return (
+    <MenuSheet
+      title={`Patterns of ${song.tracks[trackId].name}`}
+      subtitle="A new one gets a clip after the track’s last."
+      items={items}
+      onClose={onClose}
+    />
+  );
+};
+
+export default PatternsSheet;

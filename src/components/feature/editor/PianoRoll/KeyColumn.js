@@ -1,0 +1,71 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import usePlayableRows from '../../../../hooks/editor/usePlayableRows';
+import useDrawnBand from '../../../../hooks/useDrawnBand';
+import {OCTAVE_SEMIS, isBlackKey} from '../../../../music/scales';
+import {colors} from '../../../../theme';
+import Label from '../../../common/Label';
+import ViewportLayer from '../../timeline/ViewportLayer';
+import styles from './style';
+
+const Key = memo(({row, top, height, isPad, isNamed, heldColor}) => {
+  const isWhite = !isPad && !isBlackKey(row.pitch);
+  return (
+    <View
+      style={[
+        styles.key,
+        isPad && styles.pad,
+        isWhite && styles.whiteKey,
+        heldColor && {backgroundColor: heldColor},
+        {top: top + 1, height: height - 2},
+      ]}>
+      {(isNamed || Boolean(heldColor)) && (
+        <Label
+          lines={1}
+          color={isWhite || heldColor ? colors.onAccent : colors.text}
+          style={isPad ? styles.padName : styles.keyName}>
+          {row.name}
+        </Label>
+      )}
+    </View>
+  );
+});
+
+/** The keys or pads beside the roll. They play, and can be recorded. */
+const KeyColumn = ({viewport, layout, track, width, playsKit, isFolded}) => {
+  const band = useDrawnBand(viewport);
+  const {gesture, heldPitches} = usePlayableRows(track.id, ({y}) =>
+    layout.pitchAt(viewport.getView().y + y),
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        role="group"
+        aria-label={playsKit ? 'Pads' : 'Keys'}
+        collapsable={false}
+        style={[styles.keys, {width}]}>
+        <ViewportLayer viewport={viewport}>
+          {layout.rowsIn(band).map(row => (
+            <Key
+              key={row.pitch}
+              row={row}
+              top={layout.topOf(row.pitch)}
+              height={layout.rowPx}
+              isPad={playsKit}
+              isNamed={
+                playsKit ||
+                isFolded ||
+                row.isRoot ||
+                row.pitch % OCTAVE_SEMIS === 0
+              }
+              heldColor={heldPitches.includes(row.pitch) && track.color}
+            />
+          ))}
+        </ViewportLayer>
+      </View>
+    </GestureDetector>
+  );
+};
+
+export default memo(KeyColumn);

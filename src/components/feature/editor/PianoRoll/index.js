@@ -1,0 +1,156 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import useDrawnBand from '../../../../hooks/useDrawnBand';
+import useDrawnSpan from '../../../../hooks/useDrawnSpan';
+import useLayout from '../../../../hooks/useLayout';
+import {snapTick} from '../../../../music/grid';
+import {seekInPattern} from '../../../../services/editing/patternPosition';
+import {
+  selectEditor,
+  selectKey,
+  selectPlaysKit,
+  selectRows,
+  selectSelectedNotes,
+  selectUnselectedNotes,
+} from '../../../../stores/selectors/editor';
+import {counted} from '../../../../utils/counted';
+import {xInSpan} from '../../../../utils/viewport/drawnArea';
+import Hint from '../../../common/Hint';
+import Playhead from '../../timeline/Playhead';
+import Ruler from '../../timeline/Ruler';
+import ViewportLayer from '../../timeline/ViewportLayer';
+import ViewportSurface from '../../timeline/ViewportSurface';
+import LaneStrip from '../LaneStrip';
+import SelectionBar from '../SelectionBar';
+import KeyColumn from './KeyColumn';
+import {layOutRows} from './rollGeometry';
+import RollGround from './RollGround';
+import RollNotes from './RollNotes';
+import styles from './style';
+import useRollTouches from './useRollTouches';
+import useRollViewport from './useRollViewport';
+
+const KEYS = {width: 42, rowPx: 25, lowRowPx: 20};
+const PADS = {width: 84, rowPx: 32, lowRowPx: 26};
+
+const SelectionBox = ({box, span}) => (
+  <View
+    style={[
+      styles.box,
+      {
+        left: xInSpan(span, box.fromTick),
+        top: box.top,
+        width: (box.toTick - box.fromTick) * span.pxPerTick,
+        height: box.bottom - box.top,
+      },
+    ]}
+  />
+);
+
+const RollSurface = ({viewport, layout, patternId, color, grid}) => {
+  const selected = useSelector(selectSelectedNotes);
+  const unselected = useSelector(selectUnselectedNotes);
+  const span = useDrawnSpan(viewport);
+  const band = useDrawnBand(viewport);
+  const {handlers, draggedNotes, box} = useRollTouches({
+    layout,
+    patternId,
+    ...grid,
+  });
+  const area = {layout, span, band, color, endTick: grid.endTick};
+  return (
+    <ViewportSurface
+      viewport={viewport}
+      label={`Piano roll, ${counted(selected.length + unselected.length, 'note')}`}
+      style={styles.surface}
+      {...handlers}>
+      <ViewportLayer viewport={viewport} span={span}>
+        <RollGround {...area} meter={grid.meter} gridTicks={grid.gridTicks} />
+        <RollNotes {...area} notes={unselected} />
+        {selected.length > 0 && (
+          <RollNotes {...area} areSelected notes={draggedNotes ?? selected} />
+        )}
+        {box && <SelectionBox box={box} span={span} />}
+      </ViewportLayer>
+    </ViewportSurface>
+  );
+};
+
+/** `grid` is `{meter, gridTicks, endTick, shownTicks}`. `isLow` is for where height is scarce. */
+const PianoRoll = ({
+  track,
+  pattern,
+  grid,
+  playhead,
+  follows,
+  isLow,
+  openSheet,
+}) => {
+  const dispatch = useDispatch();
+  const {isSideways} = useLayout();
+  const rows = useSelector(selectRows);
+  const playsKit = useSelector(selectPlaysKit);
+  const {scaleRoot, scaleName} = useSelector(selectKey);
+  const isFolded =
+    useSelector(state => selectEditor(state).isFolded) && scaleName !== null;
+  const {width, ...heights} = playsKit ? PADS : KEYS;
+  const rowPx = isLow ? heights.lowRowPx : heights.rowPx;
+  const layout = useMemo(() => layOutRows(rows, rowPx), [rows, rowPx]);
+  const rowsKey = [rowPx, isFolded && [scaleRoot, scaleName]].join();
+  const viewport = useRollViewport({layout, rowsKey, ...grid});
+
+  return (
+    <>
+      <View style={styles.fill}>
+        <Ruler
+          viewport={viewport}
+          meter={grid.meter}
+          label="Pattern ruler"
+          style={{marginLeft: width}}
+          onTap={({tick}) =>
+            dispatch(seekInPattern(snapTick(tick, grid.gridTicks)))
+          }
+        />
+        <View style={styles.roll}>
+          <KeyColumn
+            viewport={viewport}
+            layout={layout}
+            track={track}
+            width={width}
+            playsKit={playsKit}
+            isFolded={isFolded}
+          />
+          <RollSurface
+            viewport={viewport}
+            layout={layout}
+            patternId={pattern.id}
+            color={track.color}
+            grid={grid}
+          />
+        </View>
+        <Playhead
+          viewport={viewport}
+          tick={playhead}
+          follows={follows}
+          style={{left: width}}
+        />
+        <Hint
+          id="piano-roll"
+          text="Tap to add or remove a note. Drag its end to make it longer."
+        />
+      </View>
+      <SelectionBar openSheet={openSheet} />
+      <LaneStrip
+        viewport={viewport}
+        track={track}
+        pattern={pattern}
+        grid={grid}
+        insetLeft={width}
+        startsOpen={!isSideways}
+      />
+    </>
+  );
+};
+
+export default PianoRoll;

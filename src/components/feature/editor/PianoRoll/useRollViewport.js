@@ -1,0 +1,99 @@
+import {clamp, meanBy} from 'lodash-es';
+import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useSelector} from 'react-redux';
+import useViewport from '../../../../hooks/useViewport';
+import {floorTick} from '../../../../music/grid';
+import {ticksPerBar} from '../../../../music/time';
+import {
+  selectNotes,
+  selectSelectedNotes,
+} from '../../../../stores/selectors/editor';
+import {notesInBox} from './rollGeometry';
+
+/** A sixteenth is then about 16 px wide. */
+const OPENING_PX_PER_TICK = 0.066;
+const MAX_PX_PER_TICK = 0.8;
+/** Zoomed all the way out, the pattern is this wide. */
+const SMALLEST_PX = 260;
+const OPENING_PITCH = 60;
+
+/** The roll's viewport. It opens on the first notes, again whenever `rowsKey` changes. */
+const useRollViewport = ({layout, rowsKey, meter, endTick, shownTicks}) => {
+  const notes = useSelector(selectNotes);
+  const selected = useSelector(selectSelectedNotes);
+  const viewport = useViewport({
+    pxPerTick: OPENING_PX_PER_TICK,
+    lengthTicks: shownTicks,
+    heightPx: layout.heightPx,
+    minPxPerTick: Math.min(SMALLEST_PX / shownTicks, OPENING_PX_PER_TICK),
+    maxPxPerTick: MAX_PX_PER_TICK,
+  });
+
+  const boxInView = () => {
+    const {x, y, width, height, pxPerTick} = viewport.getView();
+    return {
+      fromTick: x / pxPerTick,
+      toTick: (x + width) / pxPerTick,
+      top: y,
+      bottom: y + height,
+    };
+  };
+
+  const fitFirstBars = () => {
+    const barTicks = ticksPerBar(meter);
+    const roomTicks = viewport.getView().width / OPENING_PX_PER_TICK;
+    const ticks = Math.min(
+      floorTick(roomTicks, barTicks) || roomTicks,
+      endTick,
+    );
+    const fromTick = clamp(
+      floorTick(notes[0]?.startTick ?? 0, barTicks),
+      0,
+      endTick - ticks,
+    );
+    viewport.fit(fromTick, fromTick + ticks);
+  };
+
+  const centreRows = () => {
+    const column = {...boxInView(), top: 0, bottom: layout.heightPx};
+    const near = [notesInBox(notes, layout, column), notes].find(
+      list => list.length > 0,
+    ) ?? [{pitch: layout.pitches.find(pitch => pitch >= OPENING_PITCH)}];
+    const middle =
+      meanBy(near, ({pitch}) => layout.topOf(pitch)) + layout.rowPx / 2;
+    viewport.moveTo({y: (middle || 0) - viewport.getView().height / 2});
+  };
+
+  const openedFor = useRef(null);
+  const open = useEffectEvent(() => {
+    if (viewport.getView().width > 0 && openedFor.current !== rowsKey) {
+      const isFirst = openedFor.current === null;
+      openedFor.current = rowsKey;
+      if (isFirst) {
+        fitFirstBars();
+      }
+      centreRows();
+    }
+  });
+  useLayoutEffect(() => {
+    open();
+    return viewport.subscribe(() => open());
+  }, [viewport, rowsKey]);
+
+  // Notes that are pasted or moved by a command must not end up out of sight.
+  const reveal = useEffectEvent(() => {
+    if (
+      selected.length > 0 &&
+      notesInBox(selected, layout, boxInView()).length === 0
+    ) {
+      const top = layout.topOf(selected[0].pitch);
+      viewport.revealTick(selected[0].startTick);
+      viewport.revealRow(top - layout.rowPx * 2, top + layout.rowPx * 3);
+    }
+  });
+  useEffect(() => reveal(), [selected]);
+
+  return viewport;
+};
+
+export default useRollViewport;

@@ -1,0 +1,173 @@
+import {ScrollView, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useAnimatedReaction} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useSelector} from 'react-redux';
+import useLayout from '../../../../hooks/useLayout';
+import {
+  selectRows,
+  selectSelectedNotes,
+} from '../../../../stores/selectors/editor';
+import {selectIsPlaying} from '../../../../stores/selectors/transport';
+import {TOUCH_SIZE, spacing} from '../../../../theme';
+import Hint from '../../../common/Hint';
+import LaneStrip from '../LaneStrip';
+import PageOverview from '../PageOverview';
+import SelectionBar from '../SelectionBar';
+import PadNames from './PadNames';
+import PlayingColumn from './PlayingColumn';
+import {stepCells} from './stepCells';
+import StepRow from './StepRow';
+import styles from './style';
+import usePageViewport from './usePageViewport';
+import useStepCursor from './useStepCursor';
+import useStepPages, {pageIndexOf} from './useStepPages';
+import useStepTouches from './useStepTouches';
+
+const ROW_PX = 48;
+const NAMES_PX = 76;
+const WIDE_NAMES_PX = 104;
+
+/** Takes the props of `PianoRoll`, with its own `width` and whether it `ownsKeys`. */
+const StepGrid = ({
+  track,
+  pattern,
+  grid,
+  playhead,
+  follows,
+  isLow,
+  openSheet,
+  width,
+  ownsKeys,
+}) => {
+  const {isWide} = useLayout();
+  const rows = useSelector(selectRows);
+  const selected = useSelector(selectSelectedNotes);
+  const isPlaying = useSelector(selectIsPlaying);
+  const {gridTicks} = grid;
+  const rowPx = isLow ? TOUCH_SIZE : ROW_PX;
+  const namesPx = isWide ? WIDE_NAMES_PX : NAMES_PX;
+  const pagePx = width - namesPx - spacing.sm;
+
+  const {columns, pages, stepCount, isAccented, notesByPage} = useStepPages(
+    grid,
+    pagePx,
+  );
+  const {cursor, cursorRef, setCursor, showStep} = useStepCursor({
+    rows,
+    stepCount,
+    takesArrows: ownsKeys && selected.length === 0,
+  });
+  const pageIndex = pageIndexOf(pages, cursor.step);
+  const page = pages[pageIndex];
+  const stepPx = pagePx / columns;
+  const cells = stepCells({
+    rows,
+    page,
+    notes: notesByPage[pageIndex],
+    selected,
+    grid,
+    isAccented,
+  });
+
+  const {touches, swipe} = useStepTouches({
+    patternId: pattern.id,
+    grid,
+    rows,
+    page,
+    stepPx,
+    rowPx,
+    onFocus: setCursor,
+    openSheet,
+  });
+  const viewport = usePageViewport({
+    fromTick: page.fromStep * gridTicks,
+    pageTicks: columns * gridTicks,
+    width: pagePx,
+  });
+  useAnimatedReaction(
+    () => Math.floor(playhead.get() / gridTicks),
+    (step, before) => {
+      const isOffPage = step < page.fromStep || step >= page.toStep;
+      if (follows && step >= 0 && step !== before && isOffPage) {
+        scheduleOnRN(showStep, step);
+      }
+    },
+  );
+
+  return (
+    <>
+      {pages.length > 1 && (
+        <PageOverview
+          pages={pages}
+          pageIndex={pageIndex}
+          notesByPage={notesByPage}
+          grid={grid}
+          color={track.color}
+          width={width}
+          playhead={isPlaying ? playhead : null}
+          onShowStep={showStep}
+        />
+      )}
+      <View style={styles.fill}>
+        <ScrollView indicatorStyle="white" contentContainerStyle={styles.rows}>
+          <PadNames
+            track={track}
+            rows={rows}
+            rowPx={rowPx}
+            width={namesPx}
+            cursorPitch={cursor.pitch}
+          />
+          <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View
+              role="group"
+              aria-label="Steps"
+              collapsable={false}
+              style={{width: pagePx}}>
+              {rows.map((row, at) => (
+                <StepRow
+                  key={row.pitch}
+                  row={row}
+                  cells={cells[at]}
+                  width={stepPx}
+                  height={rowPx}
+                  color={track.color}
+                  touches={touches}
+                  cursorStep={row.pitch === cursor.pitch ? cursor.step : null}
+                  cursorRef={cursorRef}
+                />
+              ))}
+              {isPlaying && (
+                <PlayingColumn
+                  {...page}
+                  playhead={playhead}
+                  gridTicks={gridTicks}
+                  stepPx={stepPx}
+                  rowPx={rowPx}
+                  rowCount={rows.length}
+                />
+              )}
+            </View>
+          </GestureDetector>
+        </ScrollView>
+        <Hint
+          id="step-grid"
+          text="Swipe along a row to paint steps. Hold a step to shape it."
+        />
+      </View>
+      <SelectionBar openSheet={openSheet} />
+      <LaneStrip
+        viewport={viewport}
+        track={track}
+        pattern={pattern}
+        grid={grid}
+        insetLeft={namesPx}
+        stemInsetPx={stepPx / 2}
+        pitch={cursor.pitch}
+        startsOpen={isWide && !isLow}
+      />
+    </>
+  );
+};
+
+export default StepGrid;

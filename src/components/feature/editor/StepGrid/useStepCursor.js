@@ -1,0 +1,51 @@
+import {clamp} from 'lodash-es';
+import {useCallback, useRef, useState} from 'react';
+import useShortcuts from '../../../../hooks/useShortcuts';
+
+/**
+ * The step last worked on, which decides the page on show. The arrow keys move it, and the
+ * keyboard's focus goes with it to the step that takes `cursorRef`.
+ */
+const useStepCursor = ({rows, stepCount, takesArrows}) => {
+  const [wanted, setCursor] = useState({pitch: null, step: 0});
+  const wantsFocus = useRef(false);
+  const row = Math.max(
+    rows.findIndex(({pitch}) => pitch === wanted.pitch),
+    0,
+  );
+  const cursor = {
+    pitch: rows[row]?.pitch,
+    step: Math.min(wanted.step, stepCount - 1),
+  };
+
+  const mover = (deltaRows, deltaSteps) => () => {
+    const {pitch} = rows[row + deltaRows] ?? cursor;
+    const step = clamp(cursor.step + deltaSteps, 0, stepCount - 1);
+    wantsFocus.current = pitch !== cursor.pitch || step !== cursor.step;
+    setCursor({pitch, step});
+  };
+  useShortcuts(
+    takesArrows
+      ? {
+          arrowleft: mover(0, -1),
+          arrowright: mover(0, 1),
+          arrowup: mover(-1, 0),
+          arrowdown: mover(1, 0),
+        }
+      : {},
+  );
+
+  const cursorRef = useCallback(view => {
+    if (view && wantsFocus.current) {
+      wantsFocus.current = false;
+      view.focus();
+    }
+  }, []);
+  const showStep = useCallback(
+    step => setCursor(before => ({...before, step})),
+    [],
+  );
+  return {cursor, cursorRef, setCursor, showStep};
+};
+
+export default useStepCursor;

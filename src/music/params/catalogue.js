@@ -1,0 +1,77 @@
+/** A strip's parameters by name, for choosing among them. */
+import {DEVICES} from '../devices';
+import {padName} from '../notes/rows';
+import {kitOf, slotsOf, sourceSlotOf, stripOf} from '../song/queries';
+import {returnIdsOf} from '../routing';
+import {DELAY_RETURN_ID, REVERB_RETURN_ID} from '../song/records';
+import {controllerParamId, padParamId, slotParamId} from './address';
+import {CONTROLLER_PARAMS} from './controllerParams';
+import {PAD_PARAMS} from './padParams';
+import {paramsOfSlot, resolveParam} from './resolve';
+import {STRIP_PARAMS} from './stripParams';
+
+const RETURN_OF_SEND = {
+  delaySend: DELAY_RETURN_ID,
+  reverbSend: REVERB_RETURN_ID,
+};
+
+const deviceName = slot =>
+  DEVICES[slot.componentId]?.name ?? slot.name ?? 'Plug-in';
+
+/** `{title, params: [{paramId, spec}]}` for the strip, each device, each pad, and MIDI. */
+export const paramGroups = (song, trackId, pluginParams) => {
+  const group = (title, specs, idOf) => ({
+    title,
+    params: specs.map(spec => ({paramId: idOf(spec.key), spec})),
+  });
+  const returnIds = returnIdsOf(stripOf(song, trackId));
+  const stripParams = STRIP_PARAMS.filter(
+    ({key}) =>
+      !(key in RETURN_OF_SEND) || returnIds.includes(RETURN_OF_SEND[key]),
+  );
+  const hasInstrument = trackId in song.tracks && sourceSlotOf(song, trackId);
+  return [
+    group('Mixer', stripParams, key => key),
+    ...slotsOf(song, trackId).map(slot =>
+      group(deviceName(slot), paramsOfSlot(slot, pluginParams), key =>
+        slotParamId(slot.id, key),
+      ),
+    ),
+    ...(kitOf(song, trackId)?.pads ?? []).map(pad =>
+      group(padName(pad, song.samples), PAD_PARAMS, key =>
+        padParamId(pad.note, key),
+      ),
+    ),
+    group(
+      'MIDI controllers',
+      hasInstrument ? CONTROLLER_PARAMS : [],
+      controllerParamId,
+    ),
+  ].filter(({params}) => params.length > 0);
+};
+
+/** Keeps the parameters whose group and name hold every word of the query. */
+export const searchParams = (groups, query) => {
+  const words = query.toLowerCase().split(/\s+/);
+  return groups
+    .map(({title, params}) => ({
+      title,
+      params: params.filter(({spec}) => {
+        const text = `${title} ${spec.group ?? ''} ${spec.name}`.toLowerCase();
+        return words.every(word => text.includes(word));
+      }),
+    }))
+    .filter(({params}) => params.length > 0);
+};
+
+/** Such as "Volume", "Kick Pitch" or "Glaze Cutoff". Null if the address names nothing now. */
+export const paramName = (song, address, pluginParams) => {
+  const found = resolveParam(song, address, pluginParams);
+  if (!found) {
+    return null;
+  }
+  const {spec, pad, slot} = found;
+  const owner =
+    (pad && padName(pad, song.samples)) ?? (slot && deviceName(slot));
+  return owner ? `${owner} ${spec.name}` : spec.name;
+};

@@ -1,0 +1,49 @@
+/** Between the song's time and the current pattern's. */
+import {wrapTick} from '../../music/grid';
+import {patternEndTick} from '../../music/notes/noteList';
+import {placeAt, placeOfClip} from '../../music/patterns/placeAt';
+import {clipsOf} from '../../music/song/queries';
+import {selectCurrentPattern, selectSong} from '../../stores/selector';
+import {heardPosition, seek} from '../transport';
+
+/** Where the current pattern is playing, or would play from the playhead; null if it is not there. */
+export const heardPlace = (state, position = heardPosition()) => {
+  const {id, trackId} = selectCurrentPattern(state) ?? {};
+  const place = placeAt(selectSong(state), {...position, trackId});
+  return place && place.patternId === id ? place : null;
+};
+
+/** The playhead's tick in the current pattern, or 0 if it is elsewhere. */
+export const heardPatternTick = state => {
+  const position = heardPosition();
+  const place = heardPlace(state, position);
+  return place
+    ? wrapTick(
+        position.tick - place.originTick,
+        patternEndTick(selectSong(state), place.patternId),
+      )
+    : 0;
+};
+
+/** The clip that the editor was opened from, else the pattern's first; undefined if it has none. */
+export const selectEditedClip = state => {
+  const {id, trackId} = selectCurrentPattern(state) ?? {};
+  const clips = clipsOf(selectSong(state), trackId).filter(
+    clip => clip.patternId === id,
+  );
+  return clips.find(clip => clip.id === state.workspace.clipId) ?? clips[0];
+};
+
+/** Moves the playhead to where the edited clip first plays a tick of its pattern. */
+export const seekInPattern = patternTick => (dispatch, getState) => {
+  const song = selectSong(getState());
+  const clip = selectEditedClip(getState());
+  if (clip) {
+    const {startTick, endTick, originTick} = placeOfClip(clip, song.project);
+    const intoClip = wrapTick(
+      originTick + patternTick - startTick,
+      patternEndTick(song, clip.patternId),
+    );
+    dispatch(seek(Math.min(startTick + intoClip, endTick - 1)));
+  }
+};

@@ -1,0 +1,13 @@
+import {patternAppended} from '../../stores/edits/notes';
+import {patternChosen} from '../../stores/slices/workspace';
+import {newId} from '../../utils/newId';
+
+/** Opens a new pattern in the editor: an empty one, or a copy of `originalId`. */
+export const startPattern =
+  ({trackId, originalId}) =>
+  dispatch => {
+    const ids = {trackId, patternId: newId(), clipId: newId()};
+    if (dispatch(patternAppended({...ids, originalId}))) {
+      dispatch(patternChosen(ids));
+    }
+  };
