@@ -1,4 +1,4 @@
-import {useCallback, useRef, useSyncExternalStore} from 'react';
+import {useCallback, useEffect, useRef, useSyncExternalStore} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {liveValueOf, onLiveValue} from '../services/mixing/liveValues';
 import {touchParam} from '../services/mixing/paramTouches';
@@ -26,10 +26,12 @@ const useParam = ({trackId, paramId}) => {
   );
   const value = liveValue ?? stored.value;
 
-  const end = () => {
+  const end = useCallback(() => {
     touch.current?.end();
     touch.current = null;
-  };
+  }, []);
+  // A control may leave the screen under a finger, and must not go on holding its parameter.
+  useEffect(() => end, [end, trackId, paramId]);
 
   return {
     ...stored,

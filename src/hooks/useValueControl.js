@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {formatValue} from '../music/params/formatValue';
 import {nudge} from '../music/params/nudge';
 import {travelToValue, valueToTravel} from '../music/params/spec';
@@ -71,10 +71,6 @@ const useValueControl = ({
     setHeld(false);
     onEnd?.();
   };
-
-  // A control may leave the screen under a finger, and must not go on holding its parameter.
-  const abandon = useEffectEvent(() => release({mayBeTap: false}));
-  useEffect(() => () => abandon(), []);
 
   const set = nextValue => {
     release({mayBeTap: false});

@@ -10,7 +10,7 @@ const fixed = (value, decimals) => {
   return value < 0 && Number(digits) > 0 ? MINUS + digits : digits;
 };
 
-const signed = (value, decimals) => {
+export const signed = (value, decimals) => {
   const text = fixed(value, decimals);
   return Number(text) > 0 ? `+${text}` : text;
 };

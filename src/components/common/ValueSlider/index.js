@@ -8,11 +8,16 @@ import ValueSheet from '../ValueSheet';
 import styles from './style';
 
 /** A row of name, slider and value, which takes the props of `useValueControl`. */
-const ValueSlider = ({color = colors.amber, style, ...props}) => {
+const ValueSlider = ({
+  color = colors.amber,
+  nameWidth = 76,
+  style,
+  ...props
+}) => {
   const control = useValueControl(props);
   return (
     <View style={[styles.row, style]}>
-      <Label variant="body" lines={1} style={styles.name}>
+      <Label lines={2} style={{width: nameWidth}}>
         {control.label}
       </Label>
       <View style={styles.track} {...control.accessibility}>

@@ -3,7 +3,6 @@ import {TOUCH_SIZE, spacing} from '../../../theme';
 
 export default StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  name: {minWidth: 64, maxWidth: '35%', paddingRight: spacing.xs},
   track: {flex: 1},
   slider: {height: TOUCH_SIZE},
   value: {
