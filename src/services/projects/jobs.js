@@ -1,3 +1,44 @@
+import {selectSettings, selectSong} from '../../stores/selector';
+import {launchFinished} from '../../stores/slices/saving';
 import {stopAll} from '../../utils/stopAll';
+import {watchStore} from '../../utils/watchStore';
+import {Files} from '../Files';
+import {sweepTempFolders} from '../Files/tempFolder';
+import {openProject} from '.';
+import {documentIn, folderOf} from './folder';
+import {currentSaver, dropSession} from './session';
+import {sweepAbandonedProjects} from './tidy';
 
-export const startProjectJobs = () => stopAll();
+const selectAutosave = state => selectSettings(state).autosave;
+
+const reopenLastProject = async ({dispatch, getState}) => {
+  const {autosave, lastProjectId} = selectSettings(getState());
+  if (
+    autosave &&
+    lastProjectId &&
+    (await Files.stat(documentIn(folderOf(lastProjectId))))
+  ) {
+    await dispatch(openProject(lastProjectId));
+  }
+};
+
+const launch = async store => {
+  await Promise.allSettled([reopenLastProject(store)]);
+  store.dispatch(launchFinished());
+  await Promise.allSettled([sweepTempFolders(), sweepAbandonedProjects()]);
+};
+
+export const startProjectJobs = store => {
+  const updateSaver = () => currentSaver()?.update();
+  launch(store);
+  return stopAll(
+    watchStore(store, selectSong, updateSaver),
+    watchStore(store, selectAutosave, updateSaver),
+    Files.on('leaving', () => {
+      if (selectAutosave(store.getState())) {
+        currentSaver()?.hurry();
+      }
+    }),
+    dropSession,
+  );
+};

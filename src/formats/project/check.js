@@ -1,0 +1,131 @@
+import {get, truncate} from 'lodash-es';
+import {Refusal} from '../../music/Refusal';
+import {bareSong} from '../../music/song/newSong';
+import {FORMAT_VERSION, LIST_NAMES, documentSchema} from './schema';
+
+/** A document that no version of the app could have meant. An earlier one may stand in for it. */
+export class DamagedDocument extends Refusal {
+  constructor(cause) {
+    super(`The project file is damaged: ${cause}.`);
+  }
+}
+
+const KINDS = {
+  int: 'a whole number',
+  number: 'a number',
+  string: 'text',
+  boolean: 'true or false',
+  array: 'a list',
+};
+
+const quoted = value => truncate(JSON.stringify(value), {length: 60});
+
+const ruleOf = issue => {
+  const be = ['string', 'array'].includes(issue.origin)
+    ? 'have a length of'
+    : 'be';
+  switch (issue.code) {
+    case 'invalid_type':
+      return `must be ${KINDS[issue.expected] ?? 'an object'}`;
+    case 'too_big':
+      return `must ${be} at most ${issue.maximum}`;
+    case 'too_small':
+      return `must ${be} ${issue.inclusive ? 'at least' : 'above'} ${issue.minimum}`;
+    case 'invalid_value':
+      return `must be ${issue.values.map(quoted).join(' or ')}`;
+    default:
+      return issue.message;
+  }
+};
+
+const checkFields = content => {
+  const [issue] = documentSchema.safeParse(content).error?.issues ?? [];
+  if (issue) {
+    const place = issue.path
+      .map(step => (typeof step === 'number' ? `[${step}]` : `.${step}`))
+      .join('')
+      .slice(1);
+    const value = place ? get(content, issue.path) : content;
+    throw new DamagedDocument(
+      value === undefined
+        ? `${place} is missing`
+        : `${place || 'it'} is ${quoted(value)}, but ${ruleOf(issue)}`,
+    );
+  }
+};
+
+/** The ids in a list. A note's id need only differ from the others in its pattern. */
+const idsOf = (records, listName) => {
+  const ids = new Set();
+  for (const {id, patternId} of records) {
+    const key = listName === 'notes' ? `${patternId}\n${id}` : id;
+    if (ids.has(key)) {
+      throw new DamagedDocument(`two ${listName} have the id ${quoted(id)}`);
+    }
+    ids.add(key);
+  }
+  return ids;
+};
+
+/** For each list, the fields that point into another. */
+const LINKS = {
+  tracks: {kitId: 'kits'},
+  patterns: {trackId: 'tracks'},
+  notes: {patternId: 'patterns'},
+  clips: {trackId: 'tracks', patternId: 'patterns', audioFileId: 'audioFiles'},
+  automationLanes: {trackId: 'tracks or buses', patternId: 'patterns'},
+  pluginSlots: {trackId: 'tracks or buses'},
+};
+
+const checkLinks = content => {
+  const ids = Object.fromEntries(
+    LIST_NAMES.map(name => [name, idsOf(content[name], name)]),
+  );
+  const unlistedBuses = Object.values(bareSong().buses).filter(
+    bus => !ids.buses.has(bus.id),
+  );
+  ids['tracks or buses'] = idsOf(
+    [...content.tracks, ...content.buses, ...unlistedBuses],
+    'tracks or buses',
+  );
+  const check = (records, place, links) =>
+    Object.entries(links).forEach(([field, target]) =>
+      records.forEach(({[field]: id}, index) => {
+        if (typeof id === 'string' && !ids[target].has(id)) {
+          throw new DamagedDocument(
+            `${place}[${index}].${field} is ${quoted(id)}, which is not among the ${target}`,
+          );
+        }
+      }),
+    );
+  Object.entries(LINKS).forEach(([name, links]) =>
+    check(content[name], name, links),
+  );
+  content.kits.forEach(({pads = []}, index) =>
+    check(pads, `kits[${index}].pads`, {sampleId: 'samples'}),
+  );
+  const emptyClip = content.clips.findIndex(
+    clip => !clip.patternId && !clip.audioFileId,
+  );
+  if (emptyClip >= 0) {
+    throw new DamagedDocument(
+      `clips[${emptyClip}] has neither a patternId nor an audioFileId`,
+    );
+  }
+};
+
+/** Gives the parsed document with all its lists, or throws a refusal that names the cause. */
+export const checkDocument = parsed => {
+  if (parsed?.formatVersion > FORMAT_VERSION) {
+    throw new Refusal(
+      `This project is in format ${Number(parsed.formatVersion)}, from a newer Kilnbeat. Update the app to open it.`,
+    );
+  }
+  checkFields(parsed);
+  const content = {
+    ...Object.fromEntries(LIST_NAMES.map(name => [name, []])),
+    ...parsed,
+  };
+  checkLinks(content);
+  return content;
+};

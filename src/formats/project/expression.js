@@ -1,0 +1,30 @@
+import {range} from 'lodash-es';
+
+const DIMENSIONS = ['bend', 'pressure', 'slide'];
+
+const valueAlong = (values, share) => {
+  const place = share * (values.length - 1);
+  const before = values[Math.floor(place)];
+  return before + (values[Math.ceil(place)] - before) * (place % 1);
+};
+
+/** A note's expression with lists of one length. Values with no ticks spread evenly over it. */
+export const timedExpression = ({mpe, durationTicks}) => {
+  const length = Math.max(...DIMENSIONS.map(name => mpe[name]?.length ?? 0));
+  if (length === 0) {
+    return null;
+  }
+  const shares = range(length).map(index => index / Math.max(length - 1, 1));
+  const stretched = (values = []) =>
+    values.length === length
+      ? values
+      : shares.map(share => (values.length ? valueAlong(values, share) : 0));
+  return {
+    ...mpe,
+    ticks:
+      mpe.ticks?.length === length
+        ? mpe.ticks
+        : shares.map(share => Math.round(share * durationTicks)),
+    ...Object.fromEntries(DIMENSIONS.map(name => [name, stretched(mpe[name])])),
+  };
+};

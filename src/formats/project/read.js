@@ -1,0 +1,143 @@
+import {groupBy, isEmpty, keyBy, mapValues, omit} from 'lodash-es';
+import {bareSong} from '../../music/song/newSong';
+import {clipEndTick, clipStartTick} from '../../music/song/queries';
+import {
+  MASTER_ID,
+  SOURCE_POSITION,
+  TRACK_COLORS,
+  makeBus,
+  makeClip,
+  makeKit,
+  makeLane,
+  makeMidiMapping,
+  makeNote,
+  makePad,
+  makePattern,
+  makeSample,
+  makeSlot,
+  makeTrack,
+} from '../../music/song/records';
+import {settle} from '../../music/song/settle';
+import {DamagedDocument, checkDocument} from './check';
+import {timedExpression} from './expression';
+import {plainUri} from './fileUri';
+import {withInstruments} from './instruments';
+import {LIST_NAMES} from './schema';
+
+const NO_DATE = new Date(0).toISOString();
+
+const sorted = (records, field) =>
+  [...records].sort((a, b) => a[field] - b[field]);
+
+const sortedGroups = (records, ownerField, orderField) =>
+  mapValues(groupBy(records, ownerField), group => sorted(group, orderField));
+
+const readProject = ({tempoChanges = [], markers = [], ...fields}) => ({
+  createdAt: NO_DATE,
+  modifiedAt: NO_DATE,
+  // A range that the document gives is kept until it says that the loop follows the song.
+  loopFollowsSong: !(fields.loopEndBar > (fields.loopStartBar ?? 0)),
+  ...fields,
+  tempoChanges: sorted(tempoChanges, 'tick'),
+  markers: sorted(markers, 'bar'),
+});
+
+/** Screens shade colours, which takes six hex digits. */
+const readColor = (color = '', index) => {
+  const long = color.replace(/^#(\w)(\w)(\w)$/, '#$1$1$2$2$3$3');
+  return /^#[\da-f]{6}$/i.test(long)
+    ? long
+    : TRACK_COLORS[index % TRACK_COLORS.length];
+};
+
+const stripFields = (fields, index) => ({
+  order: index,
+  ...fields,
+  color: readColor(fields.color, index),
+});
+
+const readNote = fields => {
+  const note = makeNote(fields);
+  note.durationTicks ||= 1;
+  note.mpe &&= timedExpression(note);
+  return note;
+};
+
+const readKit = ({pads = [], ...fields}) =>
+  makeKit({...fields, pads: sorted(pads.map(makePad), 'index')});
+
+const readLane = ({points = [], ...fields}) =>
+  makeLane({...fields, points: sorted(points, 'tick')});
+
+const withPlainUri = fields => ({...fields, fileUri: plainUri(fields.fileUri)});
+
+/** Of two clips that overlap, the one that starts later cuts the other short. */
+const withoutOverlaps = (clips, project) =>
+  clips.flatMap((clip, index) => {
+    const next = clips[index + 1];
+    if (!next || clipEndTick(clip, project) <= clipStartTick(next, project)) {
+      return clip;
+    }
+    const lengthBars = next.startBar - clip.startBar;
+    return lengthBars > 0 ? {...clip, lengthBars} : [];
+  });
+
+const songOf = content => {
+  const bare = bareSong(readProject(content.project));
+  const {project} = bare;
+  const tracks = content.tracks.map((fields, index) =>
+    makeTrack({projectId: project.id, ...stripFields(fields, index)}),
+  );
+  const unlistedReturnSlots = Object.values(bare.slots)
+    .flat()
+    .filter(({trackId}) =>
+      content.pluginSlots.every(
+        slot => slot.trackId !== trackId || slot.position !== SOURCE_POSITION,
+      ),
+    );
+  const unknownFields = omit(content, 'formatVersion', 'project', LIST_NAMES);
+  return {
+    ...bare,
+    ...(isEmpty(unknownFields) ? {} : {unknownFields}),
+    tracks: keyBy(tracks, 'id'),
+    buses: {
+      ...bare.buses,
+      ...keyBy(content.buses.map(stripFields).map(makeBus), 'id'),
+    },
+    patterns: keyBy(content.patterns.map(makePattern), 'id'),
+    kits: keyBy(content.kits.map(readKit), 'id'),
+    samples: keyBy(content.samples.map(withPlainUri).map(makeSample), 'id'),
+    audioFiles: keyBy(content.audioFiles.map(withPlainUri), 'id'),
+    notes: sortedGroups(content.notes.map(readNote), 'patternId', 'startTick'),
+    clips: mapValues(
+      sortedGroups(content.clips.map(makeClip), 'trackId', 'startBar'),
+      clips => withoutOverlaps(clips, project),
+    ),
+    lanes: groupBy(content.automationLanes.map(readLane), 'trackId'),
+    slots: sortedGroups(
+      [...unlistedReturnSlots, ...content.pluginSlots.map(makeSlot)],
+      'trackId',
+      'position',
+    ),
+    midiMappings: content.midiMappings.map(fields =>
+      makeMidiMapping({trackId: tracks[0]?.id ?? MASTER_ID, ...fields}),
+    ),
+  };
+};
+
+const parseJson = text => {
+  if (text === null || text.includes('\0')) {
+    throw new DamagedDocument('it is not UTF-8 text');
+  }
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new DamagedDocument(
+      text === '' ? 'it is empty' : `it is not valid JSON (${error.message})`,
+    );
+  }
+};
+
+/** The song in the text of a project.json; null stands for a file that is not UTF-8. */
+export const readDocument = text =>
+  settle(withInstruments(songOf(checkDocument(parseJson(text)))));

@@ -1,0 +1,91 @@
+/** What users do with projects. Each thunk shows its own failure, and gives whether it worked. */
+import {projectRenamed} from '../../stores/edits/project';
+import {selectSong} from '../../stores/selector';
+import {selectOpenProjectId} from '../../stores/selectors/saving';
+import {notifyFailure} from '../notices';
+import {runTask} from '../tasks';
+import {readSong} from './folder';
+import {beginSession, closeProject} from './session';
+import {
+  addCopy,
+  addProject,
+  latestSong,
+  removeProject,
+  renameStored,
+} from './shelf';
+import {versionFolder} from './versions';
+
+export {closeProject, saveProject} from './session';
+export {listProjects, onProjectsChange} from './summaries';
+export {listVersions} from './versions';
+
+const attempt = async (failureTitle, work) => {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    notifyFailure(failureTitle, error);
+    return false;
+  }
+};
+
+let isOpening = false;
+
+/** Opens the project whose id `findId()` gives. A second tap meanwhile does nothing. */
+const open = (failureTitle, findId) => async dispatch => {
+  if (isOpening) {
+    return false;
+  }
+  isOpening = true;
+  const isOpen =
+    (await dispatch(closeProject())) &&
+    (await attempt(failureTitle, async () =>
+      dispatch(beginSession(await findId())),
+    ));
+  isOpening = false;
+  return isOpen;
+};
+
+export const openProject = projectId =>
+  open('Could not open the project', () => projectId);
+
+/** Makes a project and opens it. See `addProject` for `name` and `build`. */
+export const createProject = (options = {}) =>
+  open('Could not make the project', () => addProject(options));
+
+export const renameProject = (projectId, name) => async (dispatch, getState) =>
+  projectId === selectOpenProjectId(getState())
+    ? dispatch(projectRenamed({name})) !== null
+    : attempt('Could not rename the project', () =>
+        renameStored(projectId, name),
+      );
+
+const copyTask = (projectId, findSong) =>
+  runTask(
+    {title: 'Copying the project', failureTitle: 'Could not copy the project'},
+    async task => addCopy(projectId, await findSong(), task),
+  );
+
+export const duplicateProject = projectId => async (dispatch, getState) => {
+  const isOpen = projectId === selectOpenProjectId(getState());
+  const copyId = await copyTask(projectId, () =>
+    isOpen ? selectSong(getState()) : latestSong(projectId),
+  );
+  return copyId !== null;
+};
+
+export const openVersionCopy = (projectId, version) => async dispatch => {
+  const copyId = await copyTask(projectId, () =>
+    readSong(versionFolder(projectId, version)),
+  );
+  return copyId !== null && dispatch(openProject(copyId));
+};
+
+export const deleteProject = projectId => async (dispatch, getState) => {
+  if (projectId === selectOpenProjectId(getState())) {
+    await dispatch(closeProject({discard: true}));
+  }
+  return attempt('Could not delete the project', () =>
+    removeProject(projectId),
+  );
+};

@@ -1,0 +1,24 @@
+import {isEmpty, omitBy} from 'lodash-es';
+import {readDocument} from '../../src/formats/project/read';
+import {createDocumentWriter} from '../../src/formats/project/write';
+import {settle} from '../../src/music/song/settle';
+
+export const documentText = song => [...createDocumentWriter()(song)].join('');
+
+/** A song without the differences that no document holds: empty lists, and zero's sign. */
+export const asStored = song =>
+  JSON.parse(
+    JSON.stringify({
+      ...song,
+      notes: omitBy(song.notes, isEmpty),
+      clips: omitBy(song.clips, isEmpty),
+      lanes: omitBy(song.lanes, isEmpty),
+      slots: omitBy(song.slots, isEmpty),
+    }),
+  );
+
+/** Fails unless the song, once saved, passes the checks of opening and comes back the same. */
+export const expectToReopen = song =>
+  expect(asStored(readDocument(documentText(song)))).toEqual(
+    asStored(settle(song)),
+  );
