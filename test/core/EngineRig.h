@@ -30,8 +30,9 @@ class EngineRig {
     uint32_t strip, instrument;
   };
 
-  explicit EngineRig(double rateHz = 48'000, int bufferFrames = 128, UnitSource* units = nullptr)
-      : engine(rateHz, units), rateHz_(rateHz), bufferFrames_(bufferFrames) {
+  explicit EngineRig(double rateHz = 48'000, int bufferFrames = 128, UnitSource* units = nullptr,
+                     OutsideClock* clock = nullptr)
+      : engine(rateHz, units, clock), rateHz_(rateHz), bufferFrames_(bufferFrames) {
     send(wire::SetStrip{.node = kMaster, .outputOn = true}, wire::SetOrder{order_});
   }
 

@@ -9,7 +9,8 @@
 namespace kb {
 
 struct Engine::Parts {
-  Parts(double sampleRateHz, UnitSource*) : context(sampleRateHz) {}
+  Parts(double sampleRateHz, UnitSource*, OutsideClock* clock)
+      : context(sampleRateHz), sequencer(context, mixer, clock) {}
 
   // The mixer comes last, since the others hand it devices.
   template <class Visit>
@@ -44,23 +45,25 @@ struct Engine::Parts {
     sequencer.addMetronome(block);
     sampling.addAudition(block);
     context.frame += kBlockFrames;
+    activity = {transport.playing, block.sounding};
   }
 
   EngineContext context;
   Mixer mixer{context};
   BuiltInDevices builtIns{context, mixer};
   Sampling sampling{context, mixer};
-  Sequencer sequencer{context, mixer};
+  Sequencer sequencer;
   Meters meters{context, mixer};
   Capture capture{context, mixer, meters};
 
   wire::Batch reports, requests;
   Signal block, gatheredInput;
+  Activity activity;
   int usedFrames = kBlockFrames;  // Of `block`.
 };
 
-Engine::Engine(double sampleRateHz, UnitSource* units)
-    : parts_(std::make_unique<Parts>(sampleRateHz, units)) {}
+Engine::Engine(double sampleRateHz, UnitSource* units, OutsideClock* clock)
+    : parts_(std::make_unique<Parts>(sampleRateHz, units, clock)) {}
 
 Engine::~Engine() = default;
 
@@ -87,7 +90,7 @@ Engine::Mail Engine::poll() {
   return {parts.reports.cells(), parts.requests.cells()};
 }
 
-void Engine::render(const DeviceBuffer& buffer) noexcept {
+Engine::Activity Engine::render(const DeviceBuffer& buffer) noexcept {
   Parts& parts = *parts_;
   for (int done = 0; done < buffer.frames;) {
     if (parts.usedFrames == kBlockFrames) {
@@ -111,6 +114,7 @@ void Engine::render(const DeviceBuffer& buffer) noexcept {
     parts.usedFrames += frames;
     done += frames;
   }
+  return parts.activity;
 }
 
 void Engine::renderOffline(int blocks) {

@@ -6,6 +6,7 @@
 
 namespace kb {
 
+class OutsideClock;
 class UnitSource;
 
 // One buffer of the audio device, of any length.
@@ -21,7 +22,7 @@ struct DeviceBuffer {
 class Engine {
  public:
   // `units` is where third-party plug-ins come from; with none, each counts as missing.
-  explicit Engine(double sampleRateHz, UnitSource* units = nullptr);
+  explicit Engine(double sampleRateHz, UnitSource* units = nullptr, OutsideClock* clock = nullptr);
   ~Engine();
 
   // Control thread. The messages of one batch take effect together.
@@ -35,7 +36,10 @@ class Engine {
   Mail poll();
 
   // Audio thread.
-  void render(const DeviceBuffer& buffer) noexcept;
+  struct Activity {
+    bool playing = false, sounded = false;
+  };
+  Activity render(const DeviceBuffer& buffer) noexcept;
 
   // Both roles at once: renders with no speaker, for `BeginCapture` to collect.
   void renderOffline(int blocks);
