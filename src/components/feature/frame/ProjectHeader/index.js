@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Share from 'lucide-react-native/icons/share';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import useLayout from '../../../../hooks/useLayout';
+import useSaving from '../../../../hooks/useSaving';
+import useSheet from '../../../../hooks/useSheet';
+import useShortcuts from '../../../../hooks/useShortcuts';
+import useUndo from '../../../../hooks/useUndo';
+import {Route} from '../../../../navigator/config/routeName';
+import {closeProject} from '../../../../services/projects';
+import IconButton from '../../../common/IconButton';
+import ScreenTitle from '../../../common/ScreenTitle';
+import ProjectMenu from '../ProjectMenu';
+import TrackPicker from '../TrackPicker';
+import TransportBar from '../TransportBar';
+import UnsavedSheet from '../UnsavedSheet';
+import styles from './style';
+
+/**
+ * With no `subtitle` it shows the save state. `menuItems` go first in the More menu, and with
+ * `picksTrack` the title opens a list of the tracks.
+ */
+const ProjectHeader = ({title, subtitle, menuItems = [], picksTrack}) => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {isWide, isTablet} = useLayout();
+  const {canUndo, canRedo, undo, redo} = useUndo();
+  const {statusName, needsSaving, save} = useSaving();
+  const sheet = useSheet();
+  useShortcuts({
+    'mod+z': undo,
+    'mod+shift+z': redo,
+    'mod+y': redo,
+    'mod+s': save,
+  });
+
+  const goBack = async () => {
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else if (!(await dispatch(closeProject()))) {
+      sheet.open('unsaved');
+    }
+  };
+
+  return (
+    <View style={[styles.header, isTablet && styles.tabletHeader]}>
+      <ScreenTitle
+        title={title}
+        subtitle={[(needsSaving || !subtitle) && statusName, subtitle]
+          .filter(Boolean)
+          .join(' · ')}
+        picker={
+          picksTrack && {
+            label: `${title}, choose a track`,
+            onPress: () => sheet.open('tracks'),
+          }
+        }
+        onBack={goBack}
+      />
+      {isWide && (
+        <TransportBar
+          style={isTablet ? styles.tabletTransport : styles.transport}
+        />
+      )}
+      <View style={[styles.actions, isTablet && styles.tabletActions]}>
+        <IconButton
+          icon={Undo2}
+          label="Undo"
+          disabled={!canUndo}
+          onPress={undo}
+        />
+        <IconButton
+          icon={Redo2}
+          label="Redo"
+          disabled={!canRedo}
+          onPress={redo}
+        />
+        {isTablet && (
+          <IconButton
+            icon={Share}
+            label="Export"
+            onPress={() => navigation.navigate(Route.syncExport)}
+          />
+        )}
+        <IconButton
+          icon={Ellipsis}
+          label="More"
+          onPress={() => sheet.open('more')}
+        />
+      </View>
+      {sheet.name === 'more' && (
+        <ProjectMenu items={menuItems} onClose={sheet.close} />
+      )}
+      {sheet.name === 'tracks' && <TrackPicker onClose={sheet.close} />}
+      {sheet.name === 'unsaved' && <UnsavedSheet onClose={sheet.close} />}
+    </View>
+  );
+};
+
+export default ProjectHeader;

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import Cable from 'lucide-react-native/icons/cable';
+import Mic from 'lucide-react-native/icons/mic';
+import Save from 'lucide-react-native/icons/save';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import {useSelector} from 'react-redux';
+import useSaving from '../../../../hooks/useSaving';
+import {Route} from '../../../../navigator/config/routeName';
+import {selectProject} from '../../../../stores/selector';
+import {colors} from '../../../../theme';
+import MenuSheet from '../../../common/MenuSheet';
+
+/** A screen's own `items`, then what can be reached from anywhere in a project. */
+const ProjectMenu = ({items, onClose}) => {
+  const navigation = useNavigation();
+  const name = useSelector(state => selectProject(state).name);
+  const {needsSaving, save} = useSaving();
+  const goTo = route => () => navigation.navigate(route);
+  return (
+    <MenuSheet
+      title="More"
+      subtitle={name}
+      onClose={onClose}
+      items={[
+        needsSaving && {
+          label: 'Save',
+          icon: Save,
+          color: colors.good,
+          onPress: save,
+        },
+        ...items,
+        {
+          label: 'Sync & Export',
+          icon: Share,
+          color: colors.teal,
+          onPress: goTo(Route.syncExport),
+        },
+        {
+          label: 'Record a sample',
+          icon: Mic,
+          color: colors.coral,
+          onPress: goTo(Route.sampleRecorder),
+        },
+        {
+          label: 'MIDI Settings',
+          icon: Cable,
+          color: colors.violet,
+          onPress: goTo(Route.midiSettings),
+        },
+        {
+          label: 'Settings',
+          icon: Settings,
+          color: colors.sky,
+          onPress: goTo(Route.settings),
+        },
+      ]}
+    />
+  );
+};
+
+export default ProjectMenu;

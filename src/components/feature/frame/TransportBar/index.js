@@ -1,0 +1,113 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Metronome from 'lucide-react-native/icons/metronome';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Square from 'lucide-react-native/icons/square';
+import {memo} from 'react';
+import {View} from 'react-native';
+import useSheet from '../../../../hooks/useSheet';
+import useShortcuts from '../../../../hooks/useShortcuts';
+import useTransport from '../../../../hooks/useTransport';
+import useTransportBar from '../../../../hooks/useTransportBar';
+import {colors, radii} from '../../../../theme';
+import AccentFill from '../../../common/AccentFill';
+import Label from '../../../common/Label';
+import LiveLabel from '../../../common/LiveLabel';
+import Touchable from '../../../common/Touchable';
+import {pressedState} from '../../../common/Touchable/pressedState';
+import TempoSheet from '../../timing/TempoSheet';
+import styles from './style';
+
+const Key = ({
+  icon: Icon,
+  size = 21,
+  color = colors.onAccent,
+  solid,
+  isOn,
+  face = isOn && styles.on,
+  ...props
+}) => (
+  <Touchable style={styles.key} {...pressedState(isOn)} {...props}>
+    <View style={[styles.face, face]}>
+      <Icon size={size} color={color} fill={solid ? color : 'none'} />
+    </View>
+  </Touchable>
+);
+
+const RECORDING = {
+  icon: Circle,
+  size: 16,
+  solid: true,
+  color: colors.over,
+  face: styles.recording,
+};
+
+const TransportBar = ({style}) => {
+  const {playing, recording, togglePlay, stop, toggleRecord} = useTransport();
+  const bar = useTransportBar();
+  const sheet = useSheet();
+  useShortcuts({
+    space: togglePlay,
+    'shift+space': stop,
+    r: toggleRecord,
+    l: bar.toggleLoop,
+    k: bar.toggleMetronome,
+  });
+
+  return (
+    <View role="toolbar" aria-label="Transport" style={[styles.bar, style]}>
+      <AccentFill radius={radii.bar} />
+      <Key
+        solid
+        icon={playing ? Pause : Play}
+        size={18}
+        label={playing ? 'Pause' : 'Play'}
+        color={colors.selectedText}
+        face={styles.play}
+        onPress={togglePlay}
+      />
+      <Key solid icon={Square} size={17} label="Stop" onPress={stop} />
+      <Key
+        icon={CircleDot}
+        label="Record"
+        isOn={recording}
+        onPress={toggleRecord}
+        {...(recording && RECORDING)}
+      />
+      <LiveLabel
+        role="timer"
+        aria-label="Position"
+        watch={bar.watchPosition}
+        style={styles.position}
+      />
+      <Touchable
+        label="Tempo and time signature"
+        style={styles.timing}
+        onPress={() => sheet.open('tempo')}>
+        <LiveLabel watch={bar.watchTempo} style={styles.tempo} />
+        <Label style={styles.meter}>
+          {bar.isTempoShared ? `Sync · ${bar.meterName}` : bar.meterName}
+        </Label>
+      </Touchable>
+      <Key
+        icon={Repeat}
+        size={19}
+        label="Loop"
+        isOn={bar.loopOn}
+        onPress={bar.toggleLoop}
+      />
+      <Key
+        icon={Metronome}
+        size={19}
+        label="Metronome"
+        isOn={bar.metronomeOn}
+        onPress={bar.toggleMetronome}
+      />
+      {sheet.name && <TempoSheet onClose={sheet.close} />}
+    </View>
+  );
+};
+
+export default memo(TransportBar);

@@ -1,0 +1,49 @@
+import {round} from 'lodash-es';
+import {useCallback} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {formatPosition} from '../music/formatPosition';
+import {tempoAtTick} from '../music/time';
+import {heardPosition, onPosition} from '../services/transport';
+import {loopToggled} from '../stores/edits/timing';
+import {selectProject, selectSettings} from '../stores/selector';
+import {settingsChanged} from '../stores/slices/settings';
+
+const showPositions = describe => show => {
+  const update = position => show(describe(position));
+  update(heardPosition());
+  return onPosition(update);
+};
+
+/** What the transport bar shows beside its play buttons. The two watchers are for a LiveLabel. */
+const useTransportBar = () => {
+  const dispatch = useDispatch();
+  const project = useSelector(selectProject);
+  const sharedTempo = useSelector(state => state.transport.sharedTempo);
+  const metronomeOn = useSelector(state => selectSettings(state).metronomeOn);
+  return {
+    meterName: `${project.timeSigNum}/${project.timeSigDen}`,
+    isTempoShared: sharedTempo !== null,
+    loopOn: project.loopOn,
+    metronomeOn,
+    toggleLoop: () => dispatch(loopToggled()),
+    toggleMetronome: () =>
+      dispatch(settingsChanged({metronomeOn: !metronomeOn})),
+    watchPosition: useCallback(
+      show =>
+        showPositions(({tick, countingIn}) =>
+          countingIn ? 'Count' : formatPosition(Math.max(tick, 0), project),
+        )(show),
+      [project],
+    ),
+    watchTempo: useCallback(
+      show =>
+        showPositions(
+          ({tick}) =>
+            `${round(sharedTempo ?? tempoAtTick(tick, project), 1)} BPM`,
+        )(show),
+      [project, sharedTempo],
+    ),
+  };
+};
+
+export default useTransportBar;

@@ -1,0 +1,61 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Activity} from 'react';
+import {useSelector} from 'react-redux';
+import {selectFolder} from '../stores/selector';
+import {selectIsLaunching} from '../stores/selectors/saving';
+import {colors} from '../theme';
+import {ROUTES_WITHOUT_SONG, ROUTES_WITH_SONG} from './config/route';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: colors.screen},
+};
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // The transport and the dock stand still from screen to screen.
+  animation: 'none',
+  // Clips, notes, faders and keys reach the screen's edge, where a swipe back would take their drags.
+  gestureEnabled: false,
+};
+
+/** A covered screen keeps its state but drops its subscriptions, so it costs nothing while music plays. */
+const RestWhenCovered = ({children}) => (
+  <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>
+);
+
+const screenLayout = ({children}) => (
+  <RestWhenCovered>{children}</RestWhenCovered>
+);
+
+/** Each song gets a stack of its own, so no project screen outlives the song that it shows. */
+const Navigator = () => {
+  const folder = useSelector(selectFolder);
+  const isLaunching = useSelector(selectIsLaunching);
+  if (isLaunching) {
+    return null;
+  }
+  return (
+    <NavigationContainer
+      key={folder}
+      theme={THEME}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={screenLayout}>
+        {(folder ? ROUTES_WITH_SONG : ROUTES_WITHOUT_SONG).map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Navigator;

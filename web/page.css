@@ -1,0 +1,59 @@
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  src: url('@expo-google-fonts/bricolage-grotesque/700Bold/BricolageGrotesque_700Bold.ttf');
+}
+@font-face {
+  font-family: Inter-Regular;
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+body {
+  background: #0f0f11;
+  /* Pinches and long presses belong to the app's own gestures. */
+  touch-action: pan-x pan-y;
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+/* As on a phone, a drawing lies above the siblings that come before it. */
+svg {
+  position: relative;
+  flex-shrink: 0;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #403f3f transparent;
+}
+
+:focus-visible {
+  outline: 2px solid #ffd5a9;
+  outline-offset: -2px;
+}

@@ -1,0 +1,93 @@
+import {transformAsync} from '@babel/core';
+import {cpSync, existsSync} from 'node:fs';
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import sirv from 'sirv';
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+const fromRoot = (...parts) =>
+  path.resolve(fileURLToPath(new URL('..', import.meta.url)), ...parts);
+
+const FACTORY = fromRoot('generated/factory');
+
+/** A module in the folder that KILNBEAT_NATIVE_DIR names takes the place of the browser's own. */
+const NATIVE_DIRS = [process.env.KILNBEAT_NATIVE_DIR, 'native/web'].filter(
+  Boolean,
+);
+
+const nativeModules = {
+  name: 'kilnbeat:native-modules',
+  enforce: 'pre',
+  resolveId: {
+    filter: {id: /^@native\//},
+    handler(id) {
+      const found = NATIVE_DIRS.map(dir =>
+        fromRoot(dir, id.replace('@native/', '')),
+      ).find(place => existsSync(place) || existsSync(`${place}.js`));
+      return found && this.resolve(found);
+    },
+  },
+};
+
+const factorySounds = {
+  name: 'kilnbeat:factory-sounds',
+  configureServer: server => {
+    server.middlewares.use('/factory', sirv(FACTORY, {dev: true}));
+  },
+  writeBundle: ({dir}) =>
+    cpSync(FACTORY, path.join(dir, 'factory'), {recursive: true}),
+};
+
+/** Reanimated needs its Babel plugin in a browser too. Only files that can hold a worklet pay for it. */
+const worklets = {
+  name: 'kilnbeat:worklets',
+  transform: {
+    filter: {
+      id: {include: /\.js$/, exclude: /\/\.vite\//},
+      code: /['"](worklet|react-native-reanimated)['"]/,
+    },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {plugins: ['jsx']},
+        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+      }).then(result => ({code: result.code, map: result.map})),
+  },
+};
+
+export default defineConfig({
+  root: fromRoot('web'),
+  appType: 'mpa',
+  plugins: [
+    nativeModules,
+    rnw({
+      include:
+        /\/src\/(App|components|hooks|navigator|screens)\b.*\.js$|webUtils/,
+    }),
+    worklets,
+    factorySounds,
+  ],
+  optimizeDeps: {
+    // Bundled ahead, every icon added to the app would have all the libraries bundled again.
+    exclude: ['lucide-react-native'],
+    rolldownOptions: {plugins: [worklets]},
+  },
+  worker: {format: 'es'},
+  server: {
+    host: '127.0.0.1',
+    // Hosting plug-ins takes a SharedArrayBuffer, which only an isolated page may have.
+    headers: {
+      'Cross-Origin-Opener-Policy': 'same-origin',
+      'Cross-Origin-Embedder-Policy': 'require-corp',
+    },
+  },
+  build: {
+    outDir: fromRoot('dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+  },
+});
