@@ -19,9 +19,8 @@ export const afterPeak = (side, peak) => {
   if (levelDb < side.holdDb && side.heldReports < HOLD_REPORTS) {
     return {...side, levelDb, heldReports: side.heldReports + 1};
   }
-  return levelDb > FLOOR_DB
-    ? {levelDb, holdDb: levelDb, heldReports: 0}
-    : AT_REST;
+  const heldReports = peakDb >= levelDb ? 0 : HOLD_REPORTS;
+  return levelDb > FLOOR_DB ? {levelDb, holdDb: levelDb, heldReports} : AT_REST;
 };
 
 /** From 0 to 1, where 1 is full scale. The top decibels get the most room. */

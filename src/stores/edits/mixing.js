@@ -1,0 +1,9 @@
+import {withStripFields} from '../../music/song/change';
+import {defineEdit} from '../slices/song';
+
+export const stripMuted = defineEdit('stripMuted', (song, {stripId, mute}) =>
+  withStripFields(song, stripId, {mute}),
+);
+export const stripSoloed = defineEdit('stripSoloed', (song, {stripId, solo}) =>
+  withStripFields(song, stripId, {solo}),
+);
