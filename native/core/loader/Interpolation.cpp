@@ -1,6 +1,7 @@
 #include "loader/Interpolation.h"
 
 #include <cmath>
+#include <cstddef>
 #include <numbers>
 #include <vector>
 
@@ -61,7 +62,7 @@ void convolve(Sides from, double position, double step, std::array<float*, 2> to
     const int row = std::min(static_cast<int>(phase), kernel.phases - 1);
     const Vec4 blend = splat(static_cast<float>(phase - row));
     const float* weights = &kernel.weights[static_cast<size_t>(row) * taps];
-    const auto first = static_cast<ptrdiff_t>(whole) + 1 - taps / 2;
+    const auto first = static_cast<std::ptrdiff_t>(whole) + 1 - taps / 2;
 
     Vec4 left{}, right{};
     for (int tap = 0; tap < taps; tap += 8) {
@@ -90,7 +91,7 @@ void interpolate(Sides from, double position, double step, std::array<float*, 2>
                  int frames) noexcept {
   if (step == 1 && position == std::floor(position)) {
     for (int side = 0; side < 2; ++side) {
-      std::copy_n(from[side] + static_cast<ptrdiff_t>(position), frames, to[side]);
+      std::copy_n(from[side] + static_cast<std::ptrdiff_t>(position), frames, to[side]);
     }
   } else if (from[0] == from[1]) {
     loading::convolve<false>(from, position, step, to, frames);
