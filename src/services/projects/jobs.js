@@ -4,6 +4,7 @@ import {stopAll} from '../../utils/stopAll';
 import {watchStore} from '../../utils/watchStore';
 import {Files} from '../Files';
 import {sweepTempFolders} from '../Files/tempFolder';
+import {importFiles} from '../importing';
 import {openProject} from '.';
 import {documentIn, folderOf} from './folder';
 import {currentSaver, dropSession} from './session';
@@ -30,7 +31,7 @@ const launch = async store => {
 
 export const startProjectJobs = store => {
   const updateSaver = () => currentSaver()?.update();
-  launch(store);
+  const launched = launch(store);
   return stopAll(
     watchStore(store, selectSong, updateSaver),
     watchStore(store, selectAutosave, updateSaver),
@@ -39,6 +40,9 @@ export const startProjectJobs = store => {
         currentSaver()?.hurry();
       }
     }),
+    Files.on('received', files =>
+      launched.then(() => store.dispatch(importFiles(files))),
+    ),
     dropSession,
   );
 };

@@ -1,12 +1,15 @@
 import {fileUrisOf} from '../../formats/project/fileUri';
+import {FACTORY_SOUNDS} from '../../music/kits/factory';
 import {Files, UNFINISHED_SUFFIX} from '../Files';
 import {DOCUMENT_NAME, PROJECTS, documentIn, folderOf} from './folder';
 import {allVersions} from './versions';
 
-/** Only the app puts files in these, so it may take them out again. */
-const AUDIO_FOLDERS = ['audio', 'samples'];
+const NEW_ID = /[\da-f]{12}/;
+const FACTORY_NAMES = new Set(FACTORY_SOUNDS.map(({id}) => `${id}.wav`));
 
-const MADE_BY_THE_APP = /^[\da-f]{12}$/;
+/** A file that the user put in the folder is not the app's to clear. */
+const isOwnAudio = name =>
+  FACTORY_NAMES.has(name) || (NEW_ID.test(name) && name.endsWith('.wav'));
 
 /**
  * Clears the audio that neither `songs` nor any version needs, and what a kill left half written.
@@ -14,27 +17,16 @@ const MADE_BY_THE_APP = /^[\da-f]{12}$/;
  */
 export const tidyProject = async (projectId, songs) => {
   const folder = folderOf(projectId);
-  for (const name of await Files.list(folder)) {
-    if (name.endsWith(UNFINISHED_SUFFIX)) {
-      await Files.remove(`${folder}/${name}`);
-    }
-  }
   const versions = await allVersions(projectId);
-  if (versions.some(({fileUris}) => !fileUris)) {
-    return;
-  }
-  const needed = new Set(
-    [
-      ...songs.flatMap(fileUrisOf),
-      ...versions.flatMap(({fileUris}) => fileUris),
-    ].map(uri => uri.normalize().toLowerCase().split('/', 2).join('/')),
-  );
-  for (const audioFolder of AUDIO_FOLDERS) {
-    for (const name of await Files.list(`${folder}/${audioFolder}`)) {
-      const uri = `${audioFolder}/${name}`;
-      if (!needed.has(uri.normalize().toLowerCase())) {
-        await Files.remove(`${folder}/${uri}`);
-      }
+  const knowsEveryNeed = versions.every(({fileUris}) => fileUris);
+  const needed = new Set([
+    ...songs.flatMap(fileUrisOf),
+    ...versions.flatMap(({fileUris}) => fileUris),
+  ]);
+  for (const name of await Files.list(folder)) {
+    const isUnused = knowsEveryNeed && isOwnAudio(name) && !needed.has(name);
+    if (isUnused || name.endsWith(UNFINISHED_SUFFIX)) {
+      await Files.remove(`${folder}/${name}`);
     }
   }
 };
@@ -47,9 +39,7 @@ const isAbandoned = async folder =>
 /** Clears the folders of projects that were killed before their first document was written. */
 export const sweepAbandonedProjects = async () => {
   const ids = await Files.list(PROJECTS);
-  for (const folder of ids
-    .filter(id => MADE_BY_THE_APP.test(id))
-    .map(folderOf)) {
+  for (const folder of ids.filter(id => NEW_ID.test(id)).map(folderOf)) {
     if (!(await Files.stat(documentIn(folder))) && (await Files.lock(folder))) {
       if (await isAbandoned(folder)) {
         await Files.remove(folder);

@@ -1,0 +1,46 @@
+import {groupBy} from 'lodash-es';
+import {Cc, MPE_BEND_SEMIS} from './constants';
+
+const SLIDE_KEY = `cc${Cc.slide}`;
+
+const addPoint = (mpe, tick, state) => {
+  const at = mpe.ticks.length - (mpe.ticks.at(-1) === tick ? 1 : 0);
+  mpe.ticks[at] = tick;
+  mpe.bend[at] = state.bend * state.bendSemis;
+  mpe.pressure[at] = state.pressure / 127;
+  mpe.slide[at] = state[SLIDE_KEY] / 127;
+};
+
+const isAtRest = ({bend, pressure, slide}) =>
+  [bend, pressure, slide].every(values => values.every(value => value === 0));
+
+/** Gives each note of an MPE part the bend, pressure and slide of its own channel. */
+export const withExpression = (notes, controls) => {
+  const controlsByChannel = groupBy(controls, 'channel');
+  const expressions = new Map();
+  for (const [channel, played] of Object.entries(groupBy(notes, 'channel'))) {
+    const moves = controlsByChannel[channel] ?? [];
+    const state = {
+      bend: 0,
+      bendSemis: MPE_BEND_SEMIS,
+      pressure: 0,
+      [SLIDE_KEY]: 0,
+    };
+    let next = 0;
+    played.forEach((note, index) => {
+      const {startTick, durationTicks} = note;
+      const untilTick = Math.min(
+        startTick + durationTicks,
+        played[index + 1]?.startTick ?? Infinity,
+      );
+      const mpe = {ticks: [], bend: [], pressure: [], slide: []};
+      addPoint(mpe, 0, state);
+      for (; moves[next]?.tick < untilTick; next++) {
+        state[moves[next].key] = moves[next].value;
+        addPoint(mpe, Math.max(moves[next].tick - startTick, 0), state);
+      }
+      expressions.set(note, isAtRest(mpe) ? null : mpe);
+    });
+  }
+  return notes.map(note => ({...note, mpe: expressions.get(note)}));
+};

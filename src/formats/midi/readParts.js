@@ -1,0 +1,91 @@
+import {groupBy, maxBy, sortBy} from 'lodash-es';
+import {MAX_TRACKS} from '../../music/limits';
+import {Refusal} from '../../music/Refusal';
+import {DRUM_CHANNEL} from './constants';
+import {readControls} from './readControls';
+import {withExpression} from './readExpression';
+
+/** Format 0 holds the whole band in one track. Elsewhere only drums need a track of their own. */
+const splitNotes = ({notes, mpeManagerChannel}, isWholeBand) =>
+  Object.values(
+    groupBy(notes, ({channel}) => {
+      const standsAlone = isWholeBand || channel === DRUM_CHANNEL;
+      return standsAlone && mpeManagerChannel === null ? channel : 0;
+    }),
+  );
+
+const busiestChannel = notes =>
+  maxBy(Object.values(groupBy(notes, 'channel')), 'length')[0].channel;
+
+const programIn = controls =>
+  controls.find(({key}) => key === 'program')?.value;
+
+/**
+ * A channel's controls may lie on another track: a set-up or pedal track, or a piano's other hand.
+ * But some programs put every part on one channel, so a track with notes lends its controls only
+ * if it names the instrument that both play.
+ */
+const controlsFor = (track, channel, tracks) => {
+  const on = other => other.controlsByChannel[channel] ?? [];
+  const own = on(track);
+  const ownProgram = programIn(own);
+  const lends = other => {
+    const program = programIn(on(other));
+    return (
+      other.notes.length === 0 ||
+      (program !== undefined && program === (ownProgram ?? program))
+    );
+  };
+  const ownKeys = new Set(
+    own
+      .filter(({key, value}) => key !== 'cc64' || value > 0)
+      .map(({key}) => key),
+  );
+  const lent = tracks
+    .filter(other => other !== track && other.port === track.port)
+    .filter(lends)
+    .flatMap(on)
+    .filter(({key}) => !ownKeys.has(key));
+  return sortBy([...lent, ...own], 'tick');
+};
+
+/** The parts that become tracks: `{name, isDrums, notes}` with all that `readControls` gives. */
+export const readParts = (file, toTick) => {
+  const tracks = file.tracks.map(track => ({
+    ...track,
+    controlsByChannel: groupBy(
+      track.controls.map(control => ({...control, tick: toTick(control.tick)})),
+      'channel',
+    ),
+  }));
+  const isWholeBand = file.format === 0;
+  const groups = tracks.flatMap(track =>
+    splitNotes(track, isWholeBand).map(played => ({track, played})),
+  );
+  if (groups.length > MAX_TRACKS) {
+    throw new Refusal(`A song holds at most ${MAX_TRACKS} tracks.`);
+  }
+
+  return groups.map(({track, played}) => {
+    const isMpe = track.mpeManagerChannel !== null;
+    const channel = track.mpeManagerChannel ?? busiestChannel(played);
+    const notes = played.map(note => ({
+      startTick: toTick(note.startTick),
+      durationTicks: toTick(note.endTick) - toTick(note.startTick) || 1,
+      pitch: note.pitch,
+      velocity: note.velocity,
+      channel: note.channel,
+    }));
+    const otherControls = [...new Set(played.map(note => note.channel))]
+      .filter(other => other !== channel)
+      .flatMap(other => track.controlsByChannel[other] ?? []);
+    return {
+      name:
+        isWholeBand && played.length < track.notes.length ? null : track.name,
+      isDrums: channel === DRUM_CHANNEL,
+      notes: isMpe ? withExpression(notes, otherControls) : notes,
+      losesControls: !isMpe && otherControls.length > 0,
+      ...readControls(controlsFor(track, channel, tracks), notes[0].startTick),
+    };
+  });
+};

@@ -1,0 +1,156 @@
+/** Lays the parts of a MIDI file into a song, each on a track of its own. */
+import {clamp, groupBy, round} from 'lodash-es';
+import {presetForProgram} from '../devices/presets/programs';
+import {MAX_BARS, MAX_NAME_LENGTH, MAX_PATTERN_BARS} from '../limits';
+import {controllerParamId} from '../params/address';
+import {CONTROLLER_PARAMS} from '../params/controllerParams';
+import {gainToDb} from '../params/decibels';
+import {valueToTravel} from '../params/spec';
+import {SILENT_DB} from '../params/stripParams';
+import {Refusal} from '../Refusal';
+import {withEntry, withFields} from '../song/change';
+import {Component} from '../song/components';
+import {idsFrom} from '../song/ids';
+import {makeClip, makeLane, makeNote, makePattern} from '../song/records';
+import {ticksPerBar} from '../time';
+import {withBareTrack} from '../tracks/trackEdits';
+
+const controllerSpec = key => CONTROLLER_PARAMS.find(spec => spec.key === key);
+
+/** The same curves as an instrument gives these controllers when they move. */
+const stripFieldsOf = settings => {
+  const [volume, pan] = ['cc7', 'cc10'].map(controllerSpec);
+  const {cc7 = volume.defaultValue, cc10 = pan.defaultValue} = settings;
+  const side = (cc10 - pan.defaultValue) / (pan.max - pan.defaultValue);
+  const volumeDb = gainToDb((cc7 / volume.defaultValue) ** 2);
+  return {
+    volumeDb: round(Math.max(volumeDb, SILENT_DB), 1),
+    pan: round(clamp(side, -1, 1), 2),
+  };
+};
+
+const sourceOf = ({isDrums, program, bendSemis, controllers}) => {
+  if (isDrums) {
+    return {componentId: Component.drum};
+  }
+  const {name, params} = presetForProgram(program);
+  return {
+    componentId: Component.glaze,
+    presetName: name,
+    params: controllers.bend ? {...params, bendSemis} : params,
+  };
+};
+
+/** A controller holds its value until its next message, so each message makes two points. */
+const pointsOf = (steps, spec) =>
+  steps.flatMap(({tick, value}, index) => {
+    const before = steps[index - 1]?.value ?? spec.defaultValue;
+    return (tick === 0 ? [value] : [before, value]).map(level => ({
+      tick,
+      value: round(valueToTravel(level, spec), 6),
+    }));
+  });
+
+/** Each is `{startBar, lengthBars, notes}`. Stretches in which nothing sounds are left out. */
+const stretchesOf = (notes, barTicks) => {
+  const endOf = some =>
+    some.reduce(
+      (latest, note) => Math.max(latest, note.startTick + note.durationTicks),
+      0,
+    );
+  const bars = Math.ceil(endOf(notes) / barTicks);
+  if (bars > MAX_BARS) {
+    throw new Refusal(
+      `A song holds at most ${MAX_BARS.toLocaleString('en-US')} bars.`,
+    );
+  }
+  const groups = groupBy(notes, ({startTick}) =>
+    Math.floor(startTick / (MAX_PATTERN_BARS * barTicks)),
+  );
+  const stretches = [];
+  let soundsUntilTick = 0;
+  for (let startBar = 0; startBar < bars; startBar += MAX_PATTERN_BARS) {
+    const own = groups[startBar / MAX_PATTERN_BARS] ?? [];
+    soundsUntilTick = Math.max(soundsUntilTick, endOf(own));
+    if (soundsUntilTick > startBar * barTicks) {
+      const lengthBars = Math.min(MAX_PATTERN_BARS, bars - startBar);
+      stretches.push({startBar, lengthBars, notes: own});
+    }
+  }
+  return stretches;
+};
+
+/** A note that runs past its pattern keeps its length, and the next clip lets it sound on. */
+const withNotes = (song, trackId, notes, nextId) => {
+  const barTicks = ticksPerBar(song.project);
+  const stretches = stretchesOf(notes, barTicks);
+  const tables = {patterns: {...song.patterns}, notes: {...song.notes}};
+  const clips = stretches.map(({startBar, lengthBars, notes: own}, index) => {
+    const patternId = nextId();
+    const suffix = stretches.length > 1 ? ` ${index + 1}` : '';
+    const {name} = song.tracks[trackId];
+    tables.patterns[patternId] = makePattern({
+      id: patternId,
+      trackId,
+      name: name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix,
+      lengthBars,
+      slotIndex: index,
+    });
+    tables.notes[patternId] = own.map(note =>
+      makeNote({
+        id: nextId(),
+        patternId,
+        startTick: note.startTick - startBar * barTicks,
+        durationTicks: note.durationTicks,
+        pitch: note.pitch,
+        velocity: note.velocity,
+        mpe: note.mpe ?? null,
+      }),
+    );
+    return makeClip({
+      id: nextId(),
+      trackId,
+      patternId,
+      startBar,
+      lengthBars,
+      continuesPrevious:
+        stretches[index - 1]?.startBar === startBar - MAX_PATTERN_BARS,
+    });
+  });
+  return withEntry({...song, ...tables}, 'clips', trackId, clips);
+};
+
+const withPart = (song, part, nextId) => {
+  const trackId = nextId();
+  const source = sourceOf(part);
+  const bare = withBareTrack(song, {
+    trackId,
+    type: 'instrument',
+    name: part.name ?? source.presetName ?? 'Drums',
+    source,
+    kit: part.kit,
+    samples: part.samples,
+  });
+  const lanes = Object.entries(part.controllers).map(([key, steps]) =>
+    makeLane({
+      id: nextId(),
+      trackId,
+      target: {kind: 'internal', paramId: controllerParamId(key)},
+      points: pointsOf(steps, controllerSpec(key)),
+    }),
+  );
+  const mixed = withFields(
+    bare,
+    'tracks',
+    trackId,
+    stripFieldsOf(part.settings),
+  );
+  const automated = withEntry(mixed, 'lanes', trackId, lanes);
+  return withNotes(automated, trackId, part.notes, nextId);
+};
+
+/** `parts` are those of `readMidi`; one of drums also has its `kit` and `samples`. */
+export const withScore = (song, {parts, idSeed}) => {
+  const nextId = idsFrom(idSeed);
+  return parts.reduce((next, part) => withPart(next, part, nextId), song);
+};

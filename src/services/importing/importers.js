@@ -1,0 +1,9 @@
+import {midiImporter} from './midiImporter';
+
+/**
+ * An importer has `recognises(head)`, given a file's first bytes, and
+ * `prepare({path, name, size}, {folder, signal, onProgress})`. That puts whatever audio the file
+ * needs in `folder`, or throws a Refusal, and gives `(song, {setsTiming}) => {song, added, leftOut}`:
+ * the song with the file in it, a few words on what came in, and a list of what did not.
+ */
+export const IMPORTERS = [midiImporter];

@@ -1,0 +1,41 @@
+import {isMatch, sortBy, sumBy, uniq} from 'lodash-es';
+import {readMidi} from '../../formats/midi/read';
+import {isMidi} from '../../formats/midi/scan';
+import {withScore} from '../../music/importing/withScore';
+import {MAX_MIDI_FILE_BYTES} from '../../music/limits';
+import {Refusal} from '../../music/Refusal';
+import {withProjectFields} from '../../music/song/change';
+import {counted} from '../../utils/counted';
+import {newId} from '../../utils/newId';
+import {Files} from '../Files';
+import {bringDrums} from '../library';
+
+const prepare = async ({path, size}, {folder}) => {
+  if (size > MAX_MIDI_FILE_BYTES) {
+    throw new Refusal(
+      `A MIDI file may be at most ${MAX_MIDI_FILE_BYTES / 2 ** 20} MB.`,
+    );
+  }
+  const {timing, leftOut, ...score} = readMidi(await Files.read(path, 0, size));
+  const parts = [];
+  for (const part of score.parts) {
+    const pitches = sortBy(uniq(part.notes.map(({pitch}) => pitch)));
+    parts.push(
+      part.isDrums ? {...part, ...(await bringDrums(pitches, folder))} : part,
+    );
+  }
+  const noteCount = sumBy(parts, 'notes.length');
+
+  return (song, {setsTiming}) => {
+    const timed = setsTiming ? withProjectFields(song, timing) : song;
+    return {
+      song: withScore(timed, {parts, idSeed: newId()}),
+      added: `${counted(parts.length, 'track')}, ${counted(noteCount, 'note')}`,
+      leftOut: isMatch(timed.project, timing)
+        ? leftOut
+        : ['its tempo and meter', ...leftOut],
+    };
+  };
+};
+
+export const midiImporter = {recognises: isMidi, prepare, hasTiming: true};

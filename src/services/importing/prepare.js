@@ -1,0 +1,81 @@
+/** The steps of an import, for the app and the command line alike. */
+import {partition} from 'lodash-es';
+import {MAX_NAME_LENGTH} from '../../music/limits';
+import {Refusal} from '../../music/Refusal';
+import {settle} from '../../music/song/settle';
+import {Files} from '../Files';
+import {IMPORTERS} from './importers';
+
+const HEAD_BYTES = 8192;
+
+export class UnsupportedFile extends Refusal {
+  constructor() {
+    super('Unsupported file');
+  }
+}
+
+export const headOf = path => Files.read(path, 0, HEAD_BYTES);
+
+export const projectNameFor = fileName =>
+  fileName
+    .replace(/\.[^.]*$/, '')
+    .trim()
+    .slice(0, MAX_NAME_LENGTH) || 'Untitled';
+
+/** Reads a file by its content, whatever its name. Its audio waits in `task.folder`. */
+export const prepareImport = async ({path, name}, task) => {
+  const found = await Files.stat(path);
+  if (!found || found.isFolder) {
+    throw found ? new UnsupportedFile() : new Refusal('There is no such file.');
+  }
+  const head = await headOf(path);
+  const importer = IMPORTERS.find(({recognises}) => recognises(head));
+  if (!importer) {
+    throw new UnsupportedFile();
+  }
+  const addTo = await importer.prepare({path, name, size: found.size}, task);
+  return {name, addTo, hasTiming: Boolean(importer.hasTiming)};
+};
+
+/** In a new project the first file with a tempo sets it, before any audio is laid out in bars. */
+const withImports = (startSong, imports, isNewProject) => {
+  const leader = isNewProject && imports.find(({hasTiming}) => hasTiming);
+  let song = startSong;
+  const reports = partition(imports, prepared => prepared === leader)
+    .flat()
+    .map(prepared => {
+      const result = prepared.addTo(song, {setsTiming: prepared === leader});
+      song = settle(result.song);
+      const {added, leftOut} = result;
+      const lost = leftOut.length ? ` Left out: ${leftOut.join(', ')}.` : '';
+      return `${prepared.name}: ${added}.${lost}`;
+    });
+  return {song, reports};
+};
+
+/**
+ * Moves the audio of prepared imports from `staging` into a project's folder, and hands `commit`
+ * the song from `getSong()` with the imports in it. If that fails the audio goes again. Gives a
+ * sentence about each file.
+ */
+export const finishImports = async (
+  imports,
+  {staging, folder, isNewProject, getSong, commit},
+) => {
+  const delivered = [];
+  try {
+    for (const name of await Files.list(staging)) {
+      const path = `${folder}/${name}`;
+      if (name.endsWith('.wav') && !(await Files.stat(path))) {
+        await Files.move(`${staging}/${name}`, path);
+        delivered.push(path);
+      }
+    }
+    const {song, reports} = withImports(getSong(), imports, isNewProject);
+    await commit(song);
+    return reports;
+  } catch (error) {
+    await Promise.all(delivered.map(path => Files.remove(path)));
+    throw error;
+  }
+};
