@@ -1,8 +1,4 @@
-import {
-  createSelector,
-  createStructuredSelector,
-  lruMemoize,
-} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {intersection, isEqual, sortBy, uniq} from 'lodash-es';
 import {shallowEqual} from 'react-redux';
 import {formatPosition} from '../../music/formatPosition';
@@ -128,12 +124,15 @@ const selectShownTicks = state => {
 };
 
 /** The current pattern's time, as both of its views lay it out. */
-export const selectGrid = createStructuredSelector({
-  meter: selectMeter,
-  gridTicks: selectGridTicks,
-  endTick: selectEndTick,
-  shownTicks: selectShownTicks,
-});
+export const selectGrid = createSelector(
+  [selectMeter, selectGridTicks, selectEndTick, selectShownTicks],
+  (meter, gridTicks, endTick, shownTicks) => ({
+    meter,
+    gridTicks,
+    endTick,
+    shownTicks,
+  }),
+);
 
 export const selectPatternLanes = createSelector(
   [
