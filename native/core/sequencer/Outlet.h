@@ -12,7 +12,7 @@ inline constexpr int kPitchCount = 128;
 
 // One note's own bend (in semitones), pressure and slide.
 struct Expression {
-  float bend = 0, pressure = 0, slide = 0;
+  float bend = 0, pressure = 0, slide = 0.5f;
 
   bool operator==(const Expression&) const = default;
 

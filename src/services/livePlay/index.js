@@ -27,8 +27,8 @@ export const noteOn = (trackId, pitch, velocity = DEFAULT_VELOCITY) => {
 
 export const noteOff = voice => sendNow('releaseKey', voice);
 
-/** Bend is in semitones, and the others from 0 to 1. */
-export const express = (voice, {bend = 0, pressure = 0, slide = 0}) =>
+/** Bend is in semitones, and the others from 0 to 1. Slide rests in the middle. */
+export const express = (voice, {bend = 0, pressure = 0, slide = 0.5}) =>
   sendNow('expressKey', {...voice, bend, pressure, slide});
 
 /** Sounds a pad or a note for a moment, to audition it. It is never recorded or arpeggiated. */

@@ -8,6 +8,9 @@ namespace kb::sequencing {
 struct Gesture {
   enum Kind : uint8_t { kPress, kRelease, kExpress, kController };
 
+  // The time of a gesture that has none of its own.
+  static constexpr double kOnArrival = std::numeric_limits<double>::infinity();
+
   Kind kind = kPress;
   uint32_t strip = 0;
   uint32_t id = 0;  // One press of a key, or a controller.

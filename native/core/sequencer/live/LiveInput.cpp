@@ -94,14 +94,14 @@ void LiveInput::handle(const wire::WatchPitches& message) {
 }
 
 void LiveInput::turnKnob(ParamPlace place, float value) {
-  context_.commands.post([this, place, value] { ensemble_.hands().turn(place, value, 0, true); });
+  context_.commands.post([this, place, value] { ensemble_.hands().turnKnob(place, value); });
 }
 
 // The gestures of one key keep their order whatever their stamps, so no release comes too soon.
 void LiveInput::schedule(const Gesture& gesture) {
   context_.commands.post([this, gesture = gesture]() mutable {
     const double nowSeconds = conductor_.hearing().secondsOf(0);
-    if (!(gesture.atSeconds < nowSeconds + kLongestWaitSeconds)) gesture.atSeconds = nowSeconds;
+    if (gesture.atSeconds > nowSeconds + kLongestWaitSeconds) gesture.atSeconds = nowSeconds;
     if (waiting_.size() == waiting_.capacity()) {
       for (const Gesture& early : waiting_) perform(early, 0);
       waiting_.clear();
@@ -111,6 +111,8 @@ void LiveInput::schedule(const Gesture& gesture) {
            place[-1].id != gesture.id) {
       --place;
     }
+    if (place != waiting_.begin())
+      gesture.atSeconds = std::max(gesture.atSeconds, place[-1].atSeconds);
     waiting_.insert(place, gesture);
   });
 }
@@ -139,8 +141,8 @@ void LiveInput::perform(const Gesture& gesture, int frame) noexcept {
     case Gesture::kController:
       if (gesture.id == params::Controller::kCc64) return keys.setPedal(gesture.value >= 64, when);
       if (gesture.id >= params::Controller::kCount) return;
-      ensemble_.hands().turn(ParamPlace::ofController(gesture.strip, gesture.id), gesture.value,
-                             frame, false);
+      ensemble_.hands().moveController(ParamPlace::ofController(gesture.strip, gesture.id),
+                                       gesture.value, frame);
       return ensemble_.log().add(
           {wire::PlayedKind::kController, gesture.strip, gesture.id, 0, gesture.value}, when);
   }

@@ -18,7 +18,6 @@ struct Lane {
 
 // A parameter with its lanes.
 struct AutomatedParam : ParamTarget {
-  float storedValue = 0;
   std::vector<Lane> lanes;
 
   std::optional<float> laneValue;  // Set while a lane rules.

@@ -32,8 +32,7 @@ void Draft::handle(const wire::SetLanes& message) {
   uses_.clear();
   decltype(points_) kept;
   for (size_t at = 0; at < message.lanes.size(); ++at) {
-    uses_.push_back({ParamTarget::listedIn(message, at), message.lanes[at], message.patterns[at],
-                     message.storedValues[at]});
+    uses_.push_back({ParamTarget::listedIn(message, at), message.lanes[at], message.patterns[at]});
     kept.insert(points_.extract(message.lanes[at]));
   }
   points_.swap(kept);
@@ -71,7 +70,7 @@ std::vector<AutomatedParam> Draft::automatedParams() const {
     const auto points = points_.find(use.lane);
     if (use.place.node == 0 || points == points_.end() || points->second->empty()) continue;
     auto param = std::ranges::find(params, use.place, &AutomatedParam::place);
-    if (param == params.end()) param = params.insert(param, {use, use.storedValue});
+    if (param == params.end()) param = params.insert(param, AutomatedParam{use});
     param->lanes.push_back({use.pattern, points->second});
   }
   return params;

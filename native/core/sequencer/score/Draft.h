@@ -29,7 +29,6 @@ class Draft {
 
   struct LaneUse : ParamTarget {
     uint32_t lane, pattern;
-    float storedValue;
   };
 
   Score unplaced_;
