@@ -59,6 +59,12 @@ const worklets = {
   },
 };
 
+/** The React Native plugin points `global` at `window`, which workers and the worklet lack. */
+const globalEverywhere = {
+  name: 'kilnbeat:global',
+  config: () => ({define: {global: 'globalThis'}}),
+};
+
 export default defineConfig({
   root: fromRoot('web'),
   appType: 'mpa',
@@ -68,6 +74,7 @@ export default defineConfig({
       include:
         /\/src\/(App|components|hooks|navigator|screens)\b.*\.js$|webUtils/,
     }),
+    globalEverywhere,
     worklets,
     factorySounds,
   ],

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import Cable from 'lucide-react-native/icons/cable';
+import Import from 'lucide-react-native/icons/import';
 import Mic from 'lucide-react-native/icons/mic';
 import Save from 'lucide-react-native/icons/save';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import useSaving from '../../../../hooks/useSaving';
 import {Route} from '../../../../navigator/config/routeName';
+import {pickAndImport} from '../../../../services/importing';
 import {selectProject} from '../../../../stores/selector';
 import {colors} from '../../../../theme';
 import MenuSheet from '../../../common/MenuSheet';
@@ -14,6 +16,7 @@ import MenuSheet from '../../../common/MenuSheet';
 /** A screen's own `items`, then what can be reached from anywhere in a project. */
 const ProjectMenu = ({items, onClose}) => {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const name = useSelector(state => selectProject(state).name);
   const {needsSaving, save} = useSaving();
   const goTo = route => () => navigation.navigate(route);
@@ -35,6 +38,12 @@ const ProjectMenu = ({items, onClose}) => {
           icon: Share,
           color: colors.teal,
           onPress: goTo(Route.syncExport),
+        },
+        {
+          label: 'Import audio or MIDI',
+          icon: Import,
+          color: colors.lime,
+          onPress: () => dispatch(pickAndImport()),
         },
         {
           label: 'Record a sample',
