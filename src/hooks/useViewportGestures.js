@@ -32,8 +32,7 @@ const useViewportGestures = (viewport, axes, handlers) => {
         minDistance: SLOP_PX,
         averageTouches: true,
         onBegin: router.begin,
-        onTouchesDown: ({numberOfTouches}) =>
-          numberOfTouches > 1 && router.addFinger(),
+        onTouchesDown: router.addFingers,
         onActivate: router.startMoving,
         onUpdate: router.move,
         onDeactivate: router.stopMoving,
@@ -61,12 +60,13 @@ const useViewportGestures = (viewport, axes, handlers) => {
     [viewport, axes, router],
   );
 
-  return useSimultaneousGestures(
+  const gesture = useSimultaneousGestures(
     usePanGesture(configs.pan),
     usePinchGesture(configs.pinch),
     useLongPressGesture(configs.longPress),
     useTapGesture(configs.tap),
   );
+  return {gesture, tapAt: router.tapAt};
 };
 
 export default useViewportGestures;

@@ -1,10 +1,12 @@
 import {clamp, groupBy, mapValues} from 'lodash-es';
+import {snapTick} from '../grid';
 import {withNewPattern, withPatternCopy} from '../patterns/patternEdits';
 import {Refusal} from '../Refusal';
 import {withFields} from '../song/change';
 import {idsFrom} from '../song/ids';
 import {typedName} from '../song/naming';
 import {makeClip} from '../song/records';
+import {ticksPerBar, ticksPerBeat} from '../time';
 import {
   barsOfSpan,
   clipsAround,
@@ -12,6 +14,7 @@ import {
   reframed,
   secondsBetween,
   spanOf,
+  spanOfAll,
   tickAtFileSeconds,
   withClipsLaid,
 } from './clipSpans';
@@ -101,9 +104,19 @@ export const withClipsResized = (song, payload) =>
     idSeed: payload.idSeed,
   });
 
-export const isInsideClip = (clip, tick, meter) => {
+const isInsideClip = (clip, tick, meter) => {
   const {startTick, endTick} = spanOf(clip, meter);
   return startTick < tick && tick < endTick;
+};
+
+/** Where Split cuts: at the playhead if that is inside one of the clips, else in their middle. */
+export const splitTickFor = (clips, playheadTick, meter) => {
+  const {startTick, endTick} = spanOfAll(clips, meter);
+  const middles = [ticksPerBar(meter), ticksPerBeat(meter), 1].map(gridTicks =>
+    snapTick((startTick + endTick) / 2, gridTicks),
+  );
+  const cuts = tick => clips.some(clip => isInsideClip(clip, tick, meter));
+  return [playheadTick, ...middles].find(cuts) ?? playheadTick;
 };
 
 const isInsideFade = (clip, tick, project) => {
@@ -135,6 +148,15 @@ export const withClipsSplit = (song, {clipIds, tick, idSeed}) => {
       return [...before, ...after];
     },
   );
+};
+
+/** The other clips that play any pattern of these. */
+export const sharersOf = (song, clips) => {
+  const own = new Set(clips);
+  const patternIds = new Set(clips.map(clip => clip.patternId).filter(Boolean));
+  return Object.values(song.clips)
+    .flat()
+    .filter(clip => patternIds.has(clip.patternId) && !own.has(clip));
 };
 
 /**

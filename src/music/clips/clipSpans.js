@@ -30,6 +30,15 @@ export const barsOfSpan = ({startTick, endTick}, meter) => ({
   lengthBars: ticksToBars(endTick - startTick, meter),
 });
 
+/** The whole bars that clips touch, as `{startBar, endBar}`. */
+export const barsUnder = (clips, meter) => {
+  const {startTick, endTick} = spanOfAll(clips, meter);
+  return {
+    startBar: Math.floor(ticksToBars(startTick, meter)),
+    endBar: Math.ceil(ticksToBars(endTick, meter)),
+  };
+};
+
 export const secondsBetween = (fromTick, toTick, project) =>
   tickToSeconds(toTick, project) - tickToSeconds(fromTick, project);
 

@@ -118,10 +118,17 @@ const losesSound = (before, after) => {
 const barRatio = (song, meter) =>
   ticksPerBar(meter) / ticksPerBar(song.project);
 
-/** Whether keeping the bars in a new meter would hide a note or cut audio. */
+/**
+ * Whether keeping the bars in a new meter would hide a note or cut audio, or would pad out a
+ * pattern whose sound was kept through an earlier change.
+ */
 export const meterNeedsChoice = (song, meter) => {
   const ratio = barRatio(song, meter);
-  return ratio !== 1 && losesSound(song, keepingBars(song, meter, ratio));
+  const padsPattern = Object.values(song.patterns).some(it => it.lengthTicks);
+  return (
+    ratio !== 1 &&
+    (padsPattern || losesSound(song, keepingBars(song, meter, ratio)))
+  );
 };
 
 /**

@@ -4,6 +4,23 @@ import {MAX_BARS} from '../limits';
 import {withProjectFields} from '../song/change';
 import {typedName} from '../song/naming';
 import {songBars} from '../song/queries';
+import {barsToTicks} from '../time';
+
+export const spanOfBars = ({startBar, endBar}, meter) => ({
+  startTick: barsToTicks(startBar, meter),
+  endTick: barsToTicks(endBar, meter),
+});
+
+/** "Bar 3" or "Bars 3–6", counting from 1. */
+export const barsName = ({startBar, endBar}) => {
+  const [first, last] = [Math.floor(startBar) + 1, Math.ceil(endBar)];
+  return first === last ? `Bar ${first}` : `Bars ${first}–${last}`;
+};
+
+export const loopBars = project => ({
+  startBar: project.loopStartBar,
+  endBar: project.loopEndBar,
+});
 
 export const withLoopToggled = song =>
   withProjectFields(song, {loopOn: !song.project.loopOn});

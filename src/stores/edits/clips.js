@@ -1,3 +1,4 @@
+import {withAudioClipFields} from '../../music/clips/audioClipEdits';
 import {
   withClipName,
   withClipsResized,
@@ -15,6 +16,10 @@ import {defineEdit} from '../slices/song';
 
 export const clipAdded = defineEdit('clipAdded', withNewClip);
 export const clipRenamed = defineEdit('clipRenamed', withClipName);
+export const audioClipChanged = defineEdit(
+  'audioClipChanged',
+  withAudioClipFields,
+);
 export const clipsMoved = defineEdit('clipsMoved', withClipsMoved);
 export const clipsResized = defineEdit('clipsResized', withClipsResized);
 export const clipsSplit = defineEdit('clipsSplit', withClipsSplit);

@@ -13,6 +13,7 @@ const STRAIGHT_RATIO = 2;
  */
 export const createTouchRouter = (viewport, axes, getHandlers) => {
   let touch = null;
+  let isClaimed = false;
   let stopMotion = noop;
 
   const pointAt = position => ({
@@ -40,22 +41,25 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
       viewport.setHeld(true);
     },
 
-    addFinger: () => {
-      if (touch) {
+    addFingers: ({changedTouches, numberOfTouches}) => {
+      for (const finger of changedTouches) {
+        isClaimed = getHandlers().onFingerDown?.(pointAt(finger)) || isClaimed;
+      }
+      if (touch && numberOfTouches > 1) {
         finishDrag('cancel');
         Object.assign(touch, {kind: 'pinch', axes});
       }
     },
 
     longPress: () => {
-      if (touch?.kind === 'tap' && getHandlers().onLongPress) {
+      if (touch?.kind === 'tap' && !isClaimed && getHandlers().onLongPress) {
         touch.kind = 'hold';
         getHandlers().onLongPress(pointAt(touch.start));
       }
     },
 
     tap: () => {
-      if (touch?.kind === 'tap') {
+      if (touch?.kind === 'tap' && !isClaimed) {
         getHandlers().onTap?.(pointAt(touch.start));
       } else if (touch?.kind === 'hold') {
         getHandlers().onLongPressLift?.(pointAt(touch.start));
@@ -64,7 +68,7 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
 
     startMoving: ({x, y}) => {
       const {kind, start} = touch;
-      if (kind === 'pinch') {
+      if (kind === 'pinch' || isClaimed) {
         return;
       }
       const [across, down] = [x - start.x, y - start.y].map(Math.abs);
@@ -93,7 +97,7 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
       touch.finger = {x, y};
       if (touch.drag) {
         moveDrag();
-      } else {
+      } else if (!isClaimed) {
         viewport.scrollBy(-changeX * touch.axes.x, -changeY * touch.axes.y);
       }
     },
@@ -107,7 +111,15 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
       }
     },
 
-    release: () => viewport.setHeld(false),
+    release: () => {
+      // The tap's own recogniser may report after this one.
+      touch.kind = isClaimed ? 'claimed' : touch.kind;
+      isClaimed = false;
+      viewport.setHeld(false);
+    },
+
+    tapAt: point =>
+      getHandlers().onFingerDown?.(point) || getHandlers().onTap?.(point),
 
     stop: () => stopMotion(),
   };

@@ -5,6 +5,7 @@ import useViewportGestures from '../../../../hooks/useViewportGestures';
 import useWheel from '../../../../hooks/useWheel';
 import {AXES} from '../../../../utils/viewport/createTouchRouter';
 import styles from './style';
+import {TapContext} from './TapContext';
 
 const WHEEL_PX_TO_DOUBLE = 200;
 
@@ -18,7 +19,8 @@ const preventClick = event => event.cancelable && event.preventDefault();
  * Handlers get points of the content, `{tick, y, pxPerTick}`: `onTap`, `onLongPress`,
  * `onLongPressLift` (if the finger never moved) and `onDragStart(point, {isHeld, isSideways})`. The
  * last takes the finger by giving `{move, end, cancel}`, and the view then scrolls only at its
- * edges. A drag with no `cancel` is ended instead.
+ * edges. A drag with no `cancel` is ended instead. `onFingerDown` hears every finger as it lands;
+ * if it gives true, nothing else happens until all have lifted.
  */
 const ViewportSurface = ({
   viewport,
@@ -30,7 +32,7 @@ const ViewportSurface = ({
 }) => {
   const axes = AXES[axis];
   const surface = useRef(null);
-  const gesture = useViewportGestures(viewport, axes, handlers);
+  const {gesture, tapAt} = useViewportGestures(viewport, axes, handlers);
 
   useWheel(surface, ({deltaX, deltaY, x, zooms}) => {
     if (zooms) {
@@ -57,7 +59,7 @@ const ViewportSurface = ({
         onLayout={measure}
         onTouchEnd={preventClick}
         style={[styles.surface, style]}>
-        {children}
+        <TapContext value={tapAt}>{children}</TapContext>
       </View>
     </GestureDetector>
   );

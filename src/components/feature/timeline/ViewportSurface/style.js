@@ -1,5 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 export default StyleSheet.create({
-  surface: {overflow: 'hidden'},
+  // A browser would scroll a box that only hides its overflow, to show what has the focus.
+  surface: {overflow: Platform.select({web: 'clip', default: 'hidden'})},
 });

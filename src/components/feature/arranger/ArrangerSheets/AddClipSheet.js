@@ -1,0 +1,64 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Plus from 'lucide-react-native/icons/plus';
+import {useDispatch} from 'react-redux';
+import {roomForClip} from '../../../../music/clips/clipRoom';
+import {formatPosition} from '../../../../music/formatPosition';
+import {patternsOf} from '../../../../music/patterns/patternEdits';
+import {clipAdded} from '../../../../stores/edits/clips';
+import {patternChosen} from '../../../../stores/slices/workspace';
+import {counted} from '../../../../utils/counted';
+import {newId} from '../../../../utils/newId';
+import MenuSheet from '../../../common/MenuSheet';
+import {trackIcon} from '../../tracks/trackIcon';
+
+/** What can go in the empty place that was tapped. */
+const AddClipSheet = ({
+  arranger: {song, snapTicks},
+  actions,
+  subject: {trackId, tick},
+  onClose,
+}) => {
+  const dispatch = useDispatch();
+  const track = song.tracks[trackId];
+  const roomFor = patternId =>
+    roomForClip(song, {trackId, patternId, tick, gridTicks: snapTicks()});
+  const {startTick} = roomFor(null);
+
+  const add = patternId => {
+    const ids = {trackId, patternId, clipId: newId()};
+    if (dispatch(clipAdded({...ids, ...roomFor(patternId)}))) {
+      dispatch(patternChosen(ids));
+    }
+  };
+
+  const items = [
+    actions.canPaste && {
+      label: 'Paste here',
+      icon: ClipboardPaste,
+      onPress: () => actions.paste({trackId, tick: startTick}),
+    },
+    track.type !== 'audio' && {
+      label: 'New pattern',
+      icon: Plus,
+      onPress: () => add(newId()),
+    },
+    ...patternsOf(song, trackId).map(pattern => ({
+      label: pattern.name,
+      detail: counted(pattern.lengthBars, 'bar'),
+      icon: trackIcon(track),
+      color: track.color,
+      onPress: () => add(pattern.id),
+    })),
+  ];
+
+  return (
+    <MenuSheet
+      title="Add a clip"
+      subtitle={`${track.name} · at ${formatPosition(startTick, song.project)}`}
+      items={items}
+      onClose={onClose}
+    />
+  );
+};
+
+export default AddClipSheet;

@@ -1,0 +1,40 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useDispatch} from 'react-redux';
+import {formatPosition} from '../../../../music/formatPosition';
+import {tempoChangeRemoved} from '../../../../stores/edits/timing';
+import Button from '../../../common/Button';
+import Sheet from '../../../common/Sheet';
+import TempoControl from '../../timing/TempoControl';
+
+const TempoChangeSheet = ({
+  arranger: {
+    song: {project},
+  },
+  subject: {tick},
+  onClose,
+}) => {
+  const dispatch = useDispatch();
+  const remove = () => {
+    onClose();
+    dispatch(tempoChangeRemoved({tick}));
+  };
+  return (
+    <Sheet
+      title="Tempo change"
+      subtitle={`From ${formatPosition(tick, project)} on`}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Remove this change"
+          icon={Trash}
+          variant="danger"
+          disabled={!project.tempoChanges.some(change => change.tick === tick)}
+          onPress={remove}
+        />
+      }>
+      <TempoControl tick={tick} />
+    </Sheet>
+  );
+};
+
+export default TempoChangeSheet;

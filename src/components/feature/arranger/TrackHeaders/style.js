@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, spacing} from '../../../../theme';
+import {TRACK_HEIGHT} from '../../../../utils/arranger/rows';
+
+export default StyleSheet.create({
+  header: {
+    position: 'absolute',
+    left: 0,
+    right: spacing.xs,
+    height: TRACK_HEIGHT - 5,
+    marginTop: 2,
+    paddingLeft: 9,
+    paddingRight: 5,
+    borderTopRightRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    backgroundColor: colors.card,
+    justifyContent: 'center',
+  },
+  current: {backgroundColor: colors.selectedFill},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  name: {flex: 1},
+  level: {marginTop: spacing.xs, marginRight: 3},
+});

@@ -1,0 +1,80 @@
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {MAX_BARS} from '../../music/limits';
+import {songBars} from '../../music/song/queries';
+import {TICKS_PER_QUARTER, barsToTicks} from '../../music/time';
+import {selectCurrentTrack} from '../../stores/selector';
+import {TRACK_HEIGHT, layOutRows, rowsHeight} from '../../utils/arranger/rows';
+import {SNAPS} from '../../utils/arranger/snaps';
+import useArrangerSelection from './useArrangerSelection';
+import useDraggedEdit from './useDraggedEdit';
+import useSheet from '../useSheet';
+import useViewport from '../useViewport';
+
+const FIRST_PX_PER_QUARTER = 14.5;
+const MAX_PX_PER_QUARTER = 240;
+/** The whole timeline can be zoomed out to this width. */
+const MIN_TIMELINE_PX = 240;
+/** Room to work in, after the last clip. */
+const SPARE_BARS = 32;
+const NO_LANES = {};
+
+/** What all parts of the Arranger share. Its `song` shows any drag that is under way. */
+const useArranger = () => {
+  const {song, dragEdit} = useDraggedEdit();
+  const {project, tracks, buses} = song;
+  const currentTrackId = useSelector(state => selectCurrentTrack(state)?.id);
+  const [options, setOptions] = useState({
+    snap: 'auto',
+    follows: true,
+    showsLanes: true,
+  });
+
+  const lanes = options.showsLanes ? song.lanes : NO_LANES;
+  const rows = useMemo(
+    () => layOutRows({tracks, buses, lanes}),
+    [tracks, buses, lanes],
+  );
+
+  const usedBars = Math.max(
+    songBars(song),
+    project.loopEndBar,
+    project.markers[project.markers.length - 1]?.bar ?? 0,
+  );
+  const lengthTicks = barsToTicks(
+    Math.min(usedBars + SPARE_BARS, MAX_BARS),
+    project,
+  );
+  const viewport = useViewport({
+    lengthTicks,
+    // The last row holds "Add track".
+    heightPx: rowsHeight(rows) + TRACK_HEIGHT,
+    pxPerTick: FIRST_PX_PER_QUARTER / TICKS_PER_QUARTER,
+    minPxPerTick: MIN_TIMELINE_PX / lengthTicks,
+    maxPxPerTick: MAX_PX_PER_QUARTER / TICKS_PER_QUARTER,
+  });
+
+  const revealTrack = useEffectEvent(trackId => {
+    const row = rows.find(({track}) => track.id === trackId);
+    if (row && viewport.getView().height > 0) {
+      viewport.revealRow(row.top, row.bottom);
+    }
+  });
+  useEffect(() => revealTrack(currentTrackId), [currentTrackId]);
+
+  return {
+    song,
+    rows,
+    viewport,
+    currentTrackId,
+    options,
+    dragEdit,
+    selection: useArrangerSelection(song),
+    sheet: useSheet(),
+    setOption: fields => setOptions(now => ({...now, ...fields})),
+    snapTicks: () =>
+      SNAPS[options.snap].ticks(project, viewport.getView().pxPerTick),
+  };
+};
+
+export default useArranger;

@@ -1,0 +1,62 @@
+import {clamp, pick} from 'lodash-es';
+import {clipStartTick, clipsOf} from '../song/queries';
+import {tempoAtTick, TICKS_PER_QUARTER, ticksToBars} from '../time';
+import {reachOf, withClipsReplaced} from './clipEdits';
+import {
+  barsOfSpan,
+  fileSecondsAt,
+  fileSecondsOf,
+  secondsBetween,
+  spanOf,
+  tickAtFileSeconds,
+} from './clipSpans';
+
+export const clipSeconds = (clip, project) => {
+  const {startTick, endTick} = spanOf(clip, project);
+  return secondsBetween(startTick, endTick, project);
+};
+
+/** The bars that a clip's whole file lasts at its own speed. */
+export const naturalBars = (song, clip) => {
+  const tempo = tempoAtTick(clipStartTick(clip, song.project), song.project);
+  const quarters = (fileSecondsOf(song, clip) * tempo) / 60;
+  return ticksToBars(quarters * TICKS_PER_QUARTER, song.project);
+};
+
+/** `changed` ends at the place in its file where `clip` did, if its file and the next clip allow. */
+const endingAlike = (song, clip, changed) => {
+  const {project} = song;
+  const {startTick, endTick} = spanOf(clip, project);
+  const clips = clipsOf(song, clip.trackId);
+  const next = clips[clips.indexOf(clip) + 1];
+  const alikeTick = tickAtFileSeconds(
+    song,
+    changed,
+    fileSecondsAt(song, clip, endTick),
+  );
+  const lastTick = Math.min(
+    reachOf(song, changed).endTick,
+    next ? clipStartTick(next, project) : Infinity,
+  );
+  const span = {
+    startTick,
+    endTick: clamp(Math.round(alikeTick), startTick + 1, lastTick),
+  };
+  return {...changed, ...barsOfSpan(span, project)};
+};
+
+const SOUND_FIELDS = [
+  'gainDb',
+  'fadeInSeconds',
+  'fadeOutSeconds',
+  'audioFileId',
+];
+const TIME_FIELDS = ['loop', 'fitBars'];
+
+/** Sets an audio clip's gain, fades, take (`audioFileId`), `loop` or `fitBars`. */
+export const withAudioClipFields = (song, {clipId, ...fields}) =>
+  withClipsReplaced(song, [clipId], clip => {
+    const changed = {...clip, ...pick(fields, SOUND_FIELDS, TIME_FIELDS)};
+    const isRetimed = TIME_FIELDS.some(key => changed[key] !== clip[key]);
+    return [isRetimed ? endingAlike(song, clip, changed) : changed];
+  });

@@ -1,0 +1,81 @@
+import {
+  BAR_TICKS as BAR,
+  buildSong,
+  notesAt,
+} from '../../../test/support/songs';
+import {spanOf} from '../clips/clipSpans';
+import {meterNeedsChoice, withMeter} from './meterEdits';
+
+const SEVEN_EIGHT = {timeSigNum: 7, timeSigDen: 8};
+
+const songWith = (ticks, lengthBars = 1, clip = {startBar: 2, lengthBars: 4}) =>
+  buildSong({
+    tracks: [{patterns: [{lengthBars, notes: notesAt(ticks)}], clips: [clip]}],
+  });
+
+it('keeps the bars without asking when that hides no note', () => {
+  const song = songWith([0, 2880]);
+  const changed = withMeter(song, SEVEN_EIGHT);
+  expect(meterNeedsChoice(song, SEVEN_EIGHT)).toBe(false);
+  expect(changed.notes).toBe(song.notes);
+  expect(changed.clips).toEqual(song.clips);
+  expect(changed.patterns).toEqual(song.patterns);
+});
+
+it('otherwise moves only the bar lines, and can move them back', () => {
+  const song = songWith([0, 3600]);
+  const changed = withMeter(song, SEVEN_EIGHT);
+  expect(changed.patterns['t0-p0']).toMatchObject({
+    lengthBars: 2,
+    lengthTicks: BAR,
+  });
+  expect(spanOf(changed.clips.t0[0], SEVEN_EIGHT)).toEqual({
+    startTick: 2 * BAR,
+    endTick: 6 * BAR,
+  });
+  const back = withMeter(changed, {timeSigNum: 4, timeSigDen: 4});
+  expect([back.patterns, back.clips]).toEqual([song.patterns, song.clips]);
+});
+
+it('keeps the hidden notes when the bars are chosen', () => {
+  const song = songWith([0, 3600]);
+  const changed = withMeter(song, {...SEVEN_EIGHT, keep: 'bars'});
+  expect(changed.patterns['t0-p0']).toMatchObject({
+    lengthBars: 1,
+    lengthTicks: null,
+  });
+  expect(changed.notes).toBe(song.notes);
+});
+
+it('sees a note that only a short clip would lose', () => {
+  expect(
+    meterNeedsChoice(songWith([3600], 2, {lengthBars: 1}), SEVEN_EIGHT),
+  ).toBe(true);
+  expect(
+    meterNeedsChoice(songWith([3600], 2, {lengthBars: 2}), SEVEN_EIGHT),
+  ).toBe(false);
+});
+
+it('asks before it cuts audio', () => {
+  const withAudio = (durationMs, clip) =>
+    buildSong({
+      audioFiles: [{id: 'file', durationMs}],
+      tracks: [{type: 'audio', clips: [{audioFileId: 'file', ...clip}]}],
+    });
+  expect(meterNeedsChoice(withAudio(2000), SEVEN_EIGHT)).toBe(true);
+  expect(meterNeedsChoice(withAudio(1500), SEVEN_EIGHT)).toBe(false);
+  expect(meterNeedsChoice(withAudio(2000, {fitBars: 1}), SEVEN_EIGHT)).toBe(
+    false,
+  );
+});
+
+it.each([
+  [0, 4],
+  [33, 4],
+  [4, 3],
+  [2.5, 4],
+])('refuses %d/%d', (timeSigNum, timeSigDen) => {
+  expect(() => withMeter(songWith([]), {timeSigNum, timeSigDen})).toThrow(
+    '1/2 to 32/16',
+  );
+});
