@@ -2,10 +2,10 @@
 
 #include <cmath>
 #include <cstddef>
-#include <numbers>
 #include <vector>
 
 #include "base/Vec4.h"
+#include "base/WindowedSinc.h"
 
 namespace kb {
 namespace loading {
@@ -15,7 +15,7 @@ namespace {
 // every whole tone up to four octaves.
 constexpr int kKernelsPerOctave = 6, kKernelCount = 4 * kKernelsPerOctave + 1;
 constexpr double kNarrowestTaps = 32, kNarrowestPhases = 128;
-constexpr double kWindowSharpness = 10.5;
+constexpr double kTaper = 10.5;
 
 struct Kernel {
   explicit Kernel(double width)
@@ -26,11 +26,7 @@ struct Kernel {
     for (int phase = 0; phase <= phases; ++phase) {
       for (int tap = 1 - half; tap <= half; ++tap) {
         const double away = tap - static_cast<double>(phase) / phases;
-        const double angle = std::numbers::pi * away / width, edge = away / half;
-        // An exponential of a semicircle: as good as Kaiser's window, with no Bessel function.
-        const double window = std::exp(kWindowSharpness * (std::sqrt(1 - edge * edge) - 1));
-        weights.push_back(
-            static_cast<float>(window / width * (angle == 0 ? 1 : std::sin(angle) / angle)));
+        weights.push_back(static_cast<float>(windowedSinc(away, 0.5 / width, half, kTaper)));
       }
     }
   }

@@ -1,6 +1,7 @@
 #pragma once
 
 #include <cmath>
+#include <utility>
 
 #include "base/Signal.h"
 #include "loader/Interpolation.h"

@@ -1,5 +1,8 @@
 #pragma once
 
+#include <array>
+#include <utility>
+
 #include "base/Glide.h"
 
 namespace kb::sampling {

@@ -4,10 +4,12 @@
 
 namespace kb::sampling {
 
+using devices::FilterShape;
 using params::Pad;
 
 PadStrip::PadStrip(double rateHz)
-    : drive_(rateHz),
+    : sampleRateHz_(rateHz),
+      drive_(rateHz),
       filter_(rateHz),
       left_(rateHz, 1),
       right_(rateHz, 1),
@@ -26,7 +28,8 @@ void PadStrip::setParam(uint32_t index, float value) noexcept {
       return right_.aim(gain * right);
     }
     case Pad::kFilterHz:
-      return filter_.setCutoff(value);
+      return filter_.aim(devices::warpOf(value, sampleRateHz_),
+                         value < Pad::kRanges[index].max ? FilterShape::lowPass() : FilterShape{});
     case Pad::kDrive:
       return drive_.setAmount(value);
     case Pad::kDelaySend:
@@ -40,7 +43,7 @@ void PadStrip::setParam(uint32_t index, float value) noexcept {
 
 void PadStrip::wake() noexcept {
   drive_.wake();
-  filter_.wake();
+  filter_.restart();
   for (Glide* gain : {&left_, &right_, &sends_[0], &sends_[1]}) gain->snap();
 }
 

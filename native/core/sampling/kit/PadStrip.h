@@ -1,9 +1,9 @@
 #pragma once
 
 #include "device/Device.h"
+#include "devices/parts/StereoFilter.h"
 #include "params/Pad.h"
 #include "sampling/kit/PadDrive.h"
-#include "sampling/kit/PadFilter.h"
 
 namespace kb::sampling {
 
@@ -27,9 +27,10 @@ class PadStrip {
   bool rings() const noexcept { return filter_.rings(); }
 
  private:
+  double sampleRateHz_;
   std::array<float, params::Pad::kCount> values_{};
   PadDrive drive_;
-  PadFilter filter_;
+  devices::StereoFilter filter_;
   Glide left_, right_;
   std::array<Glide, kSendCount> sends_;
 };
