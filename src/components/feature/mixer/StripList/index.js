@@ -1,0 +1,53 @@
+import {useCallback, useRef} from 'react';
+import {FlatList, View} from 'react-native';
+import useWheel from '../../../../hooks/useWheel';
+import ChannelStrip from '../ChannelStrip';
+import styles, {STRIP_PITCH} from './style';
+
+const getItemLayout = (ids, index) => ({
+  index,
+  length: STRIP_PITCH,
+  offset: index * STRIP_PITCH,
+});
+
+/** Strips side by side. Only those in view, and a screenful to each side, exist. */
+const StripList = ({stripIds, height}) => {
+  const frame = useRef(null);
+  const list = useRef(null);
+  const offset = useRef(0);
+  useWheel(frame, ({deltaX, deltaY}) =>
+    list.current.scrollToOffset({
+      offset: offset.current + deltaX + deltaY,
+      animated: false,
+    }),
+  );
+  const renderItem = useCallback(
+    ({item}) => (
+      <View style={styles.cell}>
+        <ChannelStrip stripId={item} height={height} />
+      </View>
+    ),
+    [height],
+  );
+  return (
+    <View ref={frame} style={styles.frame}>
+      <FlatList
+        ref={list}
+        horizontal
+        data={stripIds}
+        keyExtractor={String}
+        renderItem={renderItem}
+        getItemLayout={getItemLayout}
+        initialNumToRender={4}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({nativeEvent}) =>
+          (offset.current = nativeEvent.contentOffset.x)
+        }
+      />
+    </View>
+  );
+};
+
+export default StripList;
