@@ -1,16 +1,20 @@
 import {stopAll} from '../utils/stopAll';
 import {feedLiveEngine} from './feed/feedLiveEngine';
+import {startMidiJobs} from './Midi/jobs';
 import {startMixingJobs} from './mixing/jobs';
 import {startPerformanceJobs} from './performance/jobs';
 import {startProjectJobs} from './projects/jobs';
 import {startRecordingJobs} from './recording/jobs';
 import {startSamplingJobs} from './sampling/jobs';
+import {startSyncJobs} from './Sync/jobs';
 import {startTransportJobs} from './transport/jobs';
 
 /** Each takes the store and gives its stop function. The feed leads, so the rest find its nodes. */
 const JOBS = [
   feedLiveEngine,
   startTransportJobs,
+  startMidiJobs,
+  startSyncJobs,
   startMixingJobs,
   startRecordingJobs,
   startPerformanceJobs,

@@ -6,6 +6,7 @@ import plugins from './slices/plugins';
 import saving from './slices/saving';
 import song from './slices/song';
 import {withDepth} from './slices/song/history';
+import sync from './slices/sync';
 import transport from './slices/transport';
 import workspace from './slices/workspace';
 
@@ -19,6 +20,7 @@ export const createRootReducer = settings => {
     saving,
     settings,
     song,
+    sync,
     transport,
     workspace,
   });

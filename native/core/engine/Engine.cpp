@@ -3,6 +3,7 @@
 #include "devices/BuiltInDevices.h"
 #include "engine/Capture.h"
 #include "messages/all.h"
+#include "midi/MidiHub.h"
 #include "sampling/Sampling.h"
 #include "sequencer/Sequencer.h"
 
@@ -18,6 +19,7 @@ struct Engine::Parts {
     visit(builtIns);
     visit(sampling);
     visit(sequencer);
+    visit(midi);
     visit(meters);
     visit(capture);
     visit(mixer);
@@ -38,6 +40,7 @@ struct Engine::Parts {
         reportsBefore(context.frame + kBlockFrames) > reportsBefore(context.frame);
     context.commands.apply();
     const TransportInfo& transport = sequencer.advance();
+    midi.sendClock();
     sampling.beginBlock(transport);
     mixer.process(transport, block);
     meters.measure(block);
@@ -53,6 +56,7 @@ struct Engine::Parts {
   BuiltInDevices builtIns{context, mixer};
   Sampling sampling{context, mixer};
   Sequencer sequencer;
+  MidiHub midi{context, mixer, sequencer};
   Meters meters{context, mixer};
   Capture capture{context, mixer, meters};
 

@@ -14,8 +14,9 @@ export const DEFAULT_SETTINGS = {
   recordMode: 'overdub',
   quantizeOnInput: false,
   monitorInput: false,
-  /** `{enabled, name, routes}` by port id. */
+  /** `{enabled, routes, sendsClock}` by port id. */
   midiPorts: {},
+  midiNetworkOn: false,
   favouriteComponentIds: [],
   recentComponentIds: [],
   seenHints: [],
