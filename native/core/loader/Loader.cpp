@@ -1,5 +1,6 @@
 #include "loader/Loader.h"
 
+#include "exporting/PcmPacker.h"
 #include "loader/AudioServer.h"
 #include "messages/all.h"
 
@@ -10,6 +11,7 @@ struct Loader::Parts {
 
   LoaderContext context;
   loading::AudioServer audio{context};
+  exporting::PcmPacker packer{context};
 };
 
 Loader::Loader(FileSource& files) : parts_(std::make_unique<Parts>(files)) {}
@@ -18,7 +20,9 @@ Loader::~Loader() = default;
 
 wire::Cells Loader::serve(wire::Cells requests) {
   parts_->context.answers.clear();
-  wire::dispatch(requests, [this](const auto& request) { wire::offer(request, parts_->audio); });
+  wire::dispatch(requests, [this](const auto& request) {
+    wire::offer(request, parts_->audio, parts_->packer);
+  });
   return parts_->context.answers.cells();
 }
 

@@ -18,7 +18,7 @@ PadStrip::PadStrip(double rateHz)
 }
 
 void PadStrip::setParam(uint32_t index, float value) noexcept {
-  value = values_[index] = std::clamp(value, Pad::kRanges[index].min, Pad::kRanges[index].max);
+  values_[index] = value;
   switch (index) {
     case Pad::kGainDb:
     case Pad::kPan: {

@@ -79,7 +79,8 @@ void Sampler::makeRoom(int frame) noexcept {
 void Sampler::releaseLifted(int frame) noexcept {
   for (Voice& voice : voices_) {
     if (voice.keyIsDown) continue;
-    voice.release(frame, framesOf(pads_[voice.padNote].strip.param(params::Pad::kReleaseMs)));
+    const float releaseMs = pads_[voice.padNote].strip.param(params::Pad::kReleaseMs);
+    voice.release(frame, framesOf(std::max(releaseMs, kCutMs)));
   }
 }
 
