@@ -1,5 +1,5 @@
 /** Edits that change the chosen notes. */
-import {clamp, findLast, maxBy, minBy, sortedLastIndex} from 'lodash-es';
+import {clamp, findLast, maxBy, minBy, sortedIndex} from 'lodash-es';
 import {seededRandom} from '../random';
 import {ALL_PITCHES} from '../scales';
 import {notesOf} from '../song/queries';
@@ -8,6 +8,8 @@ import {changeNotes, chosenNotes, patternEndTick, spotOf} from './noteList';
 
 /** A fine nudge: about 5 ms at 120 BPM. */
 export const NUDGE_TICKS = 10;
+/** Notes that start closer than the finest grid are one chord. */
+const CHORD_TICKS = 40;
 const HUMAN_TICKS = 20;
 const HUMAN_VELOCITY = 10;
 
@@ -78,7 +80,8 @@ export const makeLegato = (song, choice) => {
   const endTick = patternEndTick(song, choice.patternId);
   const starts = notesOf(song, choice.patternId).map(note => note.startTick);
   return changeNotes(song, choice, ({startTick}) => {
-    const nextTick = starts[sortedLastIndex(starts, startTick)] ?? endTick;
+    const nextTick =
+      starts[sortedIndex(starts, startTick + CHORD_TICKS)] ?? endTick;
     return (
       startTick < endTick && {
         durationTicks: Math.min(nextTick, endTick) - startTick,

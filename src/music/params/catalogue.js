@@ -50,20 +50,6 @@ export const paramGroups = (song, trackId, pluginParams) => {
   ].filter(({params}) => params.length > 0);
 };
 
-/** Keeps the parameters whose group and name hold every word of the query. */
-export const searchParams = (groups, query) => {
-  const words = query.toLowerCase().split(/\s+/);
-  return groups
-    .map(({title, params}) => ({
-      title,
-      params: params.filter(({spec}) => {
-        const text = `${title} ${spec.group ?? ''} ${spec.name}`.toLowerCase();
-        return words.every(word => text.includes(word));
-      }),
-    }))
-    .filter(({params}) => params.length > 0);
-};
-
 /** Such as "Volume", "Kick Pitch" or "Glaze Cutoff". Null if the address names nothing now. */
 export const paramName = (song, address, pluginParams) => {
   const found = resolveParam(song, address, pluginParams);

@@ -2,9 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {paramGroups, searchParams} from '../../../../music/params/catalogue';
+import {paramGroups} from '../../../../music/params/catalogue';
 import {selectPluginParams, selectSong} from '../../../../stores/selector';
 import {colors} from '../../../../theme';
+import {matchesSearch} from '../../../../utils/matchesSearch';
 import EmptyState from '../../../common/EmptyState';
 import Label from '../../../common/Label';
 import SearchField from '../../../common/SearchField';
@@ -12,6 +13,15 @@ import Sheet from '../../../common/Sheet';
 import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
 import styles from './style';
+
+const rowsOf = (groups, query) =>
+  groups.flatMap(({title, params}) =>
+    params
+      .filter(({spec}) =>
+        matchesSearch([title, spec.group, spec.name].join(' '), query),
+      )
+      .map((row, at) => ({...row, title, isFirst: at === 0})),
+  );
 
 const ParamRow = ({title, spec, isFirst, isChosen, onPress}) => (
   <>
@@ -51,15 +61,7 @@ const ParamPicker = ({
   const pluginParams = useSelector(selectPluginParams);
   const [query, setQuery] = useState('');
   const rows = useMemo(
-    () =>
-      searchParams(paramGroups(song, trackId, pluginParams), query).flatMap(
-        group =>
-          group.params.map((row, at) => ({
-            ...row,
-            title: group.title,
-            isFirst: at === 0,
-          })),
-      ),
+    () => rowsOf(paramGroups(song, trackId, pluginParams), query),
     [song, trackId, pluginParams, query],
   );
   return (
