@@ -63,17 +63,19 @@ const Rows = ({arranger: {song, rows, viewport, selection}, laneEditing}) => {
         )}
       </ViewportLayer>
       {laneRows.length > 0 && (
-        <ViewportLayer viewport={viewport}>
-          {laneRows.map(({key, lane, top}) => (
-            <View key={key} style={[styles.lane, {top}]}>
-              <LaneLabels
-                viewport={viewport}
-                lane={lane}
-                editing={laneEditing}
-              />
-            </View>
-          ))}
-        </ViewportLayer>
+        <View style={styles.labels}>
+          <ViewportLayer viewport={viewport}>
+            {laneRows.map(({key, lane, top}) => (
+              <View key={key} style={[styles.lane, {top}]}>
+                <LaneLabels
+                  viewport={viewport}
+                  lane={lane}
+                  editing={laneEditing}
+                />
+              </View>
+            ))}
+          </ViewportLayer>
+        </View>
       )}
     </>
   );

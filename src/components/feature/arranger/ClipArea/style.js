@@ -13,6 +13,7 @@ export default StyleSheet.create({
   area: {flex: 1},
   barLines: {position: 'absolute'},
   lane: {position: 'absolute', width: '100%', height: LANE_HEIGHT},
+  labels: {position: 'absolute', width: '100%'},
   selectedBars: {...wash, borderLeftWidth: 1, borderRightWidth: 1},
   box: {...wash, borderWidth: 1, borderRadius: 4},
 });

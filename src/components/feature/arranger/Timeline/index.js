@@ -1,6 +1,7 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import {View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import useLayout from '../../../../hooks/useLayout';
 import usePlayheadTick from '../../../../hooks/usePlayheadTick';
 import {rowsHeight} from '../../../../utils/arranger/rows';
@@ -8,7 +9,6 @@ import Chip from '../../../common/Chip';
 import EmptyState from '../../../common/EmptyState';
 import Hint from '../../../common/Hint';
 import Playhead from '../../timeline/Playhead';
-import ViewportLayer from '../../timeline/ViewportLayer';
 import ClipArea from '../ClipArea';
 import SongRuler from '../SongRuler';
 import TrackHeaders from '../TrackHeaders';
@@ -19,6 +19,10 @@ const Timeline = ({arranger, onOpenClip}) => {
   const {rows, viewport, options, sheet} = arranger;
   const playheadTick = usePlayheadTick();
   const headerWidth = useLayout().isWide ? WIDE_HEADER_WIDTH : HEADER_WIDTH;
+  const {view} = viewport;
+  const scrolled = useAnimatedStyle(() => ({
+    transform: [{translateY: -view.get().y}],
+  }));
   const addTrack = {
     label: 'Add track',
     icon: Plus,
@@ -33,12 +37,10 @@ const Timeline = ({arranger, onOpenClip}) => {
         <ClipArea arranger={arranger} onOpenClip={onOpenClip} />
         <View style={styles.overlay}>
           {rows.length > 0 ? (
-            <ViewportLayer viewport={viewport}>
-              <Chip
-                {...addTrack}
-                style={[styles.addTrack, {top: rowsHeight(rows)}]}
-              />
-            </ViewportLayer>
+            <Animated.View
+              style={[styles.addTrack, {top: rowsHeight(rows)}, scrolled]}>
+              <Chip {...addTrack} />
+            </Animated.View>
           ) : (
             <EmptyState
               icon={ListMusic}

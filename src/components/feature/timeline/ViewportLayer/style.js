@@ -6,7 +6,6 @@ export default StyleSheet.create({
     width: '100%',
     height: '100%',
     transformOrigin: 'left top',
-    pointerEvents: 'box-none',
   },
   // Lets a browser scroll the layer without painting it again.
   sliding: {willChange: 'transform'},
