@@ -2,7 +2,7 @@
 export default {
   capabilities: {
     whyNoSync:
-      'A browser cannot join Ableton Link. Use Kilnbeat on iPhone or iPad for that.',
+      'A browser cannot join Ableton Link. The iPhone and iPad app can.',
     whyNoRouting: 'Only on iPhone and iPad',
   },
   setEnabled: () => {

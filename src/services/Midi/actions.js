@@ -5,7 +5,7 @@ import {selectOutputs} from '../../stores/selectors/midi';
 import {midiOpened} from '../../stores/slices/midi';
 import {settingsChanged} from '../../stores/slices/settings';
 import {AudioEngine, liveEngine} from '../AudioEngine';
-import {notifyFailure} from '../notices';
+import {notify, notifyFailure} from '../notices';
 import {Midi} from '.';
 
 const CONTROL_CHANGE = 0xb0;
@@ -44,6 +44,7 @@ export const silenceChannel = (portNumber, channel) =>
 /** Silences every instrument, and every channel of every enabled output. */
 export const panic = () => (dispatch, getState) => {
   liveEngine.send('panic');
+  notify({title: 'All notes stopped'});
   for (const {number} of selectOutputs(getState()).filter(
     port => port.enabled,
   )) {

@@ -1,6 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortBy} from 'lodash-es';
-import {selectSettings} from '../selector';
+import {map, sortBy} from 'lodash-es';
+import {paramName} from '../../music/params/catalogue';
+import {Component} from '../../music/song/components';
+import {inOrder, sourceSlotOf, stripOf} from '../../music/song/queries';
+import {selectPluginParams, selectSettings, selectSong} from '../selector';
 
 const NEW_PORT = {enabled: true, routes: {}, sendsClock: false};
 
@@ -26,3 +29,21 @@ const selectPortsGoing = direction =>
 
 export const selectInputs = selectPortsGoing('input');
 export const selectOutputs = selectPortsGoing('output');
+
+/** The names of the tracks that play an output, as one line. */
+export const selectSenderNames = (state, portId) => {
+  const song = selectSong(state);
+  const senders = inOrder(song?.tracks ?? {}).filter(
+    ({id, instrumentRef}) =>
+      instrumentRef === Component.midiOut &&
+      sourceSlotOf(song, id).midiOut?.portId === portId,
+  );
+  return map(senders, 'name').join(', ');
+};
+
+/** Such as "Bass · Glaze Cutoff". Null if the address names nothing now. */
+export const selectControlName = (state, address) => {
+  const song = selectSong(state);
+  const name = paramName(song, address, selectPluginParams(state));
+  return name && `${stripOf(song, address.trackId).name} · ${name}`;
+};
