@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sumBy} from 'lodash-es';
 import {diskPath} from '../paths';
 import {decodeWithFfmpeg} from './ffmpeg';
@@ -20,6 +21,22 @@ const withOpen = (filesPath, flags, work) => {
     return work(descriptor);
   } finally {
     fs.closeSync(descriptor);
+  }
+};
+
+const flushAndRename = (from, to) => {
+  withOpen(from, 'r', fs.fsyncSync);
+  fs.renameSync(diskPath(from), placeFor(to));
+};
+
+const moveBetweenDisks = (from, to) => {
+  const aside = `${diskPath(to)}.${process.pid}`;
+  try {
+    fs.copyFileSync(diskPath(from), aside);
+    flushAndRename(aside, to);
+    fs.rmSync(diskPath(from));
+  } finally {
+    fs.rmSync(aside, {force: true});
   }
 };
 
@@ -59,12 +76,21 @@ export default {
     }
   },
 
-  append: async (filesPath, content) =>
-    fs.appendFileSync(placeFor(filesPath), content),
+  append: async (filesPath, content) => {
+    fs.appendFileSync(placeFor(filesPath), content);
+    // Long jobs pass through here, and Ctrl-C is heard only between turns of the event loop.
+    await nextTurn();
+  },
   copy: async (from, to) => fs.copyFileSync(diskPath(from), placeFor(to)),
   move: async (from, to) => {
-    withOpen(from, 'r+', fs.fsyncSync);
-    fs.renameSync(diskPath(from), placeFor(to));
+    try {
+      flushAndRename(from, to);
+    } catch (error) {
+      if (error.code !== 'EXDEV') {
+        throw error;
+      }
+      moveBetweenDisks(from, to);
+    }
   },
   remove: async filesPath =>
     fs.rmSync(diskPath(filesPath), {recursive: true, force: true}),

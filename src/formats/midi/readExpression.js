@@ -3,6 +3,8 @@ import {Cc, MPE_BEND_SEMIS} from './constants';
 
 const SLIDE_KEY = `cc${Cc.slide}`;
 
+const RESTING_SLIDE = 64;
+
 const addPoint = (mpe, tick, state) => {
   const at = mpe.ticks.length - (mpe.ticks.at(-1) === tick ? 1 : 0);
   mpe.ticks[at] = tick;
@@ -12,7 +14,8 @@ const addPoint = (mpe, tick, state) => {
 };
 
 const isAtRest = ({bend, pressure, slide}) =>
-  [bend, pressure, slide].every(values => values.every(value => value === 0));
+  [...bend, ...pressure].every(value => value === 0) &&
+  slide.every(value => value === RESTING_SLIDE / 127);
 
 /** Gives each note of an MPE part the bend, pressure and slide of its own channel. */
 export const withExpression = (notes, controls) => {
@@ -24,7 +27,7 @@ export const withExpression = (notes, controls) => {
       bend: 0,
       bendSemis: MPE_BEND_SEMIS,
       pressure: 0,
-      [SLIDE_KEY]: 0,
+      [SLIDE_KEY]: RESTING_SLIDE,
     };
     let next = 0;
     played.forEach((note, index) => {

@@ -1,6 +1,7 @@
-import {range} from 'lodash-es';
+import {mapValues, range} from 'lodash-es';
 
-const DIMENSIONS = ['bend', 'pressure', 'slide'];
+export const RESTING_EXPRESSION = {bend: 0, pressure: 0, slide: 0.5};
+const DIMENSIONS = Object.keys(RESTING_EXPRESSION);
 
 const valueAlong = (values, share) => {
   const place = share * (values.length - 1);
@@ -15,16 +16,18 @@ export const timedExpression = ({mpe, durationTicks}) => {
     return null;
   }
   const shares = range(length).map(index => index / Math.max(length - 1, 1));
-  const stretched = (values = []) =>
+  const stretched = (rest, values = []) =>
     values.length === length
       ? values
-      : shares.map(share => (values.length ? valueAlong(values, share) : 0));
+      : shares.map(share => (values.length ? valueAlong(values, share) : rest));
   return {
     ...mpe,
     ticks:
       mpe.ticks?.length === length
         ? mpe.ticks
         : shares.map(share => Math.round(share * durationTicks)),
-    ...Object.fromEntries(DIMENSIONS.map(name => [name, stretched(mpe[name])])),
+    ...mapValues(RESTING_EXPRESSION, (rest, name) =>
+      stretched(rest, mpe[name]),
+    ),
   };
 };

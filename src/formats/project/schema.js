@@ -190,14 +190,17 @@ const RECORDS = {
       name: text.nullable(),
       presetName: text.nullable(),
       sideChain: record({trackId: id}).nullable(),
-      midiOut: record({}).nullable(),
+      midiOut: record(
+        {portId: text, channel: wholeBetween(0, 15)},
+        {portName: text.nullable()},
+      ).nullable(),
     },
   ),
   midiMappings: record(
     {
       id,
       portId: text,
-      channel: wholeBetween(0, 16),
+      channel: wholeBetween(0, 15),
       cc: sevenBit,
       target: text,
     },

@@ -1,3 +1,68 @@
-const SyncExportScreen = () => null;
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useSelector} from 'react-redux';
+import Button from '../../components/common/Button';
+import ListFrame from '../../components/common/ListFrame';
+import MainButton from '../../components/common/MainButton';
+import Section from '../../components/common/Section';
+import ExportKinds from '../../components/feature/exporting/ExportKinds';
+import ExportResultSheet from '../../components/feature/exporting/ExportResultSheet';
+import {
+  SPAN_LABELS,
+  depthLabel,
+  rateLabel,
+} from '../../components/feature/exporting/soundLabels';
+import SoundOptionsSheet from '../../components/feature/exporting/SoundOptionsSheet';
+import useExport from '../../hooks/useExport';
+import useSheet from '../../hooks/useSheet';
+import {songEndTick} from '../../music/song/queries';
+import {tickToSeconds} from '../../music/time';
+import {EXPORTS} from '../../services/exporting/exportSong';
+import {selectSong} from '../../stores/selector';
+import {formatDuration} from '../../utils/formatDuration';
+
+const selectSubtitle = state => {
+  const song = selectSong(state);
+  const seconds = tickToSeconds(songEndTick(song), song.project);
+  return `${song.project.name} · ${formatDuration(seconds)}`;
+};
+
+const SyncExportScreen = () => {
+  const {options, choose, isBusy, start, result, dismissResult} = useExport();
+  const sheet = useSheet();
+  const {kind, span, bits, sampleRateHz} = options;
+  return (
+    <ListFrame
+      title="Sync & Export"
+      subtitle={useSelector(selectSubtitle)}
+      footer={
+        <MainButton
+          icon={Share}
+          label="Export and share"
+          disabled={isBusy}
+          onPress={start}
+        />
+      }>
+      <Section title="Export">
+        <ExportKinds options={options} onChoose={choose} />
+        {EXPORTS[kind].hasSoundOptions && (
+          <Button
+            icon={SlidersHorizontal}
+            label={`${SPAN_LABELS[span]} · ${depthLabel(bits)} · ${rateLabel(sampleRateHz)}`}
+            onPress={() => sheet.open('options')}
+          />
+        )}
+      </Section>
+      {sheet.name === 'options' && (
+        <SoundOptionsSheet
+          options={options}
+          onChoose={choose}
+          onClose={sheet.close}
+        />
+      )}
+      {result && <ExportResultSheet result={result} onClose={dismissResult} />}
+    </ListFrame>
+  );
+};
 
 export default SyncExportScreen;

@@ -60,13 +60,13 @@ const isOnePiece = content =>
 
 /**
  * Writes aside and then swaps, so that the path holds the old file or the new one, whole.
- * `content` is text, bytes, or an iterable of either or of promises of them.
+ * `content` is text, bytes, or an iterable of either.
  */
 const write = async (path, content) => {
   const aside = `${path}.${newId()}${UNFINISHED_SUFFIX}`;
   try {
     for (const piece of isOnePiece(content) ? [content] : content) {
-      await storage.append(aside, await piece);
+      await storage.append(aside, piece);
     }
     await storage.move(aside, path);
   } catch (error) {

@@ -4,6 +4,8 @@ import {createDocumentWriter} from '../../formats/project/write';
 import {MAX_DOCUMENT_BYTES} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
 import {withProjectFields} from '../../music/song/change';
+import {newSong} from '../../music/song/newSong';
+import {newId} from '../../utils/newId';
 import {Files} from '../Files';
 
 export const PROJECTS = 'projects';
@@ -12,15 +14,23 @@ export const DOCUMENT_NAME = 'project.json';
 export const folderOf = projectId => `${PROJECTS}/${projectId}`;
 export const documentIn = folder => `${folder}/${DOCUMENT_NAME}`;
 
+export const startingSong = (name, id = newId()) => {
+  const now = new Date().toISOString();
+  return newSong({id, name, createdAt: now, modifiedAt: now});
+};
+
+const tooLarge = () =>
+  new Refusal(
+    `A project file may be at most ${MAX_DOCUMENT_BYTES / 2 ** 20} MB.`,
+  );
+
 export const readSong = async folder => {
   const found = await Files.stat(documentIn(folder));
   if (!found) {
     throw new Refusal(`There is no ${DOCUMENT_NAME} in this folder.`);
   }
   if (found.size > MAX_DOCUMENT_BYTES) {
-    throw new Refusal(
-      `A project file may be at most ${MAX_DOCUMENT_BYTES / 2 ** 20} MB.`,
-    );
+    throw tooLarge();
   }
   return readDocument(await Files.readText(documentIn(folder)));
 };
@@ -34,8 +44,20 @@ export const stamped = (song, lastModifiedAt = song.project.modifiedAt) => {
   });
 };
 
+/** A document too large to open must not take the place of one that opens. */
+function* withinLimit(pieces) {
+  let length = 0;
+  for (const piece of pieces) {
+    length += piece.length;
+    if (length > MAX_DOCUMENT_BYTES) {
+      throw tooLarge();
+    }
+    yield piece;
+  }
+}
+
 export const writeSong = (folder, song, piecesOf = createDocumentWriter()) =>
-  Files.write(documentIn(folder), piecesOf(song));
+  Files.write(documentIn(folder), withinLimit(piecesOf(song)));
 
 export const lockProject = async folder => {
   if (!(await Files.lock(folder))) {

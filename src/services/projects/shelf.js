@@ -3,7 +3,6 @@ import {fileUrisOf} from '../../formats/project/fileUri';
 import {MAX_NAME_LENGTH} from '../../music/limits';
 import {withIdentity, withProjectName} from '../../music/song/identity';
 import {unusedName} from '../../music/song/naming';
-import {newSong} from '../../music/song/newSong';
 import {settle} from '../../music/song/settle';
 import {newId} from '../../utils/newId';
 import {Files} from '../Files';
@@ -13,6 +12,7 @@ import {
   folderOf,
   readSong,
   stamped,
+  startingSong,
   withProjectLock,
   writeSong,
 } from './folder';
@@ -20,11 +20,6 @@ import {forgetUnsaved, withUnsavedEdits} from './journal';
 import {announceProjectsChange, listProjects, writeSummary} from './summaries';
 
 const COPY_SUFFIX = ' copy';
-
-export const startingSong = (name, id = newId()) => {
-  const now = new Date().toISOString();
-  return newSong({id, name, createdAt: now, modifiedAt: now});
-};
 
 const shelve = async (folder, song) => {
   const stored = stamped(song);

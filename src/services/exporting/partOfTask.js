@@ -1,0 +1,6 @@
+/** A task whose progress, from 0 to 1, fills the stretch of another's between two shares. */
+export const partOfTask = ({signal, onProgress}, from, to, partTitle) => ({
+  signal,
+  onProgress: (share, title = partTitle) =>
+    onProgress?.(from + (to - from) * share, title),
+});
