@@ -7,7 +7,6 @@ const logic = {
   testMatch: ['<rootDir>/**/*.test.js'],
   testPathIgnorePatterns: [...ignored, '\\.ios\\.test\\.js$', '/test/shared/'],
   moduleNameMapper: {
-    '^@native/(Files)$': '<rootDir>/native/node/$1',
     '^@native/(.+)$': '<rootDir>/test/standIns/$1',
     '^lodash-es$': 'lodash',
   },
@@ -23,7 +22,6 @@ const logic = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!@audio/)'],
 };
 
 /** The same, for checks that read the reference files in ../shared. */
