@@ -5,9 +5,11 @@ import {touchParam} from '../services/mixing/paramTouches';
 import {selectParam} from '../stores/selectors/params';
 
 /**
- * Binds a control to the parameter at an address. Gives `{spec, value, isAutomated}` and the verbs
- * of one touch: `begin(gestureId?)`, `move(value)` and `end()`. The value follows a playing lane,
- * except under a finger. `spec` is null while the address names nothing.
+ * Binds a control to the parameter at an address. Gives `{spec, value, isAutomated, isLearning}` and
+ * the verbs of one touch: `begin(gestureId?)`, `move(value)` and `end()`.
+ *
+ * The value follows a playing lane, except under a finger. During MIDI Learn a touch only picks the
+ * parameter. `spec` is null while the address names nothing.
  */
 const useParam = ({trackId, paramId}) => {
   const dispatch = useDispatch();
@@ -41,7 +43,7 @@ const useParam = ({trackId, paramId}) => {
       touch.current =
         stored.spec && dispatch(touchParam(address, value, gestureId));
     },
-    move: nextValue => touch.current?.move(nextValue),
+    move: nextValue => stored.isLearning || touch.current?.move(nextValue),
     end,
   };
 };

@@ -8,19 +8,18 @@ const FINE_FROM = 60;
 
 /**
  * The up-and-down drag of a knob or a fader, for a control from `useValueControl`. `length` is the
- * distance that covers its whole travel, and a tap below `captionTop` asks for a typed value.
+ * distance that covers its whole travel.
  */
-const useUprightDrag = (control, {length, captionTop}) => {
+const useUprightDrag = (control, length) => {
   const drag = useRef(null);
   return usePanGesture({
     runOnJS: true,
     activeOffsetY: [-SLOP, SLOP],
     failOffsetX: [-2 * SLOP, 2 * SLOP],
-    onBegin: ({absoluteX, y}) => {
+    onBegin: ({absoluteX}) => {
       drag.current = {
         travel: control.travel,
         startX: absoluteX,
-        startY: y,
         hasMoved: false,
       };
       control.hold();
@@ -32,13 +31,10 @@ const useUprightDrag = (control, {length, captionTop}) => {
       control.moveTo(drag.current.travel);
     },
     onFinalize: ({absoluteX}) => {
-      const {hasMoved, startX, startY} = drag.current;
-      const isTap = !hasMoved && Math.abs(absoluteX - startX) < SLOP;
-      const asksToType = isTap && startY > captionTop;
-      control.release({mayBeTap: isTap && !asksToType});
-      if (asksToType) {
-        control.startTyping();
-      }
+      const {hasMoved, startX} = drag.current;
+      control.release({
+        mayBeTap: !hasMoved && Math.abs(absoluteX - startX) < SLOP,
+      });
     },
   });
 };

@@ -6,6 +6,7 @@ import useUprightDrag from '../../../hooks/useUprightDrag';
 import useValueControl from '../../../hooks/useValueControl';
 import {valueToTravel} from '../../../music/params/spec';
 import {colors} from '../../../theme';
+import Caption from '../Knob/Caption';
 import Label from '../Label';
 import ValueSheet from '../ValueSheet';
 import styles, {CAPTION_HEIGHT, CAP_HEIGHT, CAP_WIDTH} from './style';
@@ -45,7 +46,7 @@ const Fader = ({height, color = colors.amber, children, style, ...props}) => {
   const control = useValueControl(props);
   const railHeight = height - CAPTION_HEIGHT;
   const length = railHeight - CAP_HEIGHT;
-  const drag = useUprightDrag(control, {length, captionTop: railHeight});
+  const drag = useUprightDrag(control, length);
   const rail = useMemo(() => drawRail(spec, railHeight), [spec, railHeight]);
   const cap = {
     transform: [{translateY: (1 - control.travel) * length}],
@@ -65,13 +66,15 @@ const Fader = ({height, color = colors.amber, children, style, ...props}) => {
             </View>
             {children}
           </View>
-          <Label
-            variant="value"
-            center
-            color={control.isHeld ? colors.selectedText : colors.text}
-            style={styles.caption}>
-            {control.text}
-          </Label>
+          <Caption control={control}>
+            <Label
+              variant="value"
+              center
+              color={control.isHeld ? colors.selectedText : colors.text}
+              style={styles.caption}>
+              {control.text}
+            </Label>
+          </Caption>
         </View>
       </GestureDetector>
       {control.typing && <ValueSheet {...control.typing} />}

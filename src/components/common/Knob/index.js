@@ -6,6 +6,7 @@ import {valueToTravel} from '../../../music/params/spec';
 import {colors} from '../../../theme';
 import Label from '../Label';
 import ValueSheet from '../ValueSheet';
+import Caption from './Caption';
 import Dial from './Dial';
 import styles from './style';
 
@@ -26,10 +27,7 @@ const Knob = ({
   const control = useValueControl(props);
   const {label, text, isHeld} = control;
   const isBeside = caption === 'beside';
-  const drag = useUprightDrag(control, {
-    length: DRAG_LENGTH,
-    captionTop: isBeside ? Infinity : size,
-  });
+  const drag = useUprightDrag(control, DRAG_LENGTH);
   const showsValue = caption !== 'brief' || isHeld;
 
   return (
@@ -45,27 +43,29 @@ const Knob = ({
             color={color}
             isHeld={isHeld}
           />
-          {(caption === 'full' || !showsValue) && (
-            <Label
-              variant="micro"
-              lines={1}
-              color={showsValue ? colors.text : colors.secondary}
-              style={styles[caption]}>
-              {label}
-            </Label>
-          )}
-          {showsValue && (
-            <Label
-              variant="micro"
-              lines={1}
-              color={isHeld ? colors.selectedText : colors.secondary}
-              style={[
-                styles.value,
-                isBeside ? styles.sideValue : styles[caption],
-              ]}>
-              {text}
-            </Label>
-          )}
+          <Caption control={control} style={styles.words}>
+            {(caption === 'full' || !showsValue) && (
+              <Label
+                variant="micro"
+                lines={1}
+                color={showsValue ? colors.text : colors.secondary}
+                style={styles[caption]}>
+                {label}
+              </Label>
+            )}
+            {showsValue && (
+              <Label
+                variant="micro"
+                lines={1}
+                color={isHeld ? colors.selectedText : colors.secondary}
+                style={[
+                  styles.value,
+                  isBeside ? styles.sideValue : styles[caption],
+                ]}>
+                {text}
+              </Label>
+            )}
+          </Caption>
         </View>
       </GestureDetector>
       {control.typing && <ValueSheet {...control.typing} />}

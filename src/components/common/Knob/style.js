@@ -9,6 +9,8 @@ export default StyleSheet.create({
     justifyContent: 'center',
   },
   beside: {flexDirection: 'row', gap: 5},
+  words: {maxWidth: '100%', alignItems: 'center'},
+  full: {maxWidth: '100%'},
   brief: {fontSize: 10, lineHeight: 12, letterSpacing: -0.3},
   value: {fontVariant: ['tabular-nums']},
   sideValue: {width: 28},

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 import useParam from '../../../../hooks/useParam';
+import LearnTarget from './LearnTarget';
 import styles from './style';
 
 /** Puts a `Control`, such as a knob, on a parameter. A dot marks one that a lane moves. */
 const ParamControl = ({Control, trackId, paramId, style, ...props}) => {
-  const {spec, value, isAutomated, begin, move, end} = useParam({
+  const {spec, value, isAutomated, isLearning, begin, move, end} = useParam({
     trackId,
     paramId,
   });
@@ -22,6 +23,16 @@ const ParamControl = ({Control, trackId, paramId, style, ...props}) => {
         {...props}
       />
       {isAutomated && <View style={styles.automated} />}
+      {isLearning && (
+        <LearnTarget
+          address={{trackId, paramId}}
+          name={props.accessibilityLabel ?? spec.name}
+          onPress={() => {
+            begin();
+            end();
+          }}
+        />
+      )}
     </View>
   );
 };

@@ -1,7 +1,27 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../../../../theme';
+import {colors, radii, withAlpha} from '../../../../theme';
 
 export default StyleSheet.create({
+  learn: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.sky,
+  },
+  chosen: {
+    borderWidth: 2,
+    borderStyle: 'solid',
+    backgroundColor: withAlpha(colors.sky, 0.2),
+  },
+  badge: {
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.sky,
+  },
   automated: {
     position: 'absolute',
     top: 0,

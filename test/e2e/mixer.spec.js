@@ -1,0 +1,85 @@
+import {buildSong, notesAt} from '../support/songs';
+import {expect, pointIn, test} from './support';
+import {openSong} from './support/openSong';
+
+const part = (name, pitch) => ({
+  name,
+  notes: notesAt([0, 960, 1920, 2880], {pitch, durationTicks: 900}),
+});
+
+const BAND = buildSong({
+  tracks: [part('Bass', 40), part('Keys', 64), {name: 'Lead'}, {name: 'Pad'}],
+});
+
+const peakOf = samples =>
+  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+
+const openMixer = async (page, app) => {
+  await openSong({page, app}, BAND);
+  await app.goTo('Mix');
+};
+
+const slider = (page, name) => page.getByRole('slider', {name});
+const expectReading = (control, text) =>
+  expect(control).toHaveAttribute('aria-valuetext', text);
+
+test('faders move under several fingers, reset, nudge and take a typed value', async ({
+  page,
+  app,
+  touch,
+}) => {
+  await openMixer(page, app);
+  const [bass, keys] = ['Bass volume', 'Keys volume'].map(name =>
+    slider(page, name),
+  );
+
+  const [first, second] = await touch.down(bass, keys);
+  await touch.move([first, {dy: 90}], [second, {dy: -160}]);
+  await touch.up();
+  await expectReading(bass, /^−\d+\.\d dB$/);
+  await expectReading(keys, '+6.0 dB');
+
+  // A busy machine can pull a double click apart.
+  await expect(async () => {
+    await keys.dblclick();
+    expect(await keys.getAttribute('aria-valuetext')).toBe('0.0 dB');
+  }).toPass();
+  await keys.press('ArrowDown');
+  await expectReading(keys, '−0.5 dB');
+
+  await touch.tap(await pointIn(bass, 0.5, 0.98));
+  const field = app.sheet('Bass volume').getByRole('textbox');
+  await field.fill('loud');
+  await field.press('Enter');
+  await expect(
+    page.getByText('Type a value from −∞ dB to +6.0 dB.'),
+  ).toBeVisible();
+  await field.fill('-7,5');
+  await field.press('Enter');
+  await expectReading(bass, '−7.5 dB');
+
+  await touch.drag(bass, {dy: 60});
+  await app.button('Undo').tap();
+  await expectReading(bass, '−7.5 dB');
+
+  await touch.drag(slider(page, 'Lead volume'), {dx: -200, dy: 12});
+  await expect(slider(page, 'Pad volume')).toBeInViewport();
+  await expectReading(slider(page, 'Lead volume'), '0.0 dB');
+});
+
+test('pan, solo and mute are heard', async ({page, app, touch, sound}) => {
+  await openMixer(page, app);
+  await touch.drag(slider(page, 'Keys pan'), {dy: -110});
+  await expectReading(slider(page, 'Keys pan'), 'R100');
+  await app.button('Solo Keys').tap();
+  await app.button('Play').tap();
+  await sound.expectSound();
+  const {left, right} = await sound.record(0.5);
+  expect(peakOf(left)).toBeLessThan(1e-5);
+  expect(peakOf(right)).toBeGreaterThan(0.01);
+
+  await app.button('Mute Keys').tap();
+  await sound.expectSilence();
+  await app.button('Solo Keys').tap();
+  await sound.expectSound();
+});
