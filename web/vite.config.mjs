@@ -59,10 +59,15 @@ const worklets = {
   },
 };
 
-/** The React Native plugin points `global` at `window`, which workers and the worklet lack. */
-const globalEverywhere = {
-  name: 'kilnbeat:global',
-  config: () => ({define: {global: 'globalThis'}}),
+/** Takes back two settings of the React Native plugin. */
+const overrides = {
+  name: 'kilnbeat:overrides',
+  config: () => ({
+    // Workers and the worklet have no `window`.
+    define: {global: 'globalThis'},
+    // A misspelt import must fail the build.
+    build: {rolldownOptions: {shimMissingExports: false}},
+  }),
 };
 
 export default defineConfig({
@@ -74,7 +79,7 @@ export default defineConfig({
       include:
         /\/src\/(App|components|hooks|navigator|screens)\b.*\.js$|webUtils/,
     }),
-    globalEverywhere,
+    overrides,
     worklets,
     factorySounds,
   ],
@@ -96,5 +101,6 @@ export default defineConfig({
     outDir: fromRoot('dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
+    rolldownOptions: {checks: {bundlerTimings: false}},
   },
 });

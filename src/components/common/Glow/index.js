@@ -22,7 +22,7 @@ const CORNER = [
 /** The kiln's light behind a screen: a 'band' across lists, or a 'corner' where people edit. */
 const Glow = ({variant}) =>
   variant === 'band' ? (
-    <GradientFill stops={BAND} x1={0.1} y1={1} x2={0.6} y2={-0.05} />
+    <GradientFill stops={BAND} x1={0.3} y1={0.95} x2={0.66} y2={0.02} />
   ) : (
     <GradientFill
       radial

@@ -24,6 +24,7 @@ const Row = ({
   title,
   subtitle,
   checked,
+  dimmed,
   variant = checked ? 'selected' : 'plain',
   accessibilityLabel = [title, subtitle].filter(Boolean).join(', '),
   style,
@@ -35,7 +36,7 @@ const Row = ({
     <>
       {leading}
       <View style={styles.words}>
-        <Label variant="strong" lines={1}>
+        <Label variant="strong" lines={1} color={dimmed && colors.secondary}>
           {title}
         </Label>
         {Boolean(subtitle) && (
