@@ -53,7 +53,7 @@ svg {
   scrollbar-color: #403f3f transparent;
 }
 
-:focus-visible {
+:focus-visible:not(input) {
   outline: 2px solid #ffd5a9;
   outline-offset: -2px;
 }

@@ -12,6 +12,9 @@ const chordOf = ({key, ctrlKey, metaKey, altKey, shiftKey}) =>
     .filter(Boolean)
     .join('+');
 
+/** A held arrow or undo goes on; a held switch, such as play, must not flicker. */
+const mayRepeat = event => /arrow|mod/.test(chordOf(event));
+
 /** Text fields and sheets keep their keys, and a focused slider its arrows. */
 const isTaken = ({target, key}) =>
   target.closest('input, textarea') ||
@@ -23,21 +26,27 @@ const isTaken = ({target, key}) =>
  * They listen while the caller's screen is on top.
  */
 const useShortcuts = handlers => {
-  const onKeyDown = useEffectEvent(event => {
+  const onKey = useEffectEvent(event => {
     const handle = handlers[chordOf(event)];
     if (handle && !event.defaultPrevented && !isTaken(event)) {
+      // Its release is taken too, or the space bar would also press the button last touched.
       event.preventDefault();
-      // Otherwise the space bar would also press whichever button was last clicked.
       event.stopPropagation();
-      if (!(event.repeat && event.key === ' ')) {
+      if (event.type === 'keydown' && (!event.repeat || mayRepeat(event))) {
         handle();
       }
     }
   });
   useEffect(() => {
-    const listener = event => onKeyDown(event);
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
+    const listener = event => onKey(event);
+    const listening = new AbortController();
+    ['keydown', 'keyup'].forEach(type =>
+      window.addEventListener(type, listener, {
+        capture: true,
+        signal: listening.signal,
+      }),
+    );
+    return () => listening.abort();
   }, []);
 };
 

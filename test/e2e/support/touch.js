@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 
 const DRAG_STEPS = 8;
+const REST_MS = 120;
 
 /** A point in a locator's box, by shares of its width and height, once the box has come to rest. */
 export const pointIn = async (locator, xShare = 0.5, yShare = 0.5) => {
@@ -87,6 +88,9 @@ export const createTouch = async page => {
     drag: async (place, aim) => {
       const [finger] = await down(place);
       await move([finger, aim]);
+      // A finger that lifts while moving flings, and the browser then swallows the next tap.
+      await page.waitForTimeout(REST_MS);
+      await send('touchMove');
       await up(finger);
     },
     /** Holds until the locator `shown` appears. */

@@ -1,16 +1,13 @@
 import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
 import {useRef} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {View} from 'react-native';
+import {Easing, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import InSheetContext from '../../../context/InSheetContext';
 import useLayout from '../../../hooks/useLayout';
 import {COLUMN_WIDTH, spacing} from '../../../theme';
 import Overlay from '../Overlay';
+import Scrim from './Scrim';
 import SheetBody from './SheetBody';
 import SheetTitle from './SheetTitle';
 import styles, {HANDLE_HEIGHT} from './style';
@@ -39,7 +36,6 @@ const Sheet = ({
   const insets = useSafeAreaInsets();
   const {width, height, isSideways} = useLayout();
   const openness = useSharedValue(-1);
-  const dim = useAnimatedStyle(() => ({opacity: 1 + openness.value}));
 
   const slideAway = () =>
     openness.value < 0 ? onClose() : sheet.current.close();
@@ -51,14 +47,7 @@ const Sheet = ({
 
   return (
     <Overlay label={title} onDismiss={slideAway}>
-      <Animated.View style={[styles.backdrop, dim]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={slideAway}
-        />
-      </Animated.View>
+      <Scrim openness={openness} onPress={slideAway} />
       <BottomSheet
         ref={sheet}
         accessible={false}

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import useLayout from '../../../../hooks/useLayout';
 import Glow from '../../../common/Glow';
+import LearnBar from '../../midi/LearnBar';
 import Dock from '../Dock';
 import ProjectHeader from '../ProjectHeader';
 import TransportBar from '../TransportBar';
@@ -21,6 +22,7 @@ const ProjectFrame = ({children, ...header}) => {
         edges={isWide ? EDGES_BESIDE_RAIL : EDGES_ABOVE_DOCK}
         style={styles.fill}>
         <ProjectHeader {...header} />
+        <LearnBar />
         <View style={styles.fill}>{children}</View>
         {!isWide && <TransportBar style={styles.transport} />}
       </SafeAreaView>

@@ -1,0 +1,25 @@
+import {clamp} from 'lodash-es';
+import {OCTAVE_SEMIS, scalePitches} from '../scales';
+import {cellGrid} from './cellGrid';
+
+const FOURTH_SEMIS = 5;
+
+/**
+ * Only the notes of the key, starting on its root. Each row lies about a fourth above the one below,
+ * so a chord has one shape everywhere. `ladder` is what a bend climbs, one rung for each `stepX`.
+ */
+export const isomorphicGrid = ({width, height}, key, octave) => {
+  const ladder = scalePitches(key);
+  const rootPitch = (octave + 1) * OCTAVE_SEMIS + key.scaleRoot;
+  const rootRung = ladder.indexOf(rootPitch);
+  const rungsPerRow =
+    ladder.findIndex(pitch => pitch >= rootPitch + FOURTH_SEMIS) - rootRung;
+  const columns = clamp(Math.round(width / 62), rungsPerRow + 1, 12);
+  const rows = clamp(Math.round(height / 68), 2, 8);
+  return {
+    ladder,
+    ...cellGrid({width, height, columns, rows, gap: 6}, (column, row) => ({
+      pitch: ladder[rootRung + row * rungsPerRow + column],
+    })),
+  };
+};

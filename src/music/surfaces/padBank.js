@@ -1,0 +1,16 @@
+import {PADS_PER_BANK} from '../limits';
+import {cellGrid} from './cellGrid';
+
+const SIDE = Math.sqrt(PADS_PER_BANK);
+
+export const bankOf = pad => Math.floor(pad.index / PADS_PER_BANK);
+
+export const bankCount = ({pads}) =>
+  pads.length > 0 ? bankOf(pads[pads.length - 1]) + 1 : 1;
+
+/** One bank of a kit. `notesByIndex` holds the note of each pad, and each cell also has its `index`. */
+export const padBank = (size, notesByIndex, bank) =>
+  cellGrid({...size, columns: SIDE, rows: SIDE, gap: 8}, (column, row) => {
+    const index = bank * PADS_PER_BANK + row * SIDE + column;
+    return {index, pitch: notesByIndex[index]};
+  });
