@@ -4,6 +4,8 @@ const ignored = ['/node_modules/', '<rootDir>/(build|dist)/'];
 const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
+  // Without this every Math call in a test of sound goes through the sandbox's slow global object.
+  sandboxInjectedGlobals: ['Math'],
   testMatch: ['<rootDir>/**/*.test.js'],
   testPathIgnorePatterns: [...ignored, '\\.ios\\.test\\.js$', '/test/shared/'],
   moduleNameMapper: {
@@ -22,6 +24,7 @@ const logic = {
       },
     ],
   },
+  transformIgnorePatterns: ['/node_modules/(?!p-timeout/)'],
 };
 
 /** The same, for checks that read the reference files in ../shared. */
