@@ -1,15 +1,10 @@
 // The core's face in WebAssembly, which native/wasm/core.js wraps. An instance holds either one
 // Engine or one Loader.
 
-#include <cstdlib>
-#include <optional>
-
 #include "base/Signal.h"
 #include "engine/Engine.h"
 #include "loader/Loader.h"
-
-#define KB_EXPORT(name) extern "C" __attribute__((export_name(#name)))
-#define KB_IMPORT(name) extern "C" __attribute__((import_module("host"), import_name(#name)))
+#include "native/wasm/HostUnits.h"
 
 KB_IMPORT(readFile) size_t hostReadFile(uint32_t file, double offset, void* into, size_t bytes);
 KB_IMPORT(fileSize) double hostFileSize(uint32_t file);
@@ -24,6 +19,7 @@ struct HostFiles final : FileSource {
 };
 
 HostFiles files;
+HostUnits units;
 Engine* engine;
 Loader* loader;
 std::vector<wire::Cell> inbox;
@@ -49,7 +45,7 @@ KB_EXPORT(createLoader) void wasmCreateLoader() { loader = new Loader(files); }
 KB_EXPORT(serve) uintptr_t* wasmServe() { return post(loader->serve(inbox)); }
 
 KB_EXPORT(createEngine) float* wasmCreateEngine(double sampleRateHz) {
-  engine = new Engine(sampleRateHz);
+  engine = new Engine(sampleRateHz, &units);
   return audio[0];
 }
 KB_EXPORT(receive) void wasmReceive() { engine->receive(inbox); }

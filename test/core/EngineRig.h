@@ -4,8 +4,7 @@
 #include <map>
 
 #include "RealtimeScope.h"
-#include "engine/Engine.h"
-#include "loader/Loader.h"
+#include "engine/settle.h"
 #include "messages/mixer.h"
 
 namespace kb::test {
@@ -58,15 +57,7 @@ class EngineRig {
     return track;
   }
 
-  // Collects reports, and lets the Loader answer until nothing more is asked of it.
-  void settle() {
-    for (;;) {
-      const Engine::Mail mail = engine.poll();
-      reports.append(mail.reports);
-      if (mail.requests.empty()) return;
-      engine.receive(loader_.serve(mail.requests));
-    }
-  }
+  void settle() { kb::settle(engine, loader_, reports); }
 
   void render(int frames) {
     size_t at = output[0].size();

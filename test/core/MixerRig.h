@@ -23,7 +23,7 @@ class MixerRig {
         0.5 * std::sin(2 * std::numbers::pi * 100 * static_cast<double>(frame) / kRateHz));
   }
   static float noise(int64_t frame) {
-    const auto mixed = static_cast<uint32_t>((frame + 1) * (frame + 7) * 2654435761LL >> 8);
+    const auto mixed = static_cast<uint32_t>((frame + 1) * (frame + 7) * 2654435761ULL >> 8);
     return static_cast<float>(mixed % 2001) / 2000 - 0.5f;
   }
 

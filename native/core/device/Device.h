@@ -49,6 +49,7 @@ class Device {
   // Audio thread. The longest silence after which an effect may still sound, such as the gap
   // between echoes. Once silent for longer, it is left to sleep until its input sounds.
   virtual int64_t longestGapFrames() const noexcept { return 0; }
+  // Such an effect also runs while bypassed, on silence, so that it needs no `clear`.
   static constexpr int64_t kNeverSleeps = int64_t{1} << 60;
 
   // Control thread.

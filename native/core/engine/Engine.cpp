@@ -4,19 +4,21 @@
 #include "engine/Capture.h"
 #include "messages/all.h"
 #include "midi/MidiHub.h"
+#include "plugins/PluginRack.h"
 #include "sampling/Sampling.h"
 #include "sequencer/Sequencer.h"
 
 namespace kb {
 
 struct Engine::Parts {
-  Parts(double sampleRateHz, UnitSource*, OutsideClock* clock)
-      : context(sampleRateHz), sequencer(context, mixer, clock) {}
+  Parts(double sampleRateHz, UnitSource* units, OutsideClock* clock)
+      : context(sampleRateHz), plugins(context, mixer, units), sequencer(context, mixer, clock) {}
 
   // The mixer comes last, since the others hand it devices.
   template <class Visit>
   void forEach(Visit visit) {
     visit(builtIns);
+    visit(plugins);
     visit(sampling);
     visit(sequencer);
     visit(midi);
@@ -54,6 +56,7 @@ struct Engine::Parts {
   EngineContext context;
   Mixer mixer{context};
   BuiltInDevices builtIns{context, mixer};
+  PluginRack plugins;
   Sampling sampling{context, mixer};
   Sequencer sequencer;
   MidiHub midi{context, mixer, sequencer};

@@ -6,7 +6,15 @@ void Mixer::setTarget(Node node, Target target) {
   context_.commands.post([this, node, target] { targets_[node % targets_.size()] = target; });
 }
 
+void Mixer::dismiss(Node node) {
+  if (!layout_.slots.contains(node)) return;
+  setTarget(node, {});
+  retire(layout_.slots.extract(node).mapped());
+  changed_ = true;
+}
+
 void Mixer::adopt(Node node, std::unique_ptr<Device> device) {
+  dismiss(node);
   setTarget(node, {.device = device.get()});
   layout_.slots[node] = std::make_shared<Slot>(context_, std::move(device));
   changed_ = true;
@@ -50,13 +58,14 @@ void Mixer::handle(const wire::DestroyNode& message) {
   changed_ = true;
 }
 
+void Mixer::retire(const std::shared_ptr<void>& part) {
+  retired_.push_back(part);
+  // Changes posted earlier may still point to it; this one holds it until they have run.
+  context_.commands.post([part] {});
+}
+
 // A removed strip keeps its devices until it has faded out.
 void Mixer::retireUnused() {
-  const auto retire = [this](const std::shared_ptr<void>& part) {
-    retired_.push_back(part);
-    // Changes posted earlier may still point to it; this one holds it until they have run.
-    context_.commands.post([part] {});
-  };
   std::set<Node> fading;
   std::erase_if(layout_.channels, [&](const auto& entry) {
     const Layout::Channel& channel = entry.second;

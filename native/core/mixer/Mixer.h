@@ -21,6 +21,8 @@ class Mixer final : public Stage {
   // Control thread. Whichever part makes a kind of device hands it over when `CreateDevice` asks
   // for that kind. The device outlives every change posted up to its `DestroyNode`.
   void adopt(Node node, std::unique_ptr<Device> device);
+  // Empties a device's place, which stays in its strip for a later `adopt`.
+  void dismiss(Node node);
   void handle(const wire::SetStrip& message);
   void handle(const wire::SetOrder& message);
   void handle(const wire::SetParam& message);
@@ -46,6 +48,7 @@ class Mixer final : public Stage {
 
   void setTarget(Node node, Target target);
   const Target& target(Node node) const noexcept { return targets_[node % targets_.size()]; }
+  void retire(const std::shared_ptr<void>& part);
   void retireUnused();
 
   EngineContext& context_;

@@ -42,9 +42,10 @@ void Slot::runDevice(DeviceBlock block) noexcept {
 void Slot::processEffect(Signal& audio, const TransportInfo& transport,
                          const Signal* key) noexcept {
   const bool inputSounds = audio.sounding || (key && key->sounding);
-  const int64_t gapFrames = bypassed_ ? 0 : device_->longestGapFrames();
+  const int64_t gapFrames = device_->longestGapFrames();
+  const bool alwaysRuns = gapFrames == Device::kNeverSleeps;
   if (asleep_) {
-    if (!inputSounds && gapFrames < Device::kNeverSleeps) return;
+    if (!inputSounds && !alwaysRuns) return;
     fedFrames_ = presentFrames_ = latencyFrames_ + 1;
     aimFades();
     for (Glide* fade : {&feed_, &wet_, &presence_}) fade->snap();
@@ -59,7 +60,7 @@ void Slot::processEffect(Signal& audio, const TransportInfo& transport,
     input.copy(audio);
     dry.copy(audio);
     dryDelay_.process(dry);
-    if (feed_.restsAt(0)) {
+    if (feed_.restsAt(0) && !alwaysRuns) {
       stale_ = std::exchange(running_, false) || stale_;
     } else {
       runDevice({.audio = audio, .transport = transport, .sideChain = key});

@@ -9,6 +9,7 @@ import engine from './engine';
 import exporting from './exporting';
 import midi from './midi';
 import mixer from './mixer';
+import plugins from './plugins';
 import sampling from './sampling';
 import sequencer from './sequencer';
 import devices from './devices';
@@ -19,6 +20,7 @@ export const PROTOCOL = {
   devices,
   exporting,
   midi,
+  plugins,
   ...sequencer,
   ...sampling,
 };
