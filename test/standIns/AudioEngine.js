@@ -2,6 +2,7 @@
 import commandLineEngine from '../../native/node/AudioEngine';
 import {createEngineSession} from '../../native/node/engineSession';
 import {BLOCK_FRAMES} from '../../src/services/AudioEngine/protocol/engine';
+import {makeUnitHost} from './PluginHost';
 
 let emit;
 let session;
@@ -12,7 +13,11 @@ let renderedFrames;
 export const restartDevice = (sampleRateHz = 48000) => {
   rateHz = sampleRateHz;
   renderedFrames = 0;
-  session = createEngineSession(rateHz, bytes => emit('reports', bytes));
+  session = createEngineSession(
+    rateHz,
+    bytes => emit('reports', bytes),
+    makeUnitHost,
+  );
   emit('reset');
 };
 

@@ -1,6 +1,7 @@
 /** The core on the browser's audio thread, which also serves as its control thread. */
 import {BLOCK_FRAMES} from '../../../src/services/AudioEngine/protocol/engine';
 import {createEngine} from '../../wasm/core';
+import {makeUnitHost} from '../PluginHost/units.worklet';
 
 const BLOCK_SECONDS = BLOCK_FRAMES / sampleRate;
 /** A worklet's only clock counts milliseconds, so the load is averaged over many blocks. */
@@ -9,7 +10,11 @@ const LOAD_SMOOTHING = 1 / 512;
 class EngineProcessor extends AudioWorkletProcessor {
   constructor({processorOptions: {wasmBytes, offline}}) {
     super();
-    this.engine = createEngine(new WebAssembly.Module(wasmBytes), sampleRate);
+    this.engine = createEngine(
+      new WebAssembly.Module(wasmBytes),
+      sampleRate,
+      makeUnitHost,
+    );
     this.offline = offline;
     this.open = true;
     this.contextSeconds = 0;

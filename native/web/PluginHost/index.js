@@ -1,0 +1,92 @@
+import {liveAudio} from '../AudioEngine';
+import {loadModule} from './loadModule';
+import {blobToState, stateToBlob} from './state';
+import {watchForHang, watchForMoves} from './watchers';
+
+let emit;
+const units = new Map();
+
+/** What `kilnbeat --plugins` finds in its folder. Code is loaded from nowhere else. */
+const listPlugins = async () =>
+  (await fetch('/plugins/', {cache: 'no-store'})).json();
+
+/** Gives a unit's own interface as an element, or null, with the function that closes it. */
+export const openInterface = async unit => {
+  const loaded = units.get(unit);
+  const element = await loaded.wam.createGui();
+  const stopWatching = watchForMoves(loaded, moves =>
+    emit('paramsMoved', {unit, moves}),
+  );
+  return {
+    element,
+    close: () => {
+      stopWatching();
+      element?.remove();
+      loaded.wam.destroyGui(element);
+    },
+  };
+};
+
+/** The SDK's own `createGui` gives nothing unless a module names a file for it. */
+const hasInterface = wam => {
+  let definitions = 0;
+  for (let holder = wam; holder; holder = Object.getPrototypeOf(holder)) {
+    definitions += Number(Object.hasOwn(holder, 'createGui'));
+  }
+  return definitions > 1 || Boolean(wam._guiModuleUrl);
+};
+
+export default {
+  capabilities: {
+    formatName: 'Web Audio Modules',
+    howToInstall:
+      'Put Web Audio Modules in a folder, and start Kilnbeat with --plugins and that folder’s name.',
+  },
+  connect: emitEvent => {
+    emit = emitEvent;
+    addEventListener('focus', () => emit('installedChanged'));
+  },
+  listPlugins,
+
+  loadPlugin: async ({unit, componentId, stateBlob, session}) => {
+    const {path, role, supportsMpe} = (await listPlugins()).find(
+      plugin => plugin.componentId === componentId,
+    );
+    const url = new URL(path, location.href).href;
+    const loaded = await loadModule(session ?? (await liveAudio()), {
+      unit,
+      url,
+      role,
+      stateBlob,
+    });
+    loaded.wam.audioNode.addEventListener('processorerror', () =>
+      emit('crashed', {unit}),
+    );
+    const stopWatching = watchForHang(loaded, () => emit('hung', {unit}));
+    session?.allowFor(loaded);
+    units.set(unit, {...loaded, supportsMpe, stopWatching});
+  },
+  describe: async unit => {
+    const {describe, supportsMpe, wam} = units.get(unit);
+    return {
+      ...(await describe()),
+      supportsMpe,
+      hasInterface: hasInterface(wam),
+    };
+  },
+  readState: async unit =>
+    stateToBlob(await units.get(unit).wam.audioNode.getState()),
+  writeState: (unit, stateBlob) =>
+    units.get(unit).wam.audioNode.setState(blobToState(stateBlob)),
+  choosePreset: async () => {
+    throw new Error(
+      'A Web Audio Module offers its presets in its own interface.',
+    );
+  },
+  unloadPlugin: async unit => {
+    const {close, stopWatching} = units.get(unit);
+    units.delete(unit);
+    stopWatching();
+    close();
+  },
+};

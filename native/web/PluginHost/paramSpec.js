@@ -1,0 +1,22 @@
+const curveOf = ({discreteStep, exponent, minValue}) => {
+  if (discreteStep > 0) {
+    return 'stepped';
+  }
+  if (exponent > 0) {
+    return minValue > 0 ? 'log' : 'squared';
+  }
+  return 'linear';
+};
+
+/** A module's `WamParameterInfo` as Kilnbeat describes a parameter. */
+export const paramSpec = (key, info, stateValue) => ({
+  key,
+  name: info.label || key,
+  min: info.minValue,
+  max: info.maxValue,
+  defaultValue: info.defaultValue,
+  stateValue,
+  curve: curveOf(info),
+  unit: info.units ?? '',
+  choices: info.type === 'boolean' ? ['Off', 'On'] : info.choices,
+});

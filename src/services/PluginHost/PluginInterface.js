@@ -1,0 +1,2 @@
+/** The platform's view of a loaded unit's own interface: `<PluginInterface unit style />`. */
+export {default} from '@native/PluginInterface';
