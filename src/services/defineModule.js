@@ -3,7 +3,8 @@ import {listen} from '../utils/listen';
 
 /**
  * Puts an interface in front of a native module. Build settings choose the module: an object with
- * every call, its `capabilities`, and `connect(emit)` if it has events.
+ * every call, its `capabilities`, and `connect(emit)` if it has events. One that holds an event
+ * back until it can be heard also has `listenedFor(eventName)`.
  */
 export const defineModule = (name, native, {calls, events = []}) => {
   const missing = calls.filter(call => typeof native[call] !== 'function');
@@ -23,6 +24,7 @@ export const defineModule = (name, native, {calls, events = []}) => {
       if (!events.includes(eventName)) {
         throw new Error(`The ${name} module has no event "${eventName}"`);
       }
+      native.listenedFor?.(eventName);
       return listen(emitter, eventName, listener);
     },
   };

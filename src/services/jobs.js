@@ -1,8 +1,10 @@
 import {stopAll} from '../utils/stopAll';
 import {feedLiveEngine} from './feed/feedLiveEngine';
+import {renewFreezes} from './freeze/renewFreezes';
 import {startMidiJobs} from './Midi/jobs';
 import {startMixingJobs} from './mixing/jobs';
 import {startPerformanceJobs} from './performance/jobs';
+import {hostPlugins} from './plugins/hostPlugins';
 import {startProjectJobs} from './projects/jobs';
 import {startRecordingJobs} from './recording/jobs';
 import {startSamplingJobs} from './sampling/jobs';
@@ -12,6 +14,8 @@ import {startTransportJobs} from './transport/jobs';
 /** Each takes the store and gives its stop function. The feed leads, so the rest find its nodes. */
 const JOBS = [
   feedLiveEngine,
+  hostPlugins,
+  renewFreezes,
   startTransportJobs,
   startMidiJobs,
   startSyncJobs,

@@ -78,9 +78,10 @@ export const withParamValue = (song, {trackId, paramId, value}) => {
     );
     return withFields(song, 'kits', kit.id, {pads});
   }
-  if (scope === 'slot' && trackId in song.slots) {
+  const holder = slotsOf(song, trackId).find(({id}) => id === slotId);
+  if (holder && holder.params[key] !== value) {
     const slots = song.slots[trackId].map(slot =>
-      slot.id === slotId
+      slot === holder
         ? {...slot, params: {...slot.params, [key]: value}}
         : slot,
     );

@@ -1,3 +1,4 @@
+import {renewableTracks, withTrackUnfrozen} from '../../music/plugins/freeze';
 import {songEndTick} from '../../music/song/queries';
 import {MASTER_ID} from '../../music/song/records';
 import {tickToSeconds} from '../../music/time';
@@ -8,27 +9,39 @@ import {
   OFFLINE_STEP_BLOCKS,
 } from '../AudioEngine/protocol/engine';
 import {createFeed} from '../feed';
+import {soundFilesOf} from '../feed/sampling/soundFiles';
+import {PluginHost} from '../PluginHost';
+import {prepareOfflinePlugins} from '../plugins/offlinePlugins';
 import {stopIfCancelled} from '../tasks';
 
 const MAX_TAIL_SECONDS = 30;
 /** Room for the steps before the song starts, and for the devices' latency. */
 const SPARE_SECONDS = 10;
 
+/** A frozen track that is waiting to be rendered again plays from its notes instead. */
+const withoutStaleFreezes = async song => {
+  const hasFrozen = Object.values(song.tracks).some(track => track.frozen);
+  return renewableTracks(
+    song,
+    hasFrozen ? await PluginHost.listPlugins() : [],
+  ).reduce((thawed, {id}) => withTrackUnfrozen(thawed, {trackId: id}), song);
+};
+
 /**
  * Plays a song on an engine with no speaker.
  *
  * `onAudio(index, samples)` gets the interleaved stereo output of `stripIds[index]`, a piece at a
  * time, and may be async. All strips come out at one length: the range, then its tails.
- * Gives `{frames, peaks, integratedLufs, truePeak, missingPlugins}`, with a linear peak for each
- * strip and the names of the plug-ins that could not take part.
+ * Gives `{frames, peaks, integratedLufs, truePeak, missingPlugins, missingSounds}`: a linear peak
+ * for each strip, the names of plug-ins that took no part, and the paths of unplayable audio.
  */
 export const renderSong = async (
-  song,
+  givenSong,
   {
     folder,
     sampleRateHz,
     startTick = 0,
-    endTick = songEndTick(song),
+    endTick = songEndTick(givenSong),
     stripIds = [MASTER_ID],
     maxTailSeconds = MAX_TAIL_SECONDS,
     onAudio,
@@ -36,14 +49,16 @@ export const renderSong = async (
     signal,
   },
 ) => {
+  const song = await withoutStaleFreezes(givenSong);
   const frameOf = tick =>
     Math.round(tickToSeconds(tick, song.project) * sampleRateHz);
   const songFrames = frameOf(endTick) - frameOf(startTick);
   const maxTailFrames = Math.round(maxTailSeconds * sampleRateHz);
+  const plugins = await prepareOfflinePlugins(song);
   const session = await AudioEngine.openOffline({
     sampleRateHz,
     maxFrames: songFrames + maxTailFrames + SPARE_SECONDS * sampleRateHz,
-    hostsPlugins: false,
+    hostsPlugins: plugins.areNeeded,
   });
 
   try {
@@ -52,10 +67,26 @@ export const renderSong = async (
     let result = null;
     engine.onReport('captured', piece => pieces.push(piece));
     engine.onReport('captureEnded', ended => (result = ended));
-    const step = async () =>
-      (await session.advance(OFFLINE_STEP_BLOCKS)).forEach(engine.deliver);
+    const failedPaths = new Set();
+    soundFilesOf(engine).onFailure(({path}) => failedPaths.add(path));
+    let failStep;
+    plugins.watch(engine, refusal => failStep?.(refusal));
+    const step = () =>
+      new Promise((resolve, reject) => {
+        failStep = reject;
+        session
+          .advance(OFFLINE_STEP_BLOCKS)
+          .then(batches => batches.forEach(engine.deliver))
+          .then(resolve, reject);
+      });
 
-    createFeed(engine)({song, folder, pluginParams: {}});
+    const feed = createFeed(engine);
+    feed({song, folder, pluginParams: {}});
+    feed({
+      song,
+      folder,
+      pluginParams: await plugins.load(engine, session, signal),
+    });
     engine.send('seek', {tick: startTick});
     // One step at rest lets audio clips ask for their first stretch.
     await step();
@@ -78,8 +109,13 @@ export const renderSong = async (
         Math.min((steps * OFFLINE_STEP_BLOCKS * BLOCK_FRAMES) / songFrames, 1),
       );
     }
-    return {...result, missingPlugins: []};
+    return {
+      ...result,
+      missingPlugins: plugins.missingNames,
+      missingSounds: [...failedPaths],
+    };
   } finally {
     await session.close();
+    await plugins.unload();
   }
 };

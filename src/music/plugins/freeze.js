@@ -1,0 +1,93 @@
+import {mapValues, pick, pickBy} from 'lodash-es';
+import {upstreamOf} from '../routing';
+import {withEntry, withFields} from '../song/change';
+import {lanesOf} from '../song/queries';
+import {MASTER_ID} from '../song/records';
+import {withoutUnusedAudio} from '../song/unusedAudio';
+import {
+  freezeSignature,
+  isFreezeStale,
+  isRenderedLane,
+} from './freezeSignature';
+import {pluginSlotsOf} from './slots';
+
+const NEUTRAL_STRIP = {
+  mute: false,
+  solo: false,
+  volumeDb: 0,
+  pan: 0,
+  delaySend: 0,
+  reverbSend: 0,
+};
+
+/**
+ * The song whose mixdown is one track as it reaches its fader. Its side-chains' sources play unheard.
+ * The returns stay, since its pads' own sends cannot be made from its audio later.
+ */
+export const songToFreeze = (song, trackId) => {
+  const needed = upstreamOf(song, trackId);
+  const restyle = strip => {
+    if (strip.id === trackId) {
+      return {...strip, ...NEUTRAL_STRIP, groupId: null, frozen: null};
+    }
+    return strip.id === MASTER_ID
+      ? {...strip, ...NEUTRAL_STRIP}
+      : {...strip, solo: false, mute: strip.mute || strip.type !== 'return'};
+  };
+  const ofNeeded = table =>
+    pickBy(
+      table,
+      (list, id) => needed.includes(id) || song.buses[id]?.type === 'return',
+    );
+  const patterns = pickBy(song.patterns, pattern =>
+    needed.includes(pattern.trackId),
+  );
+  return {
+    ...song,
+    tracks: mapValues(ofNeeded(song.tracks), restyle),
+    buses: mapValues(song.buses, restyle),
+    patterns,
+    notes: pick(song.notes, Object.keys(patterns)),
+    clips: ofNeeded(song.clips),
+    slots: ofNeeded(song.slots),
+    lanes: {
+      ...ofNeeded(song.lanes),
+      [trackId]: lanesOf(song, trackId).filter(isRenderedLane),
+    },
+  };
+};
+
+const withFrozen = (song, trackId, frozen) =>
+  withoutUnusedAudio(withFields(song, 'tracks', trackId, {frozen}));
+
+export const withTrackFrozen = (song, {trackId, audioFile, signature}) =>
+  trackId in song.tracks
+    ? withFrozen(
+        withEntry(song, 'audioFiles', audioFile.id, audioFile),
+        trackId,
+        {
+          audioFileId: audioFile.id,
+          signature,
+        },
+      )
+    : song;
+
+export const withTrackUnfrozen = (song, {trackId}) =>
+  withFrozen(song, trackId, null);
+
+/** Takes a new render, if the track is frozen and is just what was rendered. */
+export const withFreezeRenewed = (song, render) =>
+  song.tracks[render.trackId]?.frozen &&
+  freezeSignature(song, render.trackId) === render.signature
+    ? withTrackFrozen(song, render)
+    : song;
+
+/** The stale frozen tracks whose plug-ins are all among `installed`. */
+export const renewableTracks = (song, installed) =>
+  Object.values(song.tracks).filter(
+    ({id}) =>
+      isFreezeStale(song, id) &&
+      pluginSlotsOf(song, id).every(slot =>
+        installed.some(({componentId}) => componentId === slot.componentId),
+      ),
+  );

@@ -1,0 +1,38 @@
+import {isEqual} from 'lodash-es';
+import {withEntry} from '../song/change';
+import {isBuiltIn} from '../song/components';
+import {slotsOf} from '../song/queries';
+
+export const pluginSlotsOf = (song, stripId) =>
+  slotsOf(song, stripId).filter(slot => !isBuiltIn(slot.componentId));
+
+/** The slots whose third-party plug-ins must be loaded: those of frozen tracks need not be. */
+export const hostedSlots = song =>
+  Object.keys(song.slots)
+    .filter(stripId => !song.tracks[stripId]?.frozen)
+    .flatMap(stripId => pluginSlotsOf(song, stripId));
+
+export const pluginName = slot => slot.name ?? slot.componentId;
+
+/** The same slot in another version of the song, if it still holds that plug-in there. */
+export const findSameSlot = (song, {trackId, id, componentId}) =>
+  slotsOf(song, trackId).find(
+    slot => slot.id === id && slot.componentId === componentId,
+  );
+
+/** Writes what a plug-in says of itself into its slot. `movedParams` joins the values there. */
+export const withPluginState = (song, {slot, fields, movedParams}) => {
+  const before = findSameSlot(song, slot);
+  const merged = {...before, ...fields};
+  const after = {...merged, params: {...merged.params, ...movedParams}};
+  return !before || isEqual(before, after)
+    ? song
+    : withEntry(
+        song,
+        'slots',
+        slot.trackId,
+        song.slots[slot.trackId].map(other =>
+          other === before ? after : other,
+        ),
+      );
+};

@@ -1,0 +1,149 @@
+import {debounce} from 'lodash-es';
+import {slotParamId} from '../../music/params/address';
+import {findSameSlot} from '../../music/plugins/slots';
+import {pluginStateSaved} from '../../stores/edits/plugins';
+import {selectFolder, selectSong} from '../../stores/selector';
+import {pluginStatusChanged} from '../../stores/slices/plugins';
+import {stopAll} from '../../utils/stopAll';
+import {watchStore} from '../../utils/watchStore';
+import {liveEngine} from '../AudioEngine';
+import {touchParam} from '../mixing/paramTouches';
+import {PluginHost} from '../PluginHost';
+import {describeUnit, patiently} from './units';
+
+/** A parameter at rest for this long has been let go of. */
+const MOVE_END_MS = 400;
+
+/** Keeps a running unit and its slot in the song in step, both ways. */
+export const followUnit = (store, slot, loaded) => {
+  const {dispatch, getState} = store;
+  const {unit} = loaded;
+  const node = liveEngine.nodes.slot(slot.id);
+  const folder = selectFolder(getState());
+  const isOpen = state => selectFolder(state) === folder;
+  const touches = new Map();
+  let specs;
+  let values;
+  let isFollowing = true;
+
+  const save = change =>
+    isOpen(getState()) && dispatch(pluginStateSaved({slot, ...change}));
+  const selectParams = state =>
+    isOpen(state) && findSameSlot(selectSong(state), slot)?.params;
+  const valuesOf = params =>
+    specs.map(({key, stateValue}) => params[key] ?? stateValue);
+
+  const publish = ({
+    params,
+    presets,
+    hasInterface,
+    supportsMpe,
+    latencyFrames,
+    sampleRateHz,
+  }) => {
+    specs = params;
+    values = valuesOf(selectParams(getState()));
+    const latencyMs = (1000 * latencyFrames) / sampleRateHz;
+    const facts = {unit, params, presets, hasInterface, supportsMpe, latencyMs};
+    dispatch(pluginStatusChanged({slotId: slot.id, status: 'ready', ...facts}));
+  };
+
+  const refresh = async () => {
+    const facts = await describeUnit(unit);
+    if (isFollowing) {
+      liveEngine.send('setUnitLatency', {
+        node,
+        latencyFrames: facts.latencyFrames,
+      });
+      publish(facts);
+    }
+  };
+
+  const readState = () => patiently(PluginHost.readState(unit));
+  // A unit that does not answer, or fails meanwhile, leaves its last good state in the song.
+  const saveState = (isGood = () => isFollowing) =>
+    readState().then(
+      stateBlob => isGood() && save({fields: {stateBlob}}),
+      () => {},
+    );
+  const saveSoon = debounce(saveState, MOVE_END_MS);
+
+  const sendEdits = params => {
+    if (!params) {
+      return;
+    }
+    valuesOf(params).forEach((value, index) => {
+      if (value !== values[index]) {
+        values[index] = value;
+        liveEngine.send('setParam', {node, index, value});
+        saveSoon();
+      }
+    });
+  };
+
+  const holdParam = index => {
+    const address = {
+      trackId: slot.trackId,
+      paramId: slotParamId(slot.id, specs[index].key),
+    };
+    const {move, end} = dispatch(touchParam(address, values[index]));
+    const endSoon = debounce(() => touches.delete(index) && end(), MOVE_END_MS);
+    touches.set(index, {move, endSoon});
+  };
+
+  // The song takes these as amendments first, so the touches, which recording hears, are no undo step.
+  const takeMoves = moves => {
+    moves
+      .filter(({index}) => !touches.has(index))
+      .forEach(({index}) => holdParam(index));
+    moves.forEach(({index, value}) => (values[index] = value));
+    save({
+      movedParams: Object.fromEntries(
+        moves.map(({index, value}) => [specs[index].key, value]),
+      ),
+    });
+    for (const {index, value} of moves) {
+      touches.get(index).move(value);
+      touches.get(index).endSoon();
+    }
+    saveSoon();
+  };
+
+  const takeNewSound = async fields => {
+    const stateBlob = await readState();
+    values = valuesOf({});
+    save({fields: {...fields, stateBlob, params: {}}});
+    await refresh();
+    saveSoon();
+  };
+
+  const onOwn = (eventName, listener) =>
+    PluginHost.on(eventName, event => event.unit === unit && listener(event));
+
+  publish(loaded);
+  return {
+    readState,
+    saveState,
+    /** `change()` gives the unit a whole new sound, which replaces all that the slot holds. */
+    replaceSound: async (change, presetName) => {
+      await patiently(change(unit));
+      await takeNewSound({presetName});
+    },
+    stop: stopAll(
+      () => (isFollowing = false),
+      saveSoon.cancel,
+      () => touches.forEach(({endSoon}) => endSoon.flush()),
+      watchStore(store, selectParams, sendEdits),
+      onOwn('paramsMoved', ({moves}) =>
+        takeMoves(moves.filter(({index}) => index < specs.length)),
+      ),
+      onOwn('presetLoaded', () => takeNewSound().catch(() => {})),
+      onOwn('changed', () =>
+        refresh().then(
+          () => saveSoon(),
+          () => {},
+        ),
+      ),
+    ),
+  };
+};
