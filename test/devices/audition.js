@@ -17,5 +17,7 @@ export const audition = ({category, params}) => {
     durationTicks: length * BAR_TICKS,
     ...fields,
   }));
-  return buildSong({tracks: [{params, patterns: [{lengthBars, notes: placed}]}]});
+  return buildSong({
+    tracks: [{params, patterns: [{lengthBars, notes: placed}]}],
+  });
 };

@@ -14,11 +14,14 @@ beforeAll(() => {
   program = buildNative('replay', 'release');
 }, BUILD_TIMEOUT_MS);
 
-test.each(DEMOS)('the native and the WebAssembly core agree within 1e-5 on $name', async ({id}) => {
-  const tape = recordTape(await demoSong(id), {seconds: 100});
-  const native = replayNatively(tape, program);
-  const wasm = replayOnWasm(tape);
-  expect(peakOf(native.left)).toBeGreaterThan(0.5);
-  expect(largestDifference(native.left, wasm.left)).toBeLessThan(1e-5);
-  expect(largestDifference(native.right, wasm.right)).toBeLessThan(1e-5);
-});
+test.each(DEMOS)(
+  'the native and the WebAssembly core agree within 1e-5 on $name',
+  async ({id}) => {
+    const tape = recordTape(await demoSong(id), {seconds: 100});
+    const native = replayNatively(tape, program);
+    const wasm = replayOnWasm(tape);
+    expect(peakOf(native.left)).toBeGreaterThan(0.5);
+    expect(largestDifference(native.left, wasm.left)).toBeLessThan(1e-5);
+    expect(largestDifference(native.right, wasm.right)).toBeLessThan(1e-5);
+  },
+);

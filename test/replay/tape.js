@@ -14,8 +14,15 @@ import {writeBytes} from '../support/sounds';
 
 const BLOCKS_PER_POLL = 4;
 
-export const recordTape = (song, {folder = 'project', rateHz = 48000, seconds}) => {
-  const tape = {rateHz, blocks: Math.ceil((seconds * rateHz) / BLOCK_FRAMES), files: []};
+export const recordTape = (
+  song,
+  {folder = 'project', rateHz = 48000, seconds},
+) => {
+  const tape = {
+    rateHz,
+    blocks: Math.ceil((seconds * rateHz) / BLOCK_FRAMES),
+    files: [],
+  };
   const engine = createConnection({
     send: batch => (tape.batch = batch),
     bindFile: (file, path) => tape.files.push([file, path]),
@@ -31,7 +38,13 @@ export const recordTape = (song, {folder = 'project', rateHz = 48000, seconds}) 
 export const replayNatively = ({batch, files, rateHz, blocks}, program) => {
   writeBytes('replay/batch', batch);
   const bindings = files.flatMap(([file, path]) => [file, diskPath(path)]);
-  execFileSync(program, [diskPath('replay'), rateHz, blocks, BLOCKS_PER_POLL, ...bindings]);
+  execFileSync(program, [
+    diskPath('replay'),
+    rateHz,
+    blocks,
+    BLOCKS_PER_POLL,
+    ...bindings,
+  ]);
   const bytes = new Uint8Array(fs.readFileSync(diskPath('replay/result')));
   const result = new Float32Array(bytes.buffer);
   const frames = blocks * BLOCK_FRAMES;
@@ -44,7 +57,9 @@ export const replayNatively = ({batch, files, rateHz, blocks}, program) => {
 };
 
 export const replayOnWasm = ({batch, files, rateHz, blocks}) => {
-  const sides = [0, 1].map(() => new Float32Array(blocks * BLOCK_FRAMES).fill(0));
+  const sides = [0, 1].map(() =>
+    new Float32Array(blocks * BLOCK_FRAMES).fill(0),
+  );
   const blockSeconds = new Float32Array(blocks);
   const secondsSince = startMs => (performance.now() - startMs) / 1000;
 
@@ -62,5 +77,10 @@ export const replayOnWasm = ({batch, files, rateHz, blocks}) => {
     engine.render([], output, at / rateHz, 0);
     blockSeconds[block] = secondsSince(blockStartMs);
   }
-  return {left: sides[0], right: sides[1], blockSeconds, seconds: secondsSince(startMs)};
+  return {
+    left: sides[0],
+    right: sides[1],
+    blockSeconds,
+    seconds: secondsSince(startMs),
+  };
 };

@@ -5,4 +5,9 @@ import {buildSong} from './songs';
 
 /** A demo song, with its sounds in the folder that the rigs open. */
 export const demoSong = async demoId =>
-  settle(await bringDemo(demoId, {song: newSong(buildSong().project), folder: 'project'}));
+  settle(
+    await bringDemo(demoId, {
+      song: newSong(buildSong().project),
+      folder: 'project',
+    }),
+  );

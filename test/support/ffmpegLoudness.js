@@ -8,10 +8,16 @@ export const ffmpegLoudness = ({left, right}, rateHz = 48000) => {
   const {stdout} = spawnSync(
     'ffmpeg',
     ['-v', 'error', '-i', '-', '-af', filters, '-f', 'null', '-'],
-    {input: wavBytes([left, right], rateHz), encoding: 'utf8', maxBuffer: Infinity},
+    {
+      input: wavBytes([left, right], rateHz),
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    },
   );
   const readings = key =>
-    [...stdout.matchAll(new RegExp(`r128\\.${key}=(\\S+)`, 'g'))].map(([, value]) => Number(value));
+    [...stdout.matchAll(new RegExp(`r128\\.${key}=(\\S+)`, 'g'))].map(
+      ([, value]) => Number(value),
+    );
   return {
     integratedLufs: readings('I').at(-1),
     loudestLufs: Math.max(...readings('M').filter(Number.isFinite)),

@@ -7,10 +7,20 @@ import {valueToTravel} from '../params/spec';
 import {withEntry, withFields, withProjectFields} from '../song/change';
 import {Component} from '../song/components';
 import {slotsOf} from '../song/queries';
-import {MASTER_ID, makeClip, makeLane, makeNote, makePattern, makeSlot} from '../song/records';
+import {
+  MASTER_ID,
+  makeClip,
+  makeLane,
+  makeNote,
+  makePattern,
+  makeSlot,
+} from '../song/records';
 import {barsToTicks} from '../time';
 import {withBareTrack} from '../tracks/trackEdits';
 import {DRUM_NOTES} from './notation';
+
+/** A little under the −1 dB true peak that streaming services ask for. */
+const CEILING_DB = -1.2;
 
 /** A sound is a preset's name, or a name and the values that differ from it. */
 const deviceOf = (kind, sound) => {
@@ -23,12 +33,17 @@ const deviceOf = (kind, sound) => {
 /** A strip's own parameter by its key, or a device's as in `glaze.cutoffHz`. */
 const addressOf = (song, trackId, path) => {
   const [kind, key] = path.split('.');
-  const slot = slotsOf(song, trackId).find(({componentId}) => componentId === Component[kind]);
+  const slot = slotsOf(song, trackId).find(
+    ({componentId}) => componentId === Component[kind],
+  );
   return {trackId, paramId: key ? slotParamId(slot.id, key) : path};
 };
 
 const withEffects = (song, trackId, {effects = {}, duckedBy}) => {
-  const kick = duckedBy && {trackId: kebabCase(duckedBy), padNote: DRUM_NOTES.kick};
+  const kick = duckedBy && {
+    trackId: kebabCase(duckedBy),
+    padNote: DRUM_NOTES.kick,
+  };
   const added = Object.entries(effects).map(([kind, sound], position) =>
     makeSlot({
       id: `${trackId}-${kind}`,
@@ -43,25 +58,44 @@ const withEffects = (song, trackId, {effects = {}, duckedBy}) => {
 };
 
 const withParts = (song, trackId, {parts, swingPercent = 50}) =>
-  Object.entries(parts).reduce((next, [key, {lengthBars, notes}], slotIndex) => {
-    const id = `${trackId}-${key}`;
-    const pattern = makePattern({id, trackId, name: startCase(key), lengthBars, slotIndex, swingPercent});
-    const placed = sortBy(notes, 'start').map(({start, length, ...fields}, index) =>
-      makeNote({
-        id: `${id}-${index}`,
-        patternId: id,
-        startTick: barsToTicks(start, song.project),
-        durationTicks: barsToTicks(length, song.project),
-        ...fields,
-      }),
-    );
-    return withEntry(withEntry(next, 'patterns', id, pattern), 'notes', id, placed);
-  }, song);
+  Object.entries(parts).reduce(
+    (next, [key, {lengthBars, notes}], slotIndex) => {
+      const id = `${trackId}-${key}`;
+      const pattern = makePattern({
+        id,
+        trackId,
+        name: startCase(key),
+        lengthBars,
+        slotIndex,
+        swingPercent,
+      });
+      const placed = sortBy(notes, 'start').map(
+        ({start, length, ...fields}, index) =>
+          makeNote({
+            id: `${id}-${index}`,
+            patternId: id,
+            startTick: barsToTicks(start, song.project),
+            durationTicks: barsToTicks(length, song.project),
+            ...fields,
+          }),
+      );
+      return withEntry(
+        withEntry(next, 'patterns', id, pattern),
+        'notes',
+        id,
+        placed,
+      );
+    },
+    song,
+  );
 
 /** In a section, parts follow each other and `.` rests. The one marked *, or else the first, fills it. */
 const clipsIn = (section, trackId, {parts, plays}) => {
   const words = plays[section.name]?.split(' ') ?? [];
-  const filler = Math.max(words.findIndex(word => word.endsWith('*')), 0);
+  const filler = Math.max(
+    words.findIndex(word => word.endsWith('*')),
+    0,
+  );
   const keys = words.map(word => word.replace('*', ''));
   const barsOf = key => parts[key]?.lengthBars ?? 0;
   const spareBars = section.bars - sumBy(keys, barsOf);
@@ -69,8 +103,14 @@ const clipsIn = (section, trackId, {parts, plays}) => {
   return keys.flatMap((key, index) => {
     const startBar = endBar;
     endBar += barsOf(key) + (index === filler ? spareBars : 0);
-    const clip = {id: `${trackId}-bar-${startBar}`, trackId, patternId: `${trackId}-${key}`};
-    return key === '.' ? [] : makeClip({...clip, startBar, lengthBars: endBar - startBar});
+    const clip = {
+      id: `${trackId}-bar-${startBar}`,
+      trackId,
+      patternId: `${trackId}-${key}`,
+    };
+    return key === '.'
+      ? []
+      : makeClip({...clip, startBar, lengthBars: endBar - startBar});
   });
 };
 
@@ -109,22 +149,34 @@ const withDemoTrack = (song, track, sections, kits) => {
 
 /** Fills a new song. `kits` holds `{kit, samples}` for the id of each kit that the demo plays. */
 export const withDemo = (song, demo, kits) => {
-  const sections = Object.entries(demo.sections).map(([name, bars], index, all) => ({
-    name,
-    bars,
-    bar: sumBy(all.slice(0, index), 1),
-  }));
+  const sections = Object.entries(demo.sections).map(
+    ([name, bars], index, all) => ({
+      name,
+      bars,
+      bar: sumBy(all.slice(0, index), 1),
+    }),
+  );
   const marked = withProjectFields(song, {
     ...demo.project,
     markers: sections.map(({name, bar}) => ({id: `marker-${bar}`, bar, name})),
   });
   const mixed = withEffects(
-    demo.tracks.reduce((next, track) => withDemoTrack(next, track, sections, kits), marked),
+    demo.tracks.reduce(
+      (next, track) => withDemoTrack(next, track, sections, kits),
+      marked,
+    ),
     MASTER_ID,
     demo.master,
   );
-  return withParamValue(mixed, {
-    ...addressOf(mixed, MASTER_ID, 'limiter.gainDb'),
-    value: demo.master.limiterGainDb,
-  });
+  return Object.entries({
+    gainDb: demo.master.limiterGainDb,
+    ceilingDb: CEILING_DB,
+  }).reduce(
+    (next, [key, value]) =>
+      withParamValue(next, {
+        ...addressOf(next, MASTER_ID, `limiter.${key}`),
+        value,
+      }),
+    mixed,
+  );
 };

@@ -39,7 +39,11 @@ export const beat = rows => {
     const bars = range(lengthBars).map(bar => written[bar % written.length]);
     return stepsOf(bars, bar => bar.match(/\S/g))
       .filter(({token}) => token !== '.')
-      .map(({token, ...span}) => ({...span, ...HITS[token], pitch: DRUM_NOTES[drum]}));
+      .map(({token, ...span}) => ({
+        ...span,
+        ...HITS[token],
+        pitch: DRUM_NOTES[drum],
+      }));
   });
   return {lengthBars, notes};
 };
@@ -52,7 +56,9 @@ export const line = (...phrases) => {
   const bars = phrases.join('|').split('|');
   const notes = [];
   let held = [];
-  for (const {token, start, length} of stepsOf(bars, bar => bar.match(/\S+/g))) {
+  for (const {token, start, length} of stepsOf(bars, bar =>
+    bar.match(/\S+/g),
+  )) {
     if (token === '-') {
       held.forEach(note => (note.length += length));
     } else {
@@ -73,6 +79,8 @@ export const line = (...phrases) => {
 export const figure = (steps, chords) =>
   line(
     ...chords.map(chord =>
-      steps.replace(/[x\d]/g, step => (step === 'x' ? chord : chord.split('+')[step - 1])),
+      steps.replace(/[x\d]/g, step =>
+        step === 'x' ? chord : chord.split('+')[step - 1],
+      ),
     ),
   );

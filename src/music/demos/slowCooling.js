@@ -22,16 +22,26 @@ const BACKBEAT = {
 export const SLOW_COOLING = {
   id: 'slow-cooling',
   about: 'A swung, dusty beat with jazz chords',
-  project: {name: 'Slow Cooling', tempo: 84, timeSigNum: 4, timeSigDen: 4, scaleRoot: 3, scaleName: 'major'},
+  project: {
+    name: 'Slow Cooling',
+    tempo: 84,
+    timeSigNum: 4,
+    timeSigDen: 4,
+    scaleRoot: 3,
+    scaleName: 'major',
+  },
   sections: {Intro: 4, Theme: 8, Bridge: 8, Return: 8, End: 2},
-  master: {effects: {compressor: 'Mix Glue'}, limiterGainDb: 0},
+  master: {effects: {compressor: 'Mix Glue'}, limiterGainDb: 1.2},
   tracks: [
     {
       name: 'Drums',
       kit: 'ash',
       swingPercent: SWING_PERCENT,
-      strip: {volumeDb: -2, reverbSend: 0.05},
-      effects: {compressor: 'Parallel Crush', drive: ['Tape', {driveDb: 6}]},
+      strip: {volumeDb: 0, reverbSend: 0.05},
+      effects: {
+        compressor: 'Parallel Crush',
+        drive: ['Tape', {driveDb: 6, outputDb: 0}],
+      },
       parts: {
         beat: beat(BACKBEAT),
         ride: beat({
@@ -46,23 +56,34 @@ export const SLOW_COOLING = {
           highTom: '. | .... .... .... xo..',
           lowTom: '. | .... .... .... ..xo',
         }),
-        count: beat({hat: 'o... x... o... x... | o.o. x.o. o.o. x...', snare: '. | .... .... .... ..ox'}),
+        count: beat({
+          hat: 'o... x... o... x... | o.o. x.o. o.o. x...',
+          snare: '. | .... .... .... ..ox',
+        }),
         last: beat({kick: 'x... .... .... ....', ride: 'X... .... .... ....'}),
       },
-      plays: {Intro: '. count', Theme: 'beat fill', Bridge: 'ride fill', Return: 'beat fill', End: 'last .*'},
+      plays: {
+        Intro: '. count',
+        Theme: 'beat fill',
+        Bridge: 'ride fill',
+        Return: 'beat fill',
+        End: 'last .*',
+      },
     },
     {
       name: 'Bass',
       glaze: 'Round Bass',
       swingPercent: SWING_PERCENT,
       strip: {volumeDb: 0},
-      effects: {compressor: ['Even Bass', {makeupDb: 3}]},
+      effects: {compressor: 'Even Bass'},
       parts: {
         walk: line(
           'Ab1! - - - - - . Eb2? . . Ab1 - - . A1? - | G1! - - - - . D2 - C2! - - - - . E2 -',
           'F2! - - - - . C2 - Bb1! - - - - . D2 - | Eb2! - - - - - . Bb1? . . Eb2 - C2 - Bb1 -',
         ),
-        bridge: line('C2! - - - - G1 C2 E2? | F2! - - - - C2 A1 G1? | Ab1! - - - - Eb2 Ab1 C2? | Db2! - - - Bb1 - - G1'),
+        bridge: line(
+          'C2! - - - - G1 C2 E2? | F2! - - - - C2 A1 G1? | Ab1! - - - - Eb2 Ab1 C2? | Db2! - - - Bb1 - - G1',
+        ),
         last: line('Eb2! | - .'),
       },
       plays: {Theme: 'walk', Bridge: 'bridge', Return: 'walk', End: 'last'},
@@ -84,14 +105,20 @@ export const SLOW_COOLING = {
         ),
         last: line(`Eb3+${EB_MAJOR_9}! | -`),
       },
-      plays: {Intro: 'changes', Theme: 'changes', Bridge: 'bridge', Return: 'changes', End: 'last'},
+      plays: {
+        Intro: 'changes',
+        Theme: 'changes',
+        Bridge: 'bridge',
+        Return: 'changes',
+        End: 'last',
+      },
       lanes: {'filter.cutoffHz': {0: 520, 4: 7000, 28: 7000, 30: 400}},
     },
     {
       name: 'Vibes',
       glaze: 'Soft Vibes',
       swingPercent: SWING_PERCENT,
-      strip: {volumeDb: -2, pan: 0.18, delaySend: 0.18, reverbSend: 0.3},
+      strip: {volumeDb: 0.5, pan: 0.18, delaySend: 0.18, reverbSend: 0.3},
       parts: {
         theme: line(
           '. . . . Eb5 - G5 Bb5! - - G5 - - - F5? Eb5? | F5 - - D5 - - Bb4? - Db5 - - E5 - - G5 -',
@@ -109,7 +136,7 @@ export const SLOW_COOLING = {
     {
       name: 'Flute',
       glaze: 'Breath Flute',
-      strip: {volumeDb: -3, pan: -0.18, delaySend: 0.14, reverbSend: 0.4},
+      strip: {volumeDb: -1, pan: -0.18, delaySend: 0.14, reverbSend: 0.4},
       parts: {
         solo: line(
           '. G4 Bb4 C5 D5! - Eb5 D5 | C5 - - A4 G4 - - . | . Eb4 G4 Bb4 C5! - Eb5 C5 | B4 - - Ab4 G4 - F4 .',
@@ -117,27 +144,41 @@ export const SLOW_COOLING = {
         ),
       },
       plays: {Bridge: 'solo'},
-      lanes: {'midi:cc11': {12: 105, 13: 127, 14: 105, 15: 122, 16: 100, 18.5: 127, 20: 108}},
+      lanes: {
+        'midi:cc11': {
+          12: 105,
+          13: 127,
+          14: 105,
+          15: 122,
+          16: 100,
+          18.5: 127,
+          20: 108,
+        },
+      },
     },
     {
       name: 'Strings',
       glaze: ['String Section', {attackMs: 500, cutoffHz: 1700}],
-      strip: {volumeDb: -12, reverbSend: 0.5},
+      strip: {volumeDb: -6, reverbSend: 0.5},
       effects: {eq: 'Clear the Lows'},
       parts: {
         halo: line('Eb4+C5 | D4+Bb4 E4+Bb4 | F4+Ab4 | G4+D5'),
         bridge: line('G3+Eb4 | A3+Eb4 | G3+Eb4 | Ab3+F4'),
       },
       plays: {Bridge: '. bridge', Return: 'halo'},
-      lanes: {volumeDb: {16: -22, 20: -11, 26: -11, 28: -15}},
+      lanes: {volumeDb: {16: -16, 20: -6, 26: -6, 28: -10}},
     },
     {
       name: 'Machine',
       kit: 'ember',
       swingPercent: SWING_PERCENT,
-      strip: {volumeDb: -9, reverbSend: 0.25},
+      strip: {volumeDb: -2, reverbSend: 0.25},
       parts: {
-        ticks: beat({shaker: 'ooxo ooxo ooxo ooxo', clap: '. | .... .... .... x...', clave: '...o ..o. .... .... | .'}),
+        ticks: beat({
+          shaker: 'ooxo ooxo ooxo ooxo',
+          clap: '. | .... .... .... x...',
+          clave: '...o ..o. .... .... | .',
+        }),
       },
       plays: {Return: 'ticks'},
     },

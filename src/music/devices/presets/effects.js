@@ -15,11 +15,11 @@ const ROWS = {
     Telephone: ['Low cut', 450, 0, 1, 'Bell', 900, 2, 1, 'Bell', 1900, 4, 1.4, 'High cut', 3200, 0, 1.1],
   },
   [Component.compressor]: {
-    Gentle: [-18, 2, 20, 180, 12, 2, 1],
-    'Mix Glue': [-16, 2, 30, 200, 6, 1.5, 1],
-    'Drum Snap': [-20, 4, 25, 80, 3, 4, 1],
-    'Even Bass': [-24, 4, 8, 150, 6, 5, 1],
-    'Parallel Crush': [-38, 12, 1, 70, 3, 16, 0.35],
+    Gentle: [-16, 2, 20, 180, 12, 3, 1],
+    'Mix Glue': [-9, 2, 30, 200, 6, 1.5, 1],
+    'Drum Snap': [-14, 4, 25, 80, 3, 3, 1],
+    'Even Bass': [-20, 4, 8, 150, 6, 5, 1],
+    'Parallel Crush': [-30, 8, 1, 70, 3, 20, 0.35],
     'Side-chain Pump': [-30, 6, 1, 140, 6, 0, 1],
   },
   [Component.limiter]: {

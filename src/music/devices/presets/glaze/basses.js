@@ -15,7 +15,7 @@ import {
 export const BASSES = [
   preset(
     'Round Bass',
-    0,
+    10.1,
     osc1('Triangle'),
     osc2('Saw', 0.35),
     filter('Low 24', 520, 0.05, 20),
@@ -24,7 +24,7 @@ export const BASSES = [
   ),
   preset(
     'Finger Bass',
-    0,
+    7.7,
     osc1('Pulse'),
     osc2('Triangle', 0.7),
     filter('Low 12', 560, 0.12, 24),
@@ -34,7 +34,7 @@ export const BASSES = [
   ),
   preset(
     'Rubber Bass',
-    0,
+    13,
     osc1('Saw'),
     osc2('Pulse', 0.45, 12),
     filter('Low 24', 380, 0.38, 38),
@@ -43,7 +43,7 @@ export const BASSES = [
   ),
   preset(
     'Knock Bass',
-    0,
+    8.6,
     osc1('Sine'),
     osc2('Sine', 0, 12),
     fm(0.12, 0.5),
@@ -54,7 +54,7 @@ export const BASSES = [
   ),
   preset(
     'Deep Sub',
-    0,
+    5.7,
     osc1('Sine'),
     osc2('Triangle', 0.16, 12),
     filter('Low 12', 900, 0, 0),
@@ -64,7 +64,7 @@ export const BASSES = [
   ),
   preset(
     'Acid Etch',
-    0,
+    9,
     only('Saw'),
     filter('Low 24', 480, 0.68, 36),
     sweep(0.5, 420, 0, 120),
@@ -74,7 +74,7 @@ export const BASSES = [
   ),
   preset(
     'Molten Bass',
-    0,
+    6,
     osc1('Saw'),
     osc2('Saw', 0.8, 0, 17),
     unison(2, 16, 0.35),
@@ -85,7 +85,7 @@ export const BASSES = [
   ),
   preset(
     'Wobble Bass',
-    0,
+    7.2,
     osc1('Pulse'),
     osc2('Saw', 0.7, 12, 6),
     filter('Low 24', 800, 0.42, 0),

@@ -3,7 +3,7 @@ import {amp, filter, fm, lfo, osc1, osc2, preset, sweep, unison} from './parts';
 export const PADS = [
   preset(
     'Warm Pad',
-    0,
+    1.3,
     osc1('Saw'),
     osc2('Triangle', 0.7, 0, -6),
     unison(2, 10, 0.9),
@@ -14,7 +14,7 @@ export const PADS = [
   ),
   preset(
     'String Section',
-    0,
+    0.4,
     osc1('Saw'),
     osc2('Saw', 0.75, 0, 6),
     unison(2, 11, 0.85),
@@ -25,7 +25,7 @@ export const PADS = [
   ),
   preset(
     'Choir Haze',
-    0,
+    6.4,
     osc1('Pulse'),
     osc2('Triangle', 0.9, 0, 8),
     unison(3, 12, 0.9),
@@ -36,7 +36,7 @@ export const PADS = [
   ),
   preset(
     'Brass Section',
-    0,
+    1,
     osc1('Saw'),
     osc2('Saw', 0.8, 0, -8),
     filter('Low 12', 620, 0.12, 30),
@@ -46,7 +46,7 @@ export const PADS = [
   ),
   preset(
     'Frost',
-    0,
+    1,
     osc1('Sine'),
     osc2('Sine', 0.22, 19, 4),
     fm(0.12, 0.18),
@@ -58,7 +58,7 @@ export const PADS = [
   ),
   preset(
     'Slow Sweep',
-    0,
+    0.9,
     osc1('Saw'),
     osc2('Saw', 0.6, 12, 5),
     unison(3, 16, 1),
@@ -68,7 +68,7 @@ export const PADS = [
   ),
   preset(
     'Pulse Drift',
-    0,
+    2.6,
     osc1('Pulse'),
     osc2('Pulse', 0.5, 12, -5),
     unison(2, 7, 0.8),
@@ -78,7 +78,7 @@ export const PADS = [
   ),
   preset(
     'Flue Wind',
-    0,
+    13.4,
     osc1('Sine', 0.03),
     filter('Band', 520, 0.62, 20),
     sweep(1500, 4000, 0.3, 2000),
