@@ -1,6 +1,5 @@
 #pragma once
 
-#include <functional>
 #include <set>
 
 #include "RealtimeScope.h"
@@ -69,6 +68,10 @@ class SequencerRig : public Stage {
                                column(clips, &Clip::offset), column(clips, &Clip::continues)});
   }
 
+  // Keys are named by their pitch.
+  void press(uint32_t pitch) { send(wire::PressKey{kTrack, pitch, nowSeconds(), pitch, 100}); }
+  void release(uint32_t pitch) { send(wire::ReleaseKey{kTrack, pitch, nowSeconds()}); }
+
   void start() { send(wire::Play{-1}); }
 
   // Renders whole blocks, up to a frame counted from the engine's start.
@@ -77,20 +80,19 @@ class SequencerRig : public Stage {
     for (; context.frame < frame; context.frame += kBlockFrames) {
       makeRoom(told);
       makeRoom(moved);
-      context.heardAtSeconds = seconds();
+      context.heardAtSeconds = nowSeconds() + outputFrames / context.sampleRateHz;
       context.isReportBlock = context.frame / kBlockFrames % 12 == 0;
       {
         const RealtimeScope realtime;
         context.commands.apply();
         transport = sequencer.advance();
-        if (afterAdvance) afterAdvance();
       }
       context.commands.collect();
       context.reports.drainInto(context.replies);
     }
   }
 
-  double seconds() const { return (context.frame + outputFrames) / context.sampleRateHz; }
+  double nowSeconds() const { return startSeconds + context.frame / context.sampleRateHz; }
 
   std::vector<Told> all(Event::Kind kind, uint32_t strip = kTrack) const {
     std::vector<Told> found;
@@ -148,7 +150,7 @@ class SequencerRig : public Stage {
   std::vector<Told> told;
   std::vector<Moved> moved;
   int mixerFrames = 0, outputFrames = 0;
-  std::function<void()> afterAdvance;
+  double startSeconds = 0;
 
  private:
   template <class Item>

@@ -21,7 +21,8 @@ class MpeZones {
     if (manager != lower_.manager && manager != upper_.manager) return;
     const bool isLower = manager == lower_.manager;
     Zone& other = isLower ? upper_ : lower_;
-    (isLower ? lower_ : upper_) = {manager, std::min(memberCount, kChannelCount - 1)};
+    Zone& zone = isLower ? lower_ : upper_;
+    zone = {manager, std::min(memberCount, kChannelCount - 1)};
     other.memberCount = std::clamp(kChannelCount - 2 - memberCount, 0, other.memberCount);
   }
 

@@ -19,7 +19,7 @@ const GESTURE_PREFIX = 'knob-';
 export const isHardwareGesture = gestureId =>
   gestureId.startsWith(GESTURE_PREFIX);
 
-/** The mappings whose port is connected and whose control exists. */
+/** The mappings whose control exists. One whose port is not connected has no `port`. */
 const bindingsOf = state => {
   const fed = selectFed(state);
   return fed.song.midiMappings.flatMap(mapping => {
@@ -27,13 +27,13 @@ const bindingsOf = state => {
     const port = selectInputs(state).find(
       ({portId}) => portId === mapping.portId,
     );
-    const target = port && paramTarget(liveEngine, fed, address);
-    return target ? [{...mapping, port: port.number, address, target}] : [];
+    const target = paramTarget(liveEngine, fed, address);
+    return target ? [{...mapping, port: port?.number, address, target}] : [];
   });
 };
 
 const describeBindings = state => {
-  const bindings = bindingsOf(state);
+  const bindings = bindingsOf(state).filter(({port}) => port);
   const fields = {
     ports: map(bindings, 'port'),
     channels: map(bindings, 'channel'),
