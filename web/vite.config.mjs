@@ -5,6 +5,7 @@ import {fileURLToPath} from 'node:url';
 import sirv from 'sirv';
 import {defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
+import {servePlugins} from '../cli/plugins.js';
 
 const fromRoot = (...parts) =>
   path.resolve(fileURLToPath(new URL('..', import.meta.url)), ...parts);
@@ -37,6 +38,13 @@ const factorySounds = {
   },
   writeBundle: ({dir}) =>
     cpSync(FACTORY, path.join(dir, 'factory'), {recursive: true}),
+};
+
+const installedPlugins = {
+  name: 'kilnbeat:installed-plug-ins',
+  configureServer: server => {
+    server.middlewares.use(servePlugins(process.env.KILNBEAT_PLUGINS));
+  },
 };
 
 /** Reanimated needs its Babel plugin in a browser too. Only files that can hold a worklet pay for it. */
@@ -82,6 +90,7 @@ export default defineConfig({
     overrides,
     worklets,
     factorySounds,
+    installedPlugins,
   ],
   optimizeDeps: {
     // Bundled ahead, every icon added to the app would have all the libraries bundled again.

@@ -17,7 +17,14 @@ const TONES = {
   error: {icon: CircleAlert, color: colors.danger},
 };
 
-const NoticeCard = ({tone = 'info', title, detail, action, onDone}) => (
+const NoticeCard = ({
+  tone = 'info',
+  title,
+  detail,
+  action,
+  lingers,
+  onDone,
+}) => (
   <Card style={[styles.floating, styles.line]}>
     <View role="alert" style={[styles.line, styles.message]}>
       <IconTile size={36} {...TONES[tone]} />
@@ -39,14 +46,16 @@ const NoticeCard = ({tone = 'info', title, detail, action, onDone}) => (
         }}
       />
     )}
-    <IconButton
-      icon={X}
-      size={18}
-      color={colors.secondary}
-      label="Dismiss"
-      onPress={onDone}
-      style={styles.dismiss}
-    />
+    {lingers && (
+      <IconButton
+        icon={X}
+        size={18}
+        color={colors.secondary}
+        label="Dismiss"
+        onPress={onDone}
+        style={styles.dismiss}
+      />
+    )}
   </Card>
 );
 

@@ -7,10 +7,10 @@ import {onNotice} from '../../../../services/notices';
 import Overlay from '../../../common/Overlay';
 import NoticeCard from '../NoticeCard';
 
-const BRIEF_MS = 3500;
-const LONG_MS = 8000;
-/** Clears the header, so that Back and Undo stay in sight. */
+const LINGER_MS = 8000;
 const HEADER_ROOM = 60;
+
+const readingMs = text => Math.min(2000 + text.length * 40, 10000);
 
 const TOASTS = {
   notice: ({props, hide}) => <NoticeCard {...props} onDone={hide} />,
@@ -19,31 +19,29 @@ const TOASTS = {
 /** Shows the latest notice as a toast. Each gets a new overlay, which puts it above any open sheet. */
 const Notices = () => {
   const [notice, setNotice] = useState(null);
-  const insets = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
 
   useEffect(() => onNotice(next => setNotice({...next, id: uniqueId()})), []);
 
   useEffect(() => {
     if (notice) {
-      const {tone, title, detail, action} = notice;
-      AccessibilityInfo.announceForAccessibility([title, detail].join(' '));
+      const text = [notice.title, notice.detail].join(' ');
+      // News passes over the header. What may need an answer waits below it, and has buttons.
+      const lingers = notice.tone === 'error' || Boolean(notice.action);
+      AccessibilityInfo.announceForAccessibility(text);
       Toast.show({
-        props: notice,
-        visibilityTime:
-          tone === 'error' || detail || action ? LONG_MS : BRIEF_MS,
+        props: {...notice, lingers},
+        topOffset: top + (lingers ? HEADER_ROOM : 2),
+        visibilityTime: Math.max(readingMs(text), lingers ? LINGER_MS : 0),
         onHide: () => setNotice(null),
       });
     }
-  }, [notice]);
+  }, [notice, top]);
 
   return (
     notice && (
       <Overlay key={notice.id}>
-        <Toast
-          config={TOASTS}
-          type="notice"
-          topOffset={insets.top + HEADER_ROOM}
-        />
+        <Toast config={TOASTS} type="notice" />
       </Overlay>
     )
   );
