@@ -13,6 +13,7 @@ import {
   rateLabel,
 } from '../../components/feature/exporting/soundLabels';
 import SoundOptionsSheet from '../../components/feature/exporting/SoundOptionsSheet';
+import SyncSection from '../../components/feature/sync/SyncSection';
 import useExport from '../../hooks/useExport';
 import useSheet from '../../hooks/useSheet';
 import {songEndTick} from '../../music/song/queries';
@@ -43,6 +44,7 @@ const SyncExportScreen = () => {
           onPress={start}
         />
       }>
+      <SyncSection />
       <Section title="Export">
         <ExportKinds options={options} onChoose={choose} />
         {EXPORTS[kind].hasSoundOptions && (

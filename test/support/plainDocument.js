@@ -1,0 +1,87 @@
+/** A document as someone would write it by hand, with none of the fields that have been added since. */
+export const plainDocument = () => ({
+  notes: [1920, 0].map(startTick => ({
+    id: `n${startTick}`,
+    patternId: 'beat',
+    startTick,
+    durationTicks: 240,
+    pitch: 36,
+    velocity: 127,
+    mpe: null,
+  })),
+  clips: [
+    {
+      id: 'clip',
+      trackId: 'drums',
+      patternId: 'beat',
+      audioFileId: null,
+      startBar: 0,
+      lengthBars: 1,
+    },
+  ],
+  patterns: [
+    {id: 'beat', trackId: 'drums', name: 'Beat', lengthBars: 1, slotIndex: 0},
+  ],
+  tracks: [
+    {
+      id: 'drums',
+      projectId: 'song',
+      type: 'drum',
+      name: 'Drums',
+      order: 0,
+      instrumentRef: 'internal-drum',
+      kitId: 'kit',
+      color: '#f80',
+      mute: false,
+      solo: false,
+      volumeDb: 0,
+      pan: 0,
+    },
+  ],
+  kits: [
+    {
+      id: 'kit',
+      name: 'Kit',
+      pads: [
+        {
+          index: 0,
+          sampleId: 'hit',
+          pitchSemis: 0,
+          gainDb: 0,
+          pan: 0,
+          startFrac: 0,
+          endFrac: 1,
+          chokeGroup: null,
+          fx: {filterHz: 20000, drive: 0, delaySend: 0, reverbSend: 0},
+        },
+      ],
+    },
+  ],
+  samples: [
+    {
+      id: 'hit',
+      name: 'Hit',
+      fileUri: './sounds/hit.wav',
+      sampleRate: 48000,
+      channels: 1,
+      durationMs: 10,
+      slices: [],
+    },
+  ],
+  automationLanes: [],
+  audioFiles: [],
+  pluginSlots: [],
+  midiMappings: [],
+  project: {
+    id: 'song',
+    name: 'By hand',
+    tempo: 120,
+    timeSigNum: 4,
+    timeSigDen: 4,
+    createdAt: '2026-01-01T00:00:00Z',
+    modifiedAt: '2026-01-01T00:00:00Z',
+    loopStartBar: 0,
+    loopEndBar: 2,
+  },
+  formatVersion: 1,
+});
