@@ -3,9 +3,8 @@ import {cpSync, existsSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import sirv from 'sirv';
-import {defineConfig} from 'vite';
+import {defineConfig, runnerImport} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
-import {servePlugins} from '../cli/plugins.js';
 
 const fromRoot = (...parts) =>
   path.resolve(fileURLToPath(new URL('..', import.meta.url)), ...parts);
@@ -42,7 +41,9 @@ const factorySounds = {
 
 const installedPlugins = {
   name: 'kilnbeat:installed-plug-ins',
-  configureServer: server => {
+  configureServer: async server => {
+    const {servePlugins} = (await runnerImport(fromRoot('cli/plugins.js')))
+      .module;
     server.middlewares.use(servePlugins(process.env.KILNBEAT_PLUGINS));
   },
 };
