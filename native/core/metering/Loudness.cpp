@@ -52,6 +52,12 @@ void Loudness::measure(const Signal& signal) noexcept {
   highPass_ = highPass;
 }
 
+void Loudness::restart() noexcept {
+  bins_.fill({});
+  hopCount_ = framesInHop_ = 0;
+  energy_ = 0;
+}
+
 void Loudness::finishHop() noexcept {
   hops_[hopCount_++ % hops_.size()] = energy_ / hopFrames_;
   energy_ = 0;

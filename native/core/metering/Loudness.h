@@ -15,7 +15,7 @@ class Loudness {
   explicit Loudness(double sampleRateHz);
 
   void measure(const Signal& signal) noexcept;
-  void restart() noexcept { bins_.fill({}); }
+  void restart() noexcept;
 
   // Over the last three seconds.
   float shortTermLufs() const noexcept;

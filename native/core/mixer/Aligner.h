@@ -18,6 +18,7 @@ class Aligner {
   // Audio thread.
   void setSkipped(bool skipped) noexcept { skipped_ = skipped; }
   bool delays() const noexcept { return !history_.empty(); }
+  bool isEmpty() const noexcept { return idle_; }
   void process(Signal& signal) noexcept {
     if (delays()) {
       delay(signal);

@@ -35,6 +35,12 @@ void EffectChain::beginBlock(bool stripSounds) noexcept {
   }
 }
 
+bool EffectChain::isAtRest() const noexcept {
+  return !changing_ && std::ranges::all_of(links_, [](const ChainLink& link) {
+    return !link.slot || (link.slot->isAsleep() && !link.key);
+  });
+}
+
 void EffectChain::process(Signal& audio, const TransportInfo& transport, bool afterFader) noexcept {
   for (const ChainLink& link : links_) {
     if (!link.slot) break;

@@ -27,6 +27,9 @@ class EffectChain {
   void beginBlock(bool stripSounds) noexcept;
   void process(Signal& audio, const TransportInfo& transport, bool afterFader) noexcept;
 
+  // Whether only sound at its input could give it anything to do.
+  bool isAtRest() const noexcept;
+
  private:
   ChainLinks links_, wanted_;
   bool changing_ = false;

@@ -24,7 +24,7 @@ class Slot {
 
   // Audio thread.
   void setBypassed(bool bypassed) noexcept { bypassed_ = bypassed; }
-  bool bypassed() const noexcept { return bypassed_; }
+  bool isAsleep() const noexcept { return asleep_; }
   void setPresent(bool present) noexcept {
     present_ = present;
     if (!present) presentFrames_ = 0;

@@ -21,6 +21,7 @@ Strip::Strip(double rateHz)
 
 void Strip::rewire(Wiring& wiring) noexcept {
   std::swap(wiring_, wiring);
+  atRest_ = false;
   bay_.setInstrument(wiring_.instrument, wiring_.instrumentBypassed);
   chain_.setLinks(wiring_.effects);
   outputOn_.aim(wiring_.outputOn ? 1 : 0);
@@ -68,6 +69,18 @@ void Strip::process(const TransportInfo& transport) noexcept {
   followLivePlaying();
   bay_.process(preFader_, transport, wiring_.padTaps);
   instrumentSounds_ = wiring_.instrument && preFader_.sounding;
+  if (atRest_ && !preFader_.sounding) return;
+  mix(transport);
+  atRest_ = holdsNoSound();
+}
+
+bool Strip::holdsNoSound() const noexcept {
+  return !sounded_ && !output_.sounding && chain_.isAtRest() &&
+         std::ranges::all_of(delays.sends, &Aligner::isEmpty) &&
+         std::ranges::all_of(delays.padSends, &Aligner::isEmpty);
+}
+
+void Strip::mix(const TransportInfo& transport) noexcept {
   delays.source.process(preFader_);
   chain_.beginBlock(sounded_);
   chain_.process(preFader_, transport, false);

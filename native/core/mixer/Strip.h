@@ -59,6 +59,8 @@ class Strip {
   float takePeak(int side) noexcept { return std::exchange(peaks_[side], 0.0f); }
 
  private:
+  void mix(const TransportInfo& transport) noexcept;
+  bool holdsNoSound() const noexcept;
   void aimFader() noexcept;
   void followLivePlaying() noexcept;
   void send(Send send, Ramp left, Ramp right, Ramp open) noexcept;
@@ -72,7 +74,7 @@ class Strip {
   std::array<Glide, kSendCount> sends_;
   std::array<float, 2> peaks_{};
   int liveBlocks_, liveBlocksLeft_ = 0;
-  bool sounded_ = false, instrumentSounds_ = false;
+  bool sounded_ = false, instrumentSounds_ = false, atRest_ = false;
   std::atomic<bool> unheard_{false};
 };
 

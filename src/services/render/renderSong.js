@@ -96,6 +96,7 @@ export const renderSong = async (
         songFrames,
         maxTailFrames,
       });
+      engine.send('restartLoudness');
       engine.send('play', {untilTick: endTick});
     });
 
