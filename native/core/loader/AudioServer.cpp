@@ -4,6 +4,7 @@
 
 #include "base/Vec4.h"
 #include "loader/Interpolation.h"
+#include "loader/Onsets.h"
 
 namespace kb::loading {
 namespace {
@@ -51,6 +52,23 @@ void AudioServer::handle(const wire::MeasurePeaks& request) {
     peaks.push_back(std::max(peakOf(sound.side(0) + at, count), peakOf(sound.side(1) + at, count)));
   }
   answers_.add(wire::PeaksMeasured{peaks});
+}
+
+void AudioServer::handle(const wire::FindOnsets& request) {
+  std::vector<double> frames;
+  std::vector<float> strengths;
+  if (const double rateHz = reader_.open(request.file).sampleRateHz; rateHz > 0) {
+    const double context = kOnsetContextSeconds * rateHz, hop = onsetHopFrames(rateHz);
+    const double start = hop * std::floor((request.firstFrame - context) / hop);
+    Stretch& sound = reader_.read(static_cast<int64_t>(start), request.frames + static_cast<int>(2 * context));
+    for (const Onset& onset : findOnsets(sound, rateHz, request.peak)) {
+      const double frame = std::max(start + onset.frame, 0.0);
+      if (frame < request.firstFrame || frame >= request.firstFrame + request.frames) continue;
+      frames.push_back(frame);
+      strengths.push_back(onset.strengthDb);
+    }
+  }
+  answers_.add(wire::OnsetsFound{frames, strengths});
 }
 
 }  // namespace kb::loading

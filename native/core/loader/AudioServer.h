@@ -14,6 +14,7 @@ class AudioServer {
   void handle(const wire::InspectAudio& request);
   void handle(const wire::ReadAudio& request);
   void handle(const wire::MeasurePeaks& request);
+  void handle(const wire::FindOnsets& request);
 
  private:
   wire::Batch& answers_;

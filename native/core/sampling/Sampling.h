@@ -1,6 +1,9 @@
 #pragma once
 
+#include "sampling/TakeRecorder.h"
 #include "sampling/kit/Kits.h"
+#include "sampling/stream/Auditioner.h"
+#include "sampling/stream/Streams.h"
 
 namespace kb {
 
@@ -8,28 +11,45 @@ namespace kb {
 class Sampling {
  public:
   Sampling(EngineContext& context, Mixer& mixer)
-      : fetcher_(context), kits_(context, mixer, fetcher_) {
+      : fetcher_(context),
+        kits_(context, mixer, fetcher_),
+        streams_(context, mixer, fetcher_),
+        auditioner_(context, fetcher_),
+        recorder_(context, mixer) {
     prepareInterpolation();
   }
 
   // Control thread.
   template <class Message>
   void handle(const Message& message) {
-    wire::offer(message, fetcher_, kits_);
+    wire::offer(message, fetcher_, kits_, streams_, auditioner_, recorder_);
   }
-  void commit() { kits_.commit(); }
+  void commit() {
+    kits_.commit();
+    streams_.commit();
+    auditioner_.commit();
+  }
+  // What is playing gets its audio before what is only loading.
   void poll() {
     fetcher_.beginPoll();
+    streams_.poll();
+    auditioner_.poll();
     kits_.poll();
   }
 
   // Audio thread.
-  void beginBlock(const TransportInfo&) noexcept {}
-  void addAudition(Signal&) noexcept {}
+  void beginBlock(const TransportInfo& transport) noexcept {
+    streams_.beginBlock();
+    recorder_.record(transport);
+  }
+  void addAudition(Signal& output) noexcept { auditioner_.addTo(output); }
 
  private:
   sampling::Fetcher fetcher_;
   sampling::Kits kits_;
+  sampling::Streams streams_;
+  sampling::Auditioner auditioner_;
+  sampling::TakeRecorder recorder_;
 };
 
 }  // namespace kb

@@ -1,16 +1,17 @@
+import {createClipFeed} from './clipFeed';
 import {createKitFeed} from './kitFeed';
 import {soundFilesOf} from './soundFiles';
 
-/** Keeps every track's pads in the engine. */
+/** Keeps every track's pads and audio clips in the engine. */
 export const createSamplingFeed = engine => {
   const files = soundFilesOf(engine);
-  const feedKits = createKitFeed(engine);
+  const parts = [createKitFeed(engine), createClipFeed(engine)];
   return (now, before) => {
     if (now.folder !== before.folder) {
       files.forget();
     }
     const fileOf = record =>
       record ? files.numberOf(`${now.folder}/${record.fileUri}`) : 0;
-    feedKits(now.song, before.song, fileOf);
+    parts.forEach(feed => feed(now.song, before.song, fileOf));
   };
 };

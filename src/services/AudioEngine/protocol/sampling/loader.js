@@ -48,5 +48,9 @@ export default {
       framesPerPeak: 'i32',
     },
     peaksMeasured: {peaks: 'f32[]'},
+
+    /** `peak` is the whole file's. */
+    findOnsets: {file: 'u32', firstFrame: 'f64', frames: 'i32', peak: 'f32'},
+    onsetsFound: {frames: 'f64[]', strengthsDb: 'f32[]'},
   },
 };

@@ -1,0 +1,59 @@
+import {map} from 'lodash-es';
+import {heardSpans} from '../../../music/audio/heardSpans';
+import {clipEndTick, clipsOf} from '../../../music/song/queries';
+import {makeClip} from '../../../music/song/records';
+import {ticksPerBar} from '../../../music/time';
+
+/** Later than any song ends. */
+const LAST_TICK = 2 ** 40;
+
+/** A frozen track's file starts with the song, and past the track's last clip holds its tails. */
+const frozenSound = (song, {id, frozen}) => {
+  const clips = clipsOf(song, id);
+  return {
+    spans: [makeClip({audioFileId: frozen.audioFileId, startTick: 0, endTick: LAST_TICK})],
+    tailTick: clips.length > 0 ? clipEndTick(clips[clips.length - 1], song.project) : -1,
+  };
+};
+
+const messageFor = (song, track, fileOf) => {
+  const {spans, tailTick} = track.frozen
+    ? frozenSound(song, track)
+    : {spans: heardSpans(song, track.id), tailTick: -1};
+  return {
+    tailTick,
+    files: spans.map(span => fileOf(song.audioFiles[span.audioFileId])),
+    startTicks: map(spans, 'startTick'),
+    endTicks: map(spans, 'endTick'),
+    offsetSeconds: map(spans, 'offsetSeconds'),
+    fitTicks: spans.map(span => (span.fitBars ?? 0) * ticksPerBar(song.project)),
+    loops: map(spans, 'loop'),
+    gainsDb: map(spans, 'gainDb'),
+    fadeInSeconds: map(spans, 'fadeInSeconds'),
+    fadeOutSeconds: map(spans, 'fadeOutSeconds'),
+  };
+};
+
+export const createClipFeed = engine => {
+  let sourcesByNode = new Map();
+
+  return (song, before, fileOf) => {
+    if (['tracks', 'clips', 'project'].every(table => song[table] === before[table])) {
+      return;
+    }
+    const {tempo, tempoChanges} = song.project;
+    const timing = [tempo, tempoChanges, ticksPerBar(song.project)];
+    const heldByNode = sourcesByNode;
+    sourcesByNode = new Map();
+    for (const track of Object.values(song.tracks)) {
+      if (track.frozen || track.type === 'audio') {
+        const node = engine.nodes.instrument(track.id);
+        const sources = [clipsOf(song, track.id), track.frozen, ...timing];
+        if (sources.some((source, at) => source !== heldByNode.get(node)?.[at])) {
+          engine.send('setAudioClips', {node, ...messageFor(song, track, fileOf)});
+        }
+        sourcesByNode.set(node, sources);
+      }
+    }
+  };
+};
