@@ -60,7 +60,8 @@ void AudioServer::handle(const wire::FindOnsets& request) {
   if (const double rateHz = reader_.open(request.file).sampleRateHz; rateHz > 0) {
     const double context = kOnsetContextSeconds * rateHz, hop = onsetHopFrames(rateHz);
     const double start = hop * std::floor((request.firstFrame - context) / hop);
-    Stretch& sound = reader_.read(static_cast<int64_t>(start), request.frames + static_cast<int>(2 * context));
+    Stretch& sound =
+        reader_.read(static_cast<int64_t>(start), request.frames + static_cast<int>(2 * context));
     for (const Onset& onset : findOnsets(sound, rateHz, request.peak)) {
       const double frame = std::max(start + onset.frame, 0.0);
       if (frame < request.firstFrame || frame >= request.firstFrame + request.frames) continue;

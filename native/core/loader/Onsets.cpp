@@ -25,7 +25,8 @@ std::vector<Bands> powerByHop(Stretch& sound, double sampleRateHz) {
   std::array<Svf::Tuning, 2> tunings{};
   for (int half = 0; half < 2; ++half) {
     Vec4 warps{};
-    for (int band = 0; band < 4; ++band) warps[band] = devices::warpOf(kBandHz[half][band], sampleRateHz);
+    for (int band = 0; band < 4; ++band)
+      warps[band] = devices::warpOf(kBandHz[half][band], sampleRateHz);
     tunings[half] = Svf::Tuning::of(warps, splat(kBandDamping));
   }
 
@@ -57,7 +58,8 @@ std::vector<float> riseByHop(std::vector<Bands> powers, float peak) {
   const int hops = static_cast<int>(powers.size()) - kWindowHops;
   for (int hop = 0; hop < hops; ++hop) {
     for (int half = 0; half < 2; ++half) {
-      for (int ahead = 1; ahead < kWindowHops; ++ahead) powers[hop][half] += powers[hop + ahead][half];
+      for (int ahead = 1; ahead < kWindowHops; ++ahead)
+        powers[hop][half] += powers[hop + ahead][half];
     }
   }
 

@@ -13,7 +13,8 @@ const continues = (song, first, second) => {
   if (!isSeamless) {
     return false;
   }
-  const gapSeconds = fileSecondsAt(song, first, first.endTick) - second.offsetSeconds;
+  const gapSeconds =
+    fileSecondsAt(song, first, first.endTick) - second.offsetSeconds;
   const fileSeconds = fileSecondsOf(song, first);
   const repeats = first.loop ? Math.round(gapSeconds / fileSeconds) : 0;
   return Math.abs(gapSeconds - repeats * fileSeconds) < SAME_PLACE_SECONDS;
@@ -25,7 +26,9 @@ const continues = (song, first, second) => {
  */
 export const heardSpans = (song, trackId) => {
   const spans = [];
-  for (const clip of clipsOf(song, trackId).filter(({audioFileId}) => audioFileId)) {
+  for (const clip of clipsOf(song, trackId).filter(
+    ({audioFileId}) => audioFileId,
+  )) {
     const span = {...clip, ...spanOf(clip, song.project)};
     const last = spans[spans.length - 1];
     if (last && continues(song, last, span)) {

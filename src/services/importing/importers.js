@@ -1,3 +1,4 @@
+import {audioImporter} from './audioImporter';
 import {midiImporter} from './midiImporter';
 
 /**
@@ -6,4 +7,4 @@ import {midiImporter} from './midiImporter';
  * needs in `folder`, or throws a Refusal, and gives `(song, {setsTiming}) => {song, added, leftOut}`:
  * the song with the file in it, a few words on what came in, and a list of what did not.
  */
-export const IMPORTERS = [midiImporter];
+export const IMPORTERS = [midiImporter, audioImporter];

@@ -2,4 +2,4 @@
 export {DEFAULT_KIT_ID} from '../../music/kits/factory';
 export {bringDrums, bringKit, listKits} from './kits';
 export {onLibraryChange} from './shelf';
-export {listSounds} from './sounds';
+export {listSounds, withProjectSounds} from './sounds';

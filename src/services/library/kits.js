@@ -63,7 +63,7 @@ export const addKit = async ({song, folder, pads, name}) => {
   for (const sample of soundIdsOf(pads).map(id => song.samples[id])) {
     const sound =
       sounds[sample.libraryId] ??
-      (await addSound(`${folder}/${sample.fileUri}`, sample));
+      (await addSound(`${folder}/${sample.fileUri}`, sample.name));
     soundIds.set(sample.id, sound.id);
   }
   const kit = {

@@ -3,6 +3,7 @@ import {FACTORY_SOUNDS} from '../../music/kits/factory';
 import {makeSample} from '../../music/song/records';
 import {newId} from '../../utils/newId';
 import {Files, UNFINISHED_SUFFIX} from '../Files';
+import {inspectAudio} from '../sampling/inspectAudio';
 import {createShelf} from './shelf';
 
 const FOLDER = 'library/sounds';
@@ -35,12 +36,35 @@ export const listSounds = async () => [
   ...FACTORY_SOUNDS,
 ];
 
+/** Puts first the samples of a project that are copies of none of these sounds. */
+export const withProjectSounds = (sounds, samples, folder) => {
+  const known = new Set(sounds.map(({id}) => id));
+  const own = Object.values(samples).filter(
+    ({libraryId}) => !known.has(libraryId),
+  );
+  return [
+    ...own.map(sample => ({
+      ...sample,
+      path: `${folder}/${sample.fileUri}`,
+      collection: 'This project',
+      isFactory: false,
+      isProjectOnly: true,
+    })),
+    ...sounds,
+  ];
+};
+
 /** Copies a WAV file into the library, and gives its sound. */
-export const addSound = async (
-  path,
-  {name, sampleRate, channels, durationMs},
-) => {
-  const record = {id: newId(), name, sampleRate, channels, durationMs};
+export const addSound = async (path, name) => {
+  const {sampleRateHz, channels, frames} = await inspectAudio(path);
+  const durationMs = Math.round((1000 * frames) / sampleRateHz);
+  const record = {
+    id: newId(),
+    name,
+    sampleRate: Math.round(sampleRateHz),
+    channels,
+    durationMs,
+  };
   await copyWhole(path, pathOf(record.id));
   await shelf.put(record);
   return userSound(record);

@@ -21,7 +21,9 @@ class Auditioner {
     const wire::Audition wanted = std::exchange(waiting_, {});
     if (audio->fault != wire::AudioFault::kNone) return;
     context_.commands.post([this, wanted, reel = Reel(*audio, context_.sampleRateHz, false)] {
-      run_.start({.reel = reel, .position = std::round(wanted.startFrac * reel.frames), .gain = wanted.gain},
+      run_.start({.reel = reel,
+                  .position = std::round(wanted.startFrac * reel.frames),
+                  .gain = wanted.gain},
                  std::round(wanted.endFrac * reel.frames));
     });
   }

@@ -13,7 +13,8 @@ void forEachCue(const std::vector<AudioClip>& clips, const SongClock& clock, Son
   const double firstTick = clock.tickOfFrame(span.songFrame - 1);
   for (auto clip = std::ranges::upper_bound(clips, firstTick, {}, &AudioClip::endTick);
        clip != clips.end(); ++clip) {
-    const int64_t start = clock.frameOfTick(clip->startTick), end = clock.frameOfTick(clip->endTick);
+    const int64_t start = clock.frameOfTick(clip->startTick),
+                  end = clock.frameOfTick(clip->endTick);
     const int64_t from = std::max(start, span.songFrame), to = std::min(end, spanEnd);
     if (start >= spanEnd) return;
     if (from >= to) continue;
@@ -22,7 +23,8 @@ void forEachCue(const std::vector<AudioClip>& clips, const SongClock& clock, Son
             .position = std::round(clip->offsetFrames) + static_cast<double>(from - start),
             .gain = clip->gain};
     if (clip->fitTicks > 0) {
-      const double framesPerTick = clip->reel.frames / clip->fitTicks, tick = clock.tickOfFrame(from);
+      const double framesPerTick = clip->reel.frames / clip->fitTicks,
+                   tick = clock.tickOfFrame(from);
       cue.position = clip->offsetFrames + (tick - clock.tickOfFrame(start)) * framesPerTick;
       cue.speed = (clock.tickOfFrame(to) - tick) * framesPerTick / static_cast<double>(to - from);
     }
@@ -30,7 +32,8 @@ void forEachCue(const std::vector<AudioClip>& clips, const SongClock& clock, Son
       cue.in = Fade::in(static_cast<double>(start - zero), clip->fadeInFrames);
     }
     if (clip->fadeOutFrames >= 1) {
-      cue.out = Fade::out(static_cast<double>(end - zero) - clip->fadeOutFrames, clip->fadeOutFrames);
+      cue.out =
+          Fade::out(static_cast<double>(end - zero) - clip->fadeOutFrames, clip->fadeOutFrames);
     }
     take(cue, static_cast<int>(from - zero), static_cast<int>(to - from));
   }
@@ -44,9 +47,10 @@ void ClipPlayer::process(const DeviceBlock& block) noexcept {
   if (!clips_.list.empty()) {
     for (const SongSpan& span : transport.spans) {
       if (hasInput && transport.recording) break;
-      forEachCue(clips_.list, *transport.clock, span, [this](const Cue& cue, int start, int frames) {
-        if (!tape_.play(cue, start, frames)) blocksToPlan_ = 0;
-      });
+      forEachCue(clips_.list, *transport.clock, span,
+                 [this](const Cue& cue, int start, int frames) {
+                   if (!tape_.play(cue, start, frames)) blocksToPlan_ = 0;
+                 });
     }
     if (clips_.tailTick >= 0) ringTail(transport);
     if (blocksToPlan_-- == 0) plan(transport);

@@ -21,13 +21,15 @@ class FreeRun {
   double frac() const noexcept { return cue_.position / cue_.reel.frames; }
 
   void plan() noexcept {
-    if (isRunning()) pages_.want(cue_.reel, cue_.position, cue_.position + Pages::kAheadFrames, true);
+    if (isRunning())
+      pages_.want(cue_.reel, cue_.position, cue_.position + Pages::kAheadFrames, true);
   }
 
   void render(Signal& into) noexcept {
     const int start = std::exchange(startFrame_, 0);
     if (isRunning()) {
-      const double frames = std::min<double>(std::ceil(endPosition_ - cue_.position), kBlockFrames - start);
+      const double frames =
+          std::min<double>(std::ceil(endPosition_ - cue_.position), kBlockFrames - start);
       if (tape_.play(cue_, start, static_cast<int>(frames))) cue_.position += frames;
     }
     tape_.finish(into);

@@ -28,7 +28,8 @@ void Streams::handle(const wire::RouteInput& message) {
 void Streams::commit() {
   if (!std::exchange(mayBeReady_, false)) return;
   for (const auto& [node, batch] : std::exchange(waiting_, {})) {
-    wire::each<wire::SetAudioClips>(batch.cells(), [this](const auto& message) { handle(message); });
+    wire::each<wire::SetAudioClips>(batch.cells(),
+                                    [this](const auto& message) { handle(message); });
   }
 }
 

@@ -16,7 +16,8 @@ bool Tape::play(const Cue& cue, int startFrame, int frames) noexcept {
 }
 
 bool Tape::hasArrived(const Cue& cue, int frames) const noexcept {
-  const double last = std::min(cue.position + (frames + kCrossfadeFrames) * cue.speed, cue.reel.end());
+  const double last =
+      std::min(cue.position + (frames + kCrossfadeFrames) * cue.speed, cue.reel.end());
   return pages_.find(cue.reel, Pages::indexAt(cue.position)) &&
          pages_.find(cue.reel, Pages::indexAt(last));
 }
@@ -49,7 +50,8 @@ void Tape::mix(int frames, Fade exit) noexcept {
     if (!page) return;
     const auto pageStart = static_cast<double>(index * Pages::kFrames);
     const double left = std::min(pageStart + Pages::kFrames, cue.reel.end()) - cue.position;
-    const auto count = static_cast<int>(std::min<double>(std::ceil(left / cue.speed), end - frame_));
+    const auto count =
+        static_cast<int>(std::min<double>(std::ceil(left / cue.speed), end - frame_));
 
     float audio[2][kBlockFrames];
     interpolate(*page, cue.position - pageStart, cue.speed, {audio[0], audio[1]}, count);

@@ -11,8 +11,17 @@ const LAST_TICK = 2 ** 40;
 const frozenSound = (song, {id, frozen}) => {
   const clips = clipsOf(song, id);
   return {
-    spans: [makeClip({audioFileId: frozen.audioFileId, startTick: 0, endTick: LAST_TICK})],
-    tailTick: clips.length > 0 ? clipEndTick(clips[clips.length - 1], song.project) : -1,
+    spans: [
+      makeClip({
+        audioFileId: frozen.audioFileId,
+        startTick: 0,
+        endTick: LAST_TICK,
+      }),
+    ],
+    tailTick:
+      clips.length > 0
+        ? clipEndTick(clips[clips.length - 1], song.project)
+        : -1,
   };
 };
 
@@ -26,7 +35,9 @@ const messageFor = (song, track, fileOf) => {
     startTicks: map(spans, 'startTick'),
     endTicks: map(spans, 'endTick'),
     offsetSeconds: map(spans, 'offsetSeconds'),
-    fitTicks: spans.map(span => (span.fitBars ?? 0) * ticksPerBar(song.project)),
+    fitTicks: spans.map(
+      span => (span.fitBars ?? 0) * ticksPerBar(song.project),
+    ),
     loops: map(spans, 'loop'),
     gainsDb: map(spans, 'gainDb'),
     fadeInSeconds: map(spans, 'fadeInSeconds'),
@@ -38,7 +49,11 @@ export const createClipFeed = engine => {
   let sourcesByNode = new Map();
 
   return (song, before, fileOf) => {
-    if (['tracks', 'clips', 'project'].every(table => song[table] === before[table])) {
+    if (
+      ['tracks', 'clips', 'project'].every(
+        table => song[table] === before[table],
+      )
+    ) {
       return;
     }
     const {tempo, tempoChanges} = song.project;
@@ -49,8 +64,13 @@ export const createClipFeed = engine => {
       if (track.frozen || track.type === 'audio') {
         const node = engine.nodes.instrument(track.id);
         const sources = [clipsOf(song, track.id), track.frozen, ...timing];
-        if (sources.some((source, at) => source !== heldByNode.get(node)?.[at])) {
-          engine.send('setAudioClips', {node, ...messageFor(song, track, fileOf)});
+        if (
+          sources.some((source, at) => source !== heldByNode.get(node)?.[at])
+        ) {
+          engine.send('setAudioClips', {
+            node,
+            ...messageFor(song, track, fileOf),
+          });
         }
         sourcesByNode.set(node, sources);
       }

@@ -1,0 +1,106 @@
+/** What screens do with the library. Each shows its own progress and failure. */
+import {padsPlaying} from '../../music/kits/kitEdits';
+import {MAX_RECORDING_SECONDS} from '../../music/limits';
+import {kitOf} from '../../music/song/queries';
+import {kitSwapped, padsFilled, soundDeleted} from '../../stores/edits/kits';
+import {selectFolder, selectSong} from '../../stores/selector';
+import {Files} from '../Files';
+import {withTempFolder} from '../Files/tempFolder';
+import {nameFromFile} from '../importing/pickedFile';
+import {readAudioInto} from '../importing/readAudio';
+import {notify} from '../notices';
+import {forEachPickedFile} from '../sampling/pickAudio';
+import {projectTask} from '../sampling/projectTask';
+import {runTask} from '../tasks';
+import {
+  addKit,
+  bringKit,
+  clearSoundFromKits,
+  kitsUsing,
+  removeKit,
+} from './kits';
+import {addSound, bringSound, removeSound} from './sounds';
+
+/** Lets the user pick audio files for the library, and gives the sounds that came in. */
+export const importSounds = () =>
+  forEachPickedFile(({path, name}, task) =>
+    withTempFolder(async folder => {
+      const wavPath = `${folder}/sound.wav`;
+      await readAudioInto(path, wavPath, {
+        ...task,
+        maxSeconds: MAX_RECORDING_SECONDS,
+      });
+      return addSound(wavPath, nameFromFile(name));
+    }),
+  );
+
+/** A thunk that puts sounds on a track's pads; see `withPadsFilled`. */
+export const fillPads = ({trackId, index, sounds}) =>
+  projectTask(
+    {title: 'Adding the sample', failureTitle: 'Could not add the sample'},
+    async ({song, folder}) => {
+      const samples = await Promise.all(
+        sounds.map(sound =>
+          sound.isProjectOnly
+            ? song.samples[sound.id]
+            : bringSound(sound, folder),
+        ),
+      );
+      return padsFilled({trackId, index, samples});
+    },
+  );
+
+export const swapKit = (trackId, kitId) =>
+  projectTask(
+    {title: 'Loading the kit', failureTitle: 'Could not load the kit'},
+    async ({folder}) =>
+      kitSwapped({trackId, ...(await bringKit(kitId, folder))}),
+  );
+
+export const saveKit = (trackId, name) => (dispatch, getState) =>
+  runTask(
+    {title: 'Saving the kit', failureTitle: 'Could not save the kit'},
+    async () => {
+      const song = selectSong(getState());
+      const {pads} = kitOf(song, trackId);
+      const kit = await addKit({
+        song,
+        folder: selectFolder(getState()),
+        pads,
+        name,
+      });
+      notify({
+        tone: 'success',
+        title: `Saved ${kit.name}`,
+        detail: 'Every project can load it now.',
+      });
+      return kit;
+    },
+  );
+
+export const deleteKit = kitId =>
+  runTask(
+    {title: 'Deleting the kit', failureTitle: 'Could not delete the kit'},
+    () => removeKit(kitId),
+  );
+
+/** A thunk that names the pads which deleting a sound would clear. */
+export const usesOfSound = sound => async (dispatch, getState) => [
+  ...padsPlaying(selectSong(getState()), sound.id).map(
+    ({track, pad}) => `${track.name}, pad ${pad.index + 1}`,
+  ),
+  ...(await kitsUsing(sound.id)).map(kit => `the saved kit ${kit.name}`),
+];
+
+/** A thunk that clears a sound's pads in the open song and in saved kits. Other projects keep it. */
+export const deleteSound = sound =>
+  projectTask(
+    {title: 'Deleting the sample', failureTitle: 'Could not delete the sample'},
+    async () => {
+      if (!sound.isProjectOnly) {
+        await clearSoundFromKits(sound.id);
+        await removeSound(sound.id);
+      }
+      return soundDeleted({soundId: sound.id});
+    },
+  );
