@@ -4,7 +4,6 @@ import {MAX_RECORDING_SECONDS} from '../../music/limits';
 import {kitOf} from '../../music/song/queries';
 import {kitSwapped, padsFilled, soundDeleted} from '../../stores/edits/kits';
 import {selectFolder, selectSong} from '../../stores/selector';
-import {Files} from '../Files';
 import {withTempFolder} from '../Files/tempFolder';
 import {nameFromFile} from '../importing/pickedFile';
 import {readAudioInto} from '../importing/readAudio';
