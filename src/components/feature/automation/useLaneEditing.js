@@ -22,7 +22,7 @@ const MAGNET_PX = 7;
 
 /** A tap adds a point or takes one away. A drag moves a point, or draws freehand from anywhere else. */
 const laneHandlers = (
-  {lane, height, gridTicks, endTick = Infinity},
+  {lane, height, gridTicks, endTick = Infinity, scrollsDown},
   {dispatch, setShown, setTyped},
 ) => {
   const {points} = lane;
@@ -88,9 +88,10 @@ const laneHandlers = (
       );
     },
     onLongPress: at => setTyped({...named, index: indexAt(at)}),
-    onDragStart: (from, {isHeld}) => {
+    onDragStart: (from, {isHeld, isSideways}) => {
       const index = indexAt(from);
-      if (isHeld && index !== undefined) {
+      const isScroll = scrollsDown && !isHeld && !isSideways;
+      if (index === undefined ? isScroll : isHeld) {
         return undefined;
       }
       return {
@@ -106,7 +107,9 @@ const laneHandlers = (
 
 /**
  * `handlersFor({lane, height, gridTicks, endTick})` gives a `ViewportSurface`'s handlers for one lane,
- * whose points have `y` from the lane's top. The rest is for `LaneLabels`: the point under the
+ * whose points have `y` from the lane's top. With `scrollsDown`, an upright swipe draws nothing.
+ *
+ * The rest is for `LaneLabels`: the point under the
  * finger, and the one that a long press chose for typing.
  */
 const useLaneEditing = () => {

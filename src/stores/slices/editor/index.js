@@ -1,5 +1,6 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {songOpened} from '../song';
+import {patternChosen, trackChosen} from '../workspace';
 
 const FRESH = {
   /** 'draw' or 'select'. */
@@ -34,7 +35,11 @@ const editor = createSlice({
   },
   // Notes can be pasted from one song into another.
   extraReducers: builder =>
-    builder.addCase(songOpened, ({clipboard}) => ({...FRESH, clipboard})),
+    builder
+      .addCase(songOpened, ({clipboard}) => ({...FRESH, clipboard}))
+      .addMatcher(isAnyOf(patternChosen, trackChosen), state => {
+        state.tool = FRESH.tool;
+      }),
 });
 
 export const {editorChanged, gridChosen, notesSelected} = editor.actions;

@@ -6,6 +6,7 @@ export default StyleSheet.create({
     position: 'absolute',
     inset: 0,
     paddingHorizontal: spacing.sm,
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },

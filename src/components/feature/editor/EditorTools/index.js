@@ -37,15 +37,6 @@ const EditorTools = ({pattern, openSheet}) => {
   const length = counted(pattern.lengthBars, 'bar');
   const choose = next => dispatch(editorChanged({tool: next}));
 
-  const select = (
-    <Chip
-      label="Select"
-      icon={SquareDashed}
-      iconOnly={!isWide}
-      selected={tool === 'select'}
-      onPress={() => choose(tool === 'select' ? 'draw' : 'select')}
-    />
-  );
   const swing = (
     <Chip
       label={`Swing ${Math.round(pattern.swingPercent)}%`}
@@ -55,16 +46,20 @@ const EditorTools = ({pattern, openSheet}) => {
   return (
     <ChipRow>
       {!showsSteps && (
-        <>
-          <Chip
-            label="Draw"
-            icon={Pencil}
-            selected={tool === 'draw'}
-            onPress={() => choose('draw')}
-          />
-          {select}
-        </>
+        <Chip
+          label="Draw"
+          icon={Pencil}
+          selected={tool === 'draw'}
+          onPress={() => choose('draw')}
+        />
       )}
+      <Chip
+        label="Select"
+        icon={SquareDashed}
+        iconOnly={!isWide}
+        selected={tool === 'select'}
+        onPress={() => choose(tool === 'select' ? 'draw' : 'select')}
+      />
       <Chip
         label={grid}
         accessibilityLabel={`Grid ${grid}`}
@@ -85,7 +80,7 @@ const EditorTools = ({pattern, openSheet}) => {
         accessibilityLabel={`Length ${length}`}
         onPress={() => openSheet('length')}
       />
-      {showsSteps ? select : swing}
+      {!showsSteps && swing}
     </ChipRow>
   );
 };

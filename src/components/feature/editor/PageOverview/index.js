@@ -1,3 +1,4 @@
+import {clamp} from 'lodash-es';
 import {useEffect, useRef} from 'react';
 import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,13 +8,14 @@ import Page from './Page';
 import styles from './style';
 
 const MIN_PAGE_PX = 84;
+const MAX_PAGE_PX = 210;
 
 /** A small picture of each page of steps. A tap shows that page. */
 const PageOverview = ({pages, pageIndex, notesByPage, width, ...page}) => {
   const list = useRef(null);
   const pitches = useSelector(selectUsedRowPitches);
   const roomPx = width - spacing.sm * 2;
-  const pagePx = Math.max(roomPx / pages.length, MIN_PAGE_PX);
+  const pagePx = clamp(roomPx / pages.length, MIN_PAGE_PX, MAX_PAGE_PX);
 
   useEffect(() => {
     const offset = Math.max((pageIndex + 0.5) * pagePx - roomPx / 2, 0);

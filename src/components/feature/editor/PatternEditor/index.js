@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import useNoteShortcuts from '../../../../hooks/editor/useNoteShortcuts';
@@ -42,4 +41,4 @@ const PatternEditor = props => {
   );
 };
 
-export default memo(PatternEditor);
+export default PatternEditor;

@@ -9,8 +9,15 @@ import Label from '../../../common/Label';
 import ViewportLayer from '../../timeline/ViewportLayer';
 import styles from './style';
 
-const Key = memo(({row, top, height, isPad, isNamed, heldColor}) => {
+const Key = memo(({row, top, height, isPad, heldColor}) => {
   const isWhite = !isPad && !isBlackKey(row.pitch);
+  const isLit = Boolean(heldColor);
+  const isMarked =
+    !isPad && (isLit || row.isRoot || row.pitch % OCTAVE_SEMIS === 0);
+  const [strongInk, softInk] =
+    isWhite || isLit
+      ? [colors.onAccent, colors.faint]
+      : [colors.text, colors.secondary];
   return (
     <View
       style={[
@@ -20,11 +27,14 @@ const Key = memo(({row, top, height, isPad, isNamed, heldColor}) => {
         heldColor && {backgroundColor: heldColor},
         {top: top + 1, height: height - 2},
       ]}>
-      {(isNamed || Boolean(heldColor)) && (
+      {(isPad || isLit || !row.isDark) && (
         <Label
           lines={1}
-          color={isWhite || heldColor ? colors.onAccent : colors.text}
-          style={isPad ? styles.padName : styles.keyName}>
+          color={isPad || isMarked ? strongInk : softInk}
+          style={[
+            isPad ? styles.padName : styles.keyName,
+            isMarked && styles.marked,
+          ]}>
           {row.name}
         </Label>
       )}
@@ -33,7 +43,7 @@ const Key = memo(({row, top, height, isPad, isNamed, heldColor}) => {
 });
 
 /** The keys or pads beside the roll. They play, and can be recorded. */
-const KeyColumn = ({viewport, layout, track, width, playsKit, isFolded}) => {
+const KeyColumn = ({viewport, layout, track, width, playsKit}) => {
   const band = useDrawnBand(viewport);
   const {gesture, heldPitches} = usePlayableRows(track.id, ({y}) =>
     layout.pitchAt(viewport.getView().y + y),
@@ -53,12 +63,7 @@ const KeyColumn = ({viewport, layout, track, width, playsKit, isFolded}) => {
               top={layout.topOf(row.pitch)}
               height={layout.rowPx}
               isPad={playsKit}
-              isNamed={
-                playsKit ||
-                isFolded ||
-                row.isRoot ||
-                row.pitch % OCTAVE_SEMIS === 0
-              }
+
               heldColor={heldPitches.includes(row.pitch) && track.color}
             />
           ))}

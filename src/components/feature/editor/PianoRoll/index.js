@@ -98,7 +98,12 @@ const PianoRoll = ({
   const rowPx = isLow ? heights.lowRowPx : heights.rowPx;
   const layout = useMemo(() => layOutRows(rows, rowPx), [rows, rowPx]);
   const rowsKey = [rowPx, isFolded && [scaleRoot, scaleName]].join();
-  const viewport = useRollViewport({layout, rowsKey, ...grid});
+  const viewport = useRollViewport({
+    layout,
+    rowsKey,
+    startsAtTop: playsKit,
+    ...grid,
+  });
 
   return (
     <>
@@ -119,7 +124,6 @@ const PianoRoll = ({
             track={track}
             width={width}
             playsKit={playsKit}
-            isFolded={isFolded}
           />
           <RollSurface
             viewport={viewport}

@@ -27,8 +27,9 @@ export default StyleSheet.create({
   },
   whiteKey: {backgroundColor: colors.heading},
   pad: {paddingLeft: spacing.sm, backgroundColor: colors.card},
+  marked: {fontFamily: fonts.bold},
   keyName: {
-    fontFamily: fonts.bold,
+    fontFamily: fonts.regular,
     fontSize: 11,
     lineHeight: 14,
     textAlign: 'right',

@@ -1,4 +1,4 @@
-import {clamp, meanBy} from 'lodash-es';
+import {clamp, max, mean, min} from 'lodash-es';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import useViewport from '../../../../hooks/useViewport';
@@ -17,8 +17,23 @@ const MAX_PX_PER_TICK = 0.8;
 const SMALLEST_PX = 260;
 const OPENING_PITCH = 60;
 
+/** Midway between the outermost if all fit in the room, and otherwise where most are. */
+const middleOf = (tops, roomPx) => {
+  if (tops.length === 0) {
+    return null;
+  }
+  return mean(max(tops) - min(tops) <= roomPx ? [min(tops), max(tops)] : tops);
+};
+
 /** The roll's viewport. It opens on the first notes, again whenever `rowsKey` changes. */
-const useRollViewport = ({layout, rowsKey, meter, endTick, shownTicks}) => {
+const useRollViewport = ({
+  layout,
+  rowsKey,
+  startsAtTop,
+  meter,
+  endTick,
+  shownTicks,
+}) => {
   const notes = useSelector(selectNotes);
   const selected = useSelector(selectSelectedNotes);
   const viewport = useViewport({
@@ -55,13 +70,18 @@ const useRollViewport = ({layout, rowsKey, meter, endTick, shownTicks}) => {
   };
 
   const centreRows = () => {
+    const {height} = viewport.getView();
     const column = {...boxInView(), top: 0, bottom: layout.heightPx};
-    const near = [notesInBox(notes, layout, column), notes].find(
-      list => list.length > 0,
-    ) ?? [{pitch: layout.pitches.find(pitch => pitch >= OPENING_PITCH)}];
+    const inColumn = notesInBox(notes, layout, column);
+    const tops = (inColumn.length > 0 ? inColumn : notes).map(({pitch}) =>
+      layout.topOf(pitch),
+    );
     const middle =
-      meanBy(near, ({pitch}) => layout.topOf(pitch)) + layout.rowPx / 2;
-    viewport.moveTo({y: (middle || 0) - viewport.getView().height / 2});
+      middleOf(tops, height - layout.rowPx) ??
+      layout.topOf(layout.pitches.find(pitch => pitch >= OPENING_PITCH));
+    viewport.moveTo({
+      y: startsAtTop ? 0 : middle - (height - layout.rowPx) / 2,
+    });
   };
 
   const openedFor = useRef(null);

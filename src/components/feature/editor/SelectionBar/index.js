@@ -4,7 +4,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import Copy from 'lucide-react-native/icons/copy';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
@@ -48,7 +47,6 @@ const SelectionBar = ({openSheet}) => {
   );
   const isPitched = !useSelector(selectPlaysKit);
   const actions = [
-    {label: 'Duplicate', icon: Copy, iconOnly: true, run: commands.duplicate},
     {label: 'Delete', icon: Trash2, iconOnly: true, run: commands.remove},
     {
       label: 'Shape',
@@ -56,6 +54,7 @@ const SelectionBar = ({openSheet}) => {
       iconOnly: true,
       run: () => openSheet('note'),
     },
+    {label: 'Duplicate', run: commands.duplicate},
     {label: 'Copy', run: commands.copy},
     canPaste && {label: 'Paste', run: commands.paste},
     {

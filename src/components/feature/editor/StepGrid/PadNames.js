@@ -7,10 +7,11 @@ import Label from '../../../common/Label';
 import styles from './style';
 
 /** The rows' names, which are pads: they play, and can be recorded. */
-const PadNames = ({track, rows, rowPx, width, cursorPitch}) => {
+const PadNames = ({track, rows, rowPx, width, cursorPitch, onPress}) => {
   const {gesture, heldPitches} = usePlayableRows(
     track.id,
     ({y}) => rows[Math.floor(y / rowPx)]?.pitch,
+    onPress,
   );
   const inkOf = pitch =>
     pitch === cursorPitch ? colors.selectedText : colors.text;

@@ -53,7 +53,7 @@ const StepGrid = ({
     grid,
     pagePx,
   );
-  const {cursor, cursorRef, setCursor, showStep} = useStepCursor({
+  const {cursor, cursorRef, setCursor, showStep, showRow} = useStepCursor({
     rows,
     stepCount,
     takesArrows: ownsKeys && selected.length === 0,
@@ -117,6 +117,7 @@ const StepGrid = ({
             rowPx={rowPx}
             width={namesPx}
             cursorPitch={cursor.pitch}
+            onPress={showRow}
           />
           <GestureDetector gesture={swipe} touchAction="pan-y">
             <View

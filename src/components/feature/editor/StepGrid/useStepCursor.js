@@ -45,7 +45,11 @@ const useStepCursor = ({rows, stepCount, takesArrows}) => {
     step => setCursor(before => ({...before, step})),
     [],
   );
-  return {cursor, cursorRef, setCursor, showStep};
+  const showRow = useCallback(
+    pitch => setCursor(before => ({...before, pitch})),
+    [],
+  );
+  return {cursor, cursorRef, setCursor, showStep, showRow};
 };
 
 export default useStepCursor;
