@@ -1,5 +1,10 @@
-import {mapValues, uniqBy} from 'lodash-es';
-import {fileSecondsAt, fileSecondsOf, spanOf} from '../clips/clipSpans';
+import {keyBy, mapValues, uniqBy} from 'lodash-es';
+import {
+  barsOfSpan,
+  fileSecondsAt,
+  fileSecondsOf,
+  spanOf,
+} from '../clips/clipSpans';
 import {wrapTick} from '../grid';
 import {
   MAX_BARS,
@@ -21,7 +26,17 @@ const lengthTicksOf = (clip, meter) => {
 
 /** Everything stays in its bar, so whatever is held in song ticks is stretched by `ratio`. */
 const keepingBars = (song, meter, ratio) => {
-  const stretch = item => ({...item, tick: Math.round(item.tick * ratio)});
+  const stretched = tick => Math.round(tick * ratio);
+  const stretch = item => ({...item, tick: stretched(item.tick)});
+  const stretchClip = clip => {
+    const old = spanOf(clip, song.project);
+    const span = mapValues(old, stretched);
+    const offsetTicks =
+      span.startTick - stretched(old.startTick - clip.offsetTicks);
+    return span.endTick > span.startTick
+      ? [{...clip, ...barsOfSpan(span, meter), offsetTicks}]
+      : [];
+  };
   const tempoChanges = uniqBy(song.project.tempoChanges.map(stretch), 'tick');
   return {
     ...song,
@@ -33,10 +48,7 @@ const keepingBars = (song, meter, ratio) => {
     patterns: mapValues(song.patterns, pattern =>
       pattern.lengthTicks ? {...pattern, lengthTicks: null} : pattern,
     ),
-    clips: mapLists(song.clips, clip => ({
-      ...clip,
-      offsetTicks: Math.round(clip.offsetTicks * ratio),
-    })),
+    clips: mapValues(song.clips, clips => clips.flatMap(stretchClip)),
     lanes: mapLists(song.lanes, lane =>
       lane.patternId ? lane : {...lane, points: lane.points.map(stretch)},
     ),
@@ -71,8 +83,7 @@ const keepingSound = (song, meter, ratio) => {
     }),
     clips: mapLists(song.clips, clip => ({
       ...clip,
-      startBar: spanOf(clip, project).startTick / ticksPerBar(meter),
-      lengthBars: lengthTicksOf(clip, project) / ticksPerBar(meter),
+      ...barsOfSpan(spanOf(clip, project), meter),
       fitBars: clip.fitBars && clip.fitBars / ratio,
     })),
   };
@@ -102,8 +113,12 @@ const losesSound = (before, after) => {
     const plays = playsNote(after, patternId, clipAfter);
     return notesOf(before, patternId).some(it => played(it) && !plays(it));
   };
-  const losesFromClip = (clip, index) => {
-    const changed = after.clips[clip.trackId][index];
+  const changedClips = keyBy(Object.values(after.clips).flat(), 'id');
+  const losesFromClip = clip => {
+    const changed = changedClips[clip.id];
+    if (!changed) {
+      return true;
+    }
     return clip.patternId
       ? hidesNote(clip.patternId, clip, changed)
       : heardUntilSeconds(after, changed) <

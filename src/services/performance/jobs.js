@@ -1,3 +1,28 @@
+import {noop} from 'lodash-es';
+import {selectHasLeftSong} from '../../stores/selectors/performance';
+import {selectIsRecording} from '../../stores/selectors/transport';
 import {stopAll} from '../../utils/stopAll';
+import {watchStore} from '../../utils/watchStore';
+import {recordPerformance} from './recorder';
 
-export const startPerformanceJobs = () => stopAll();
+const selectIsPerforming = state =>
+  selectIsRecording(state) && selectHasLeftSong(state);
+
+/** A performance is recorded from the first moment that a track is launched until recording ends. */
+export const startPerformanceJobs = store => {
+  let finish = noop;
+  const end = () => {
+    const finishNow = finish;
+    finish = noop;
+    finishNow();
+  };
+  return stopAll(
+    watchStore(store, selectIsPerforming, isPerforming => {
+      if (isPerforming && finish === noop) {
+        finish = recordPerformance(store);
+      }
+    }),
+    watchStore(store, selectIsRecording, isRecording => isRecording || end()),
+    end,
+  );
+};

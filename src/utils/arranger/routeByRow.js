@@ -18,6 +18,7 @@ export const routeByRow = (
       lane,
       height: bottom - top,
       gridTicks: snapTicks(),
+      scrollsDown: true,
     });
     const drag = handlers[name](inLane(point), how);
     return drag && {...drag, move: to => drag.move(inLane(to))};

@@ -35,6 +35,14 @@ const Timeline = ({arranger, onOpenClip}) => {
       <View style={styles.tracks}>
         <TrackHeaders arranger={arranger} width={headerWidth} />
         <ClipArea arranger={arranger} onOpenClip={onOpenClip} />
+        {rows.length > 0 && (
+          <Playhead
+            viewport={viewport}
+            tick={playheadTick}
+            follows={options.follows}
+            style={[styles.playhead, {left: headerWidth}]}
+          />
+        )}
         <View style={styles.overlay}>
           {rows.length > 0 ? (
             <Animated.View
@@ -52,18 +60,10 @@ const Timeline = ({arranger, onOpenClip}) => {
         </View>
       </View>
       {rows.length > 0 && (
-        <>
-          <Playhead
-            viewport={viewport}
-            tick={playheadTick}
-            follows={options.follows}
-            style={{left: headerWidth}}
-          />
-          <Hint
-            id="arranger"
-            text="Tap a clip to edit it, drag it or its ends, or hold it for more."
-          />
-        </>
+        <Hint
+          id="arranger"
+          text="Tap a clip to edit it, drag it or its ends, or hold it for more."
+        />
       )}
     </View>
   );

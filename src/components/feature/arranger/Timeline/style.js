@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, spacing} from '../../../../theme';
+import {RULER_HEIGHT} from '../../timeline/Ruler/style';
 
 export const HEADER_WIDTH = 100;
 export const WIDE_HEADER_WIDTH = 132;
@@ -12,6 +13,7 @@ export default StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  playhead: {top: -RULER_HEIGHT},
   overlay: {
     position: 'absolute',
     inset: 0,

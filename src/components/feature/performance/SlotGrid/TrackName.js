@@ -1,0 +1,24 @@
+import {View} from 'react-native';
+import Label from '../../../common/Label';
+import {trackIcon} from '../../tracks/trackIcon';
+import styles from './style';
+
+const SOURCE_NAMES = {song: 'Song', pattern: 'Live', silence: 'Stopped'};
+
+/** A track, and what it is playing from. */
+const TrackName = ({track, launch, style}) => {
+  const Icon = trackIcon(track);
+  return (
+    <View style={[styles.name, style]}>
+      <Icon size={18} color={track.color} />
+      <Label variant="control" lines={1} center style={styles.nameText}>
+        {track.name}
+      </Label>
+      <Label variant="micro">
+        {track.frozen ? 'Frozen' : SOURCE_NAMES[launch?.source ?? 'song']}
+      </Label>
+    </View>
+  );
+};
+
+export default TrackName;

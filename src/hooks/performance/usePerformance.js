@@ -1,0 +1,78 @@
+import {partition} from 'lodash-es';
+import {useMemo, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
+import {slotRows} from '../../music/performance/slotGrid';
+import {notify} from '../../services/notices';
+import {
+  backToSong,
+  launchPatterns,
+  stopAllTracks,
+  stopTracks,
+} from '../../services/transport/launching';
+import {
+  selectHasLeftSong,
+  selectSlotState,
+} from '../../stores/selectors/performance';
+import {
+  selectIsPlaying,
+  selectLaunches,
+} from '../../stores/selectors/transport';
+import {patternChosen} from '../../stores/slices/workspace';
+import useDraggedEdit from '../arranger/useDraggedEdit';
+import useSheet from '../useSheet';
+
+const playsInNextBar = (state, pattern) =>
+  selectIsPlaying(state) &&
+  ['queued', 'playing'].includes(selectSlotState(state, pattern));
+
+/** What all parts of Performance Mode share. While `isEditing`, touches arrange and do not launch. */
+const usePerformance = () => {
+  const {dispatch, getState} = useStore();
+  const {song, dragEdit} = useDraggedEdit();
+  const {tracks, patterns} = song;
+  const rows = useMemo(() => slotRows({tracks, patterns}), [tracks, patterns]);
+  const launches = useSelector(selectLaunches);
+
+  const [isEditing, setEditing] = useState(false);
+
+  return {
+    song,
+    rows,
+    launches,
+    dragEdit,
+    isEditing,
+    setEditing,
+    sheet: useSheet(),
+    hasLeftSong: useSelector(selectHasLeftSong),
+    backToSong: () => dispatch(backToSong()),
+    stopAll: () => dispatch(stopAllTracks()),
+    stopTrack: trackId => dispatch(stopTracks([trackId])),
+
+    toggle: pattern => {
+      const {id: patternId, trackId} = pattern;
+      if (tracks[trackId].frozen) {
+        notify({
+          title: `${tracks[trackId].name} is frozen`,
+          detail: 'Unfreeze it in Track Settings to launch its patterns.',
+        });
+      } else if (playsInNextBar(getState(), pattern)) {
+        dispatch(stopTracks([trackId]));
+      } else {
+        dispatch(launchPatterns([patternId]));
+        dispatch(patternChosen({trackId, patternId}));
+      }
+    },
+
+    /** Tracks with nothing in the column fall silent, so that it always sounds the same. */
+    launchColumn: column => {
+      const [filled, empty] = partition(
+        rows.filter(({track}) => !track.frozen),
+        ({slots}) => slots.has(column),
+      );
+      dispatch(stopTracks(empty.map(({track}) => track.id)));
+      dispatch(launchPatterns(filled.map(({slots}) => slots.get(column).id)));
+    },
+  };
+};
+
+export default usePerformance;
