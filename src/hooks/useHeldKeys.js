@@ -1,54 +1,35 @@
 import {isEqual} from 'lodash-es';
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useManualGesture} from 'react-native-gesture-handler';
-import {noteOff, noteOn} from '../services/livePlay';
+import {createFingers} from '../services/livePlay/fingers';
 
-/**
- * Gives `{gesture, heldPitches}`. Each finger holds the pitch that `pitchAt({x, y})` gives, if any,
- * and may slide to another. `onPress(pitch)` hears of each once it is sounding.
- */
-const useHeldKeys = (trackId, pitchAt, onPress) => {
-  const [held] = useState(() => new Map());
+/** Gives `{gesture, heldPitches}` for a view that many fingers play, by the rules of `createFingers`. */
+const useHeldKeys = (trackId, pitchAt, onPress, moreRules) => {
+  const fingers = useMemo(() => createFingers(trackId), [trackId]);
   const [heldPitches, setHeldPitches] = useState([]);
   useEffect(
     () => () => {
-      held.forEach(({voice}) => noteOff(voice));
-      held.clear();
+      fingers.liftAll();
       setHeldPitches([]);
     },
-    [held, trackId],
+    [fingers],
   );
 
-  const release = ({id}) => {
-    if (held.has(id)) {
-      noteOff(held.get(id).voice);
-      held.delete(id);
-    }
-  };
-  const press = finger => {
-    const pitch = pitchAt(finger);
-    if (pitch !== held.get(finger.id)?.pitch) {
-      release(finger);
-      if (pitch !== undefined) {
-        held.set(finger.id, {pitch, voice: noteOn(trackId, pitch)});
-        onPress?.(pitch);
-      }
-    }
-  };
+  const rules = {pitchAt, onPress, glides: true, ...moreRules};
   const forEachFinger =
     act =>
     ({changedTouches}) => {
-      changedTouches.forEach(act);
-      const pitches = [...held.values()].map(({pitch}) => pitch);
+      changedTouches.forEach(finger => act(finger, rules));
+      const pitches = fingers.pitches();
       setHeldPitches(before => (isEqual(before, pitches) ? before : pitches));
     };
 
   const gesture = useManualGesture({
     runOnJS: true,
-    onTouchesDown: forEachFinger(press),
-    onTouchesMove: forEachFinger(press),
-    onTouchesUp: forEachFinger(release),
-    onTouchesCancel: forEachFinger(release),
+    onTouchesDown: forEachFinger(fingers.land),
+    onTouchesMove: forEachFinger(fingers.move),
+    onTouchesUp: forEachFinger(fingers.lift),
+    onTouchesCancel: forEachFinger(fingers.lift),
   });
   return {gesture, heldPitches};
 };

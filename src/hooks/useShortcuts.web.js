@@ -1,4 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatest from './useLatest';
 
 const KEY_NAMES = {' ': 'space', backspace: 'delete'};
 
@@ -26,7 +27,7 @@ const isTaken = ({target, key}) =>
  * They listen while the caller's screen is on top.
  */
 const useShortcuts = handlers => {
-  const onKey = useEffectEvent(event => {
+  const onKey = useLatest(event => {
     const handle = handlers[chordOf(event)];
     if (handle && !event.defaultPrevented && !isTaken(event)) {
       // Its release is taken too, or the space bar would also press the button last touched.
@@ -38,7 +39,7 @@ const useShortcuts = handlers => {
     }
   });
   useEffect(() => {
-    const listener = event => onKey(event);
+    const listener = event => onKey.current(event);
     const listening = new AbortController();
     ['keydown', 'keyup'].forEach(type =>
       window.addEventListener(type, listener, {
@@ -47,7 +48,7 @@ const useShortcuts = handlers => {
       }),
     );
     return () => listening.abort();
-  }, []);
+  }, [onKey]);
 };
 
 export default useShortcuts;

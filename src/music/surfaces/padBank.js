@@ -5,12 +5,12 @@ const SIDE = Math.sqrt(PADS_PER_BANK);
 
 export const bankOf = pad => Math.floor(pad.index / PADS_PER_BANK);
 
-export const bankCount = ({pads}) =>
+export const bankCount = pads =>
   pads.length > 0 ? bankOf(pads[pads.length - 1]) + 1 : 1;
 
-/** One bank of a kit. `notesByIndex` holds the note of each pad, and each cell also has its `index`. */
+/** One bank of a kit. `notesByIndex` holds the note of each pad, and each cell also has its `index` and `row`. */
 export const padBank = (size, notesByIndex, bank) =>
   cellGrid({...size, columns: SIDE, rows: SIDE, gap: 8}, (column, row) => {
     const index = bank * PADS_PER_BANK + row * SIDE + column;
-    return {index, pitch: notesByIndex[index]};
+    return {index, row, pitch: notesByIndex[index]};
   });

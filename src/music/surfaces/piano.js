@@ -4,8 +4,8 @@ import {ALL_PITCHES, OCTAVE_SEMIS, isBlackKey} from '../scales';
 const WHITE_PITCHES = ALL_PITCHES.filter(pitch => !isBlackKey(pitch));
 const WHITES_PER_OCTAVE = 7;
 const NARROWEST_WHITE = 44;
-const SHORTEST_ROW = 150;
-const MOST_WHITES = 44;
+const SHORTEST_ROW = 140;
+const MOST_WHITES = 28;
 const ROW_GAP = 8;
 /** A black key's size, as shares of a white one's. */
 const BLACK = {width: 0.66, height: 0.58};
@@ -38,7 +38,7 @@ const rowOfKeys = (whitePitches, {y, width, height}) => {
 export const piano = ({width, height}, octave) => {
   const span =
     WHITES_PER_OCTAVE *
-    Math.max(1, Math.floor((width / NARROWEST_WHITE - 1) / WHITES_PER_OCTAVE));
+    clamp(Math.floor((width / NARROWEST_WHITE - 1) / WHITES_PER_OCTAVE), 1, 2);
   const rowCount = clamp(
     Math.floor(Math.min(height / SHORTEST_ROW, MOST_WHITES / span)),
     1,

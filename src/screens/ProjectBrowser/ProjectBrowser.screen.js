@@ -7,6 +7,7 @@ import Label from '../../components/common/Label';
 import MainButton from '../../components/common/MainButton';
 import SearchField from '../../components/common/SearchField';
 import BrowserHeader from '../../components/feature/projects/BrowserHeader';
+import DemoSongs from '../../components/feature/projects/DemoSongs';
 import NoProjects from '../../components/feature/projects/NoProjects';
 import ProjectRow from '../../components/feature/projects/ProjectRow';
 import ProjectSheets from '../../components/feature/projects/ProjectSheets';
@@ -51,7 +52,7 @@ const ProjectBrowserScreen = () => {
           <Label variant="display" role="heading">
             Your projects
           </Label>
-          {projects.length > 0 && (
+          {(projects.length > 0 || search !== '') && (
             <SearchField value={search} onChangeText={setSearch} />
           )}
           {isWide && newButton}
@@ -67,6 +68,7 @@ const ProjectBrowserScreen = () => {
             />
           )}
           ListEmptyComponent={<NoProjects listing={listing} />}
+          ListFooterComponent={listing.projects && !search ? DemoSongs : null}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
