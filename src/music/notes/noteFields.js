@@ -30,3 +30,10 @@ export const NOTE_FIELDS = [
     unit: '×',
   }),
 ];
+
+/** A note's expression until a finger moves it. */
+export const RESTING_EXPRESSION = {bend: 0, pressure: 0, slide: 0.5};
+
+/** Whether a curve of expression ever leaves its rest. MIDI cannot send an exact middle. */
+export const isExpressive = (key, values) =>
+  values.some(value => Math.abs(value - RESTING_EXPRESSION[key]) > 0.005);

@@ -1,5 +1,5 @@
 /** What note edits share. A choice is `{patternId, noteIds}`; with no `noteIds` it means all. */
-import {isMatch, maxBy, minBy} from 'lodash-es';
+import {isEqual, isMatchWith, maxBy, minBy} from 'lodash-es';
 import {withEntry} from '../song/change';
 import {notesOf, patternTicks} from '../song/queries';
 
@@ -52,7 +52,7 @@ export const changeNotes = (song, choice, fieldsFor) => {
   let hasChanged = false;
   for (const note of notesOf(song, choice.patternId)) {
     const fields = isChosen(note) && fieldsFor(note);
-    if (fields && !isMatch(note, fields)) {
+    if (fields && !isMatchWith(note, fields, isEqual)) {
       const changed = {...note, ...fields};
       (spotOf(changed) === spotOf(note) ? others : placed).push(changed);
       hasChanged = true;

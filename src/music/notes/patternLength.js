@@ -28,20 +28,27 @@ const withClipsGrown = (song, pattern, {fromTicks, toTicks}) => {
     : song;
 };
 
-const withPatternTicks = (song, patternId, toTicks) => {
-  const bars = ticksToBars(toTicks, song.project);
+/** Changes the pattern's own length, and none of its clips. */
+export const withLengthTicks = (song, patternId, ticks) => {
+  const bars = ticksToBars(ticks, song.project);
   if (bars <= 0 || bars > MAX_PATTERN_BARS) {
     throw new Refusal(`A pattern is 1 to ${MAX_PATTERN_BARS} bars long.`);
   }
-  const resized = withFields(song, 'patterns', patternId, {
+  return withFields(song, 'patterns', patternId, {
     lengthBars: Math.ceil(bars),
-    lengthTicks: Number.isInteger(bars) ? null : toTicks,
-  });
-  return withClipsGrown(resized, song.patterns[patternId], {
-    fromTicks: patternEndTick(song, patternId),
-    toTicks,
+    lengthTicks: Number.isInteger(bars) ? null : ticks,
   });
 };
+
+const withPatternTicks = (song, patternId, toTicks) =>
+  withClipsGrown(
+    withLengthTicks(song, patternId, toTicks),
+    song.patterns[patternId],
+    {
+      fromTicks: patternEndTick(song, patternId),
+      toTicks,
+    },
+  );
 
 /** Notes past the new end are kept. */
 export const setPatternBars = (song, {patternId, lengthBars}) =>

@@ -12,15 +12,21 @@ import {
 } from './noteList';
 import {growPatternTo} from './patternLength';
 
-/** Each of `notes` needs a startTick and a pitch, and gets a new id. */
+/** Each of `notes` needs an id, a startTick and a pitch. */
+export const putNotes = (song, {patternId, notes}) =>
+  notes.length === 0
+    ? song
+    : withNotesPlaced(song, patternId, {
+        placed: notes.map(note => makeNote({...note, patternId})),
+        others: notesOf(song, patternId),
+      });
+
+/** As `putNotes`, but each note gets a new id. */
 export const addNotes = (song, {patternId, notes, idSeed}) => {
-  if (notes.length === 0) {
-    return song;
-  }
   const nextId = idsFrom(idSeed);
-  return withNotesPlaced(song, patternId, {
-    placed: notes.map(note => makeNote({...note, id: nextId(), patternId})),
-    others: notesOf(song, patternId),
+  return putNotes(song, {
+    patternId,
+    notes: notes.map(note => ({...note, id: nextId()})),
   });
 };
 

@@ -14,7 +14,7 @@ export const placeOfClip = (clip, meter) => {
 
 /**
  * What a track plays at a moment: `{patternId, clipId, originTick, startTick, endTick}`, or null.
- * A `launch`, `{patternId, steadyTick}`, takes the track over from its clips and has no edges.
+ * A `launch`, `{patternId, startSteadyTick}`, takes the track over from its clips and has no edges.
  */
 export const placeAt = (song, {trackId, tick, steadyTick, launch}) => {
   if (launch) {
@@ -24,7 +24,7 @@ export const placeAt = (song, {trackId, tick, steadyTick, launch}) => {
           endTick: Infinity,
           clipId: null,
           patternId: launch.patternId,
-          originTick: Math.round(tick - (steadyTick - launch.steadyTick)),
+          originTick: Math.round(tick - (steadyTick - launch.startSteadyTick)),
         }
       : null;
   }

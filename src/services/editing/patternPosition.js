@@ -4,12 +4,14 @@ import {patternEndTick} from '../../music/notes/noteList';
 import {placeAt, placeOfClip} from '../../music/patterns/placeAt';
 import {clipsOf} from '../../music/song/queries';
 import {selectCurrentPattern, selectSong} from '../../stores/selector';
+import {selectLaunches} from '../../stores/selectors/transport';
 import {heardPosition, seek} from '../transport';
 
 /** Where the current pattern is playing, or would play from the playhead; null if it is not there. */
 export const heardPlace = (state, position = heardPosition()) => {
   const {id, trackId} = selectCurrentPattern(state) ?? {};
-  const place = placeAt(selectSong(state), {...position, trackId});
+  const launch = selectLaunches(state)[trackId];
+  const place = placeAt(selectSong(state), {...position, trackId, launch});
   return place && place.patternId === id ? place : null;
 };
 

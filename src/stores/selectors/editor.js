@@ -14,6 +14,7 @@ import {
   selectCurrentPattern,
   selectCurrentTrack,
   selectProject,
+  selectSettings,
   selectSong,
 } from '../selector';
 
@@ -48,6 +49,10 @@ export const selectQuantize = state => ({
   gridTicks: selectGridTicks(state),
   strengthPercent: selectEditor(state).strengthPercent,
 });
+
+/** Null while notes are recorded as they are played. */
+export const selectInputQuantize = state =>
+  selectSettings(state).quantizeOnInput ? selectQuantize(state) : null;
 
 export const selectPlaysKit = state =>
   selectCurrentTrack(state)?.instrumentRef === Component.drum;

@@ -14,6 +14,8 @@ const FRESH = {
   /** The length of the next note drawn; null is one step. */
   drawnTicks: null,
   clipboard: [],
+  /** Whether something was played that Capture could keep. */
+  canCapture: false,
 };
 
 /** The Pattern Editor's tools and selection. None of it is saved or undone. */

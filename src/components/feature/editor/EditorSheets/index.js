@@ -5,6 +5,7 @@ import {selectEditor, selectKey} from '../../../../stores/selectors/editor';
 import {editorChanged} from '../../../../stores/slices/editor';
 import NameSheet from '../../../common/NameSheet';
 import ToggleRow from '../../../common/ToggleRow';
+import RecordSheet from '../../recording/RecordSheet';
 import GridSheet from '../GridSheet';
 import LengthSheet from '../LengthSheet';
 import NoteSheet from '../NoteSheet';
@@ -53,6 +54,7 @@ const SHEETS = {
   note: NoteSheet,
   patterns: PatternsSheet,
   quantize: QuantizeSheet,
+  record: RecordSheet,
   scale: FoldingScaleSheet,
   swing: SwingSheet,
 };

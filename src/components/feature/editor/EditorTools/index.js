@@ -1,7 +1,9 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {memo} from 'react';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import useLayout from '../../../../hooks/useLayout';
 import {gridLabel} from '../../../../music/grid';
@@ -17,6 +19,8 @@ import {editorChanged} from '../../../../stores/slices/editor';
 import {counted} from '../../../../utils/counted';
 import Chip from '../../../common/Chip';
 import ChipRow from '../../../common/ChipRow';
+import CaptureChip from '../../recording/CaptureChip';
+import styles from './style';
 
 const keyName = (key, isBrief) => {
   const scale = scaleOf(key);
@@ -44,44 +48,55 @@ const EditorTools = ({pattern, openSheet}) => {
     />
   );
   return (
-    <ChipRow>
-      {!showsSteps && (
-        <Chip
-          label="Draw"
-          icon={Pencil}
-          selected={tool === 'draw'}
-          onPress={() => choose('draw')}
-        />
-      )}
-      <Chip
-        label="Select"
-        icon={SquareDashed}
-        iconOnly={!isWide}
-        selected={tool === 'select'}
-        onPress={() => choose(tool === 'select' ? 'draw' : 'select')}
-      />
-      <Chip
-        label={grid}
-        accessibilityLabel={`Grid ${grid}`}
-        icon={Magnet}
-        onPress={() => openSheet('grid')}
-      />
-      {showsSteps && swing}
-      <Chip label="Quantize" onPress={() => openSheet('quantize')} />
-      {!playsKit && (
-        <Chip
-          label={key ?? 'Scale'}
-          accessibilityLabel={key && `Scale ${key}`}
-          onPress={() => openSheet('scale')}
-        />
-      )}
-      <Chip
-        label={length}
-        accessibilityLabel={`Length ${length}`}
-        onPress={() => openSheet('length')}
-      />
-      {!showsSteps && swing}
-    </ChipRow>
+    <View style={styles.tools}>
+      <View style={styles.fill}>
+        <ChipRow>
+          {!showsSteps && (
+            <Chip
+              label="Draw"
+              icon={Pencil}
+              selected={tool === 'draw'}
+              onPress={() => choose('draw')}
+            />
+          )}
+          <Chip
+            label="Select"
+            icon={SquareDashed}
+            iconOnly={!isWide}
+            selected={tool === 'select'}
+            onPress={() => choose(tool === 'select' ? 'draw' : 'select')}
+          />
+          <Chip
+            label={grid}
+            accessibilityLabel={`Grid ${grid}`}
+            icon={Magnet}
+            onPress={() => openSheet('grid')}
+          />
+          {showsSteps && swing}
+          <Chip label="Quantize" onPress={() => openSheet('quantize')} />
+          {!playsKit && (
+            <Chip
+              label={key ?? 'Scale'}
+              accessibilityLabel={key && `Scale ${key}`}
+              onPress={() => openSheet('scale')}
+            />
+          )}
+          <Chip
+            label={length}
+            accessibilityLabel={`Length ${length}`}
+            onPress={() => openSheet('length')}
+          />
+          {!showsSteps && swing}
+          <Chip
+            label="Recording"
+            accessibilityLabel="Recording options"
+            icon={CircleDot}
+            onPress={() => openSheet('record')}
+          />
+        </ChipRow>
+      </View>
+      <CaptureChip iconOnly={!isWide} style={styles.capture} />
+    </View>
   );
 };
 

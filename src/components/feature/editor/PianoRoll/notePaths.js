@@ -1,5 +1,5 @@
 import {range} from 'lodash-es';
-import {VELOCITY} from '../../../../music/notes/noteFields';
+import {VELOCITY, isExpressive} from '../../../../music/notes/noteFields';
 import {
   linePath,
   roundedRectPath,
@@ -26,11 +26,11 @@ const expressionPaths = (
   {x, y, width, height},
   rowPx,
 ) => {
-  const curve = (values, yOf) => {
-    if (!values.some(value => value !== 0)) {
+  const curve = (key, yOf) => {
+    if (!isExpressive(key, mpe[key])) {
       return '';
     }
-    const points = values.map((value, at) => [
+    const points = mpe[key].map((value, at) => [
       x + width * Math.min(mpe.ticks[at] / durationTicks, 1),
       yOf(value),
     ]);
@@ -38,8 +38,8 @@ const expressionPaths = (
   };
   const fromFoot = value => y + height * (1 - value);
   return {
-    bend: curve(mpe.bend, semis => y + height / 2 - semis * rowPx),
-    touch: curve(mpe.pressure, fromFoot) + curve(mpe.slide, fromFoot),
+    bend: curve('bend', semis => y + height / 2 - semis * rowPx),
+    touch: curve('pressure', fromFoot) + curve('slide', fromFoot),
   };
 };
 

@@ -1,0 +1,135 @@
+import {findLane} from '../../music/automation/lanes';
+import {resolveParam} from '../../music/params/resolve';
+import {valueToTravel} from '../../music/params/spec';
+import {pushSample} from '../../music/recording/gestures';
+import {TICKS_PER_QUARTER} from '../../music/time';
+import {strokeRecorded} from '../../stores/edits/recording';
+import {selectPluginParams, selectSong} from '../../stores/selector';
+
+/** A stroke is drawn longer in steps of this. */
+const GROWTH_TICKS = 120;
+/** A controller has no release, so its stroke ends when it has been still for this long. */
+const REST_TICKS = TICKS_PER_QUARTER;
+
+const keyOf = ({trackId, paramId}) => `${trackId} ${paramId}`;
+const isSameLap = (a, b) =>
+  a.patternId === b.patternId && a.originTick === b.originTick;
+
+/**
+ * Writes moving controls into lanes, as strokes: each the values of one parameter within one lap.
+ * A move is `{address, value, restingValue, gestureId}`, in real units.
+ */
+export const createLaneWriter = store => {
+  const song = () => selectSong(store.getState());
+  const resolve = address =>
+    resolveParam(song(), address, selectPluginParams(store.getState()));
+  const strokes = new Map();
+
+  const write = stroke => {
+    const {pass, address, lap, samples, basePoints, restingValue, gestureId} =
+      stroke;
+    const {patternId} = lap;
+    stroke.writtenTick = samples.at(-1).tick;
+    if (resolve(address) && (!patternId || patternId in song().patterns)) {
+      const payload = {
+        ...address,
+        patternId,
+        stroke: [...samples],
+        basePoints,
+        restingValue,
+      };
+      pass.edit(strokeRecorded, payload, gestureId);
+    }
+  };
+
+  const end = address => {
+    const stroke = strokes.get(keyOf(address));
+    if (strokes.delete(keyOf(address))) {
+      write(stroke);
+    }
+  };
+
+  /**
+   * A lane that the parameter already has is written over. Failing that, controllers go with the
+   * notes, as does all that is played over a launched pattern, and other controls along the song.
+   */
+  const lapFor = (pass, address, moment) => {
+    if (findLane(song(), address)?.points.length > 0) {
+      return pass.songLapAt(moment);
+    }
+    if (resolve(address).scope === 'midi') {
+      return pass.openLapAt(moment);
+    }
+    const lap = pass.lapAt(moment);
+    const isPatterns =
+      lap && (moment.launch || findLane(song(), {...address, ...lap}));
+    return isPatterns ? lap : pass.songLapAt(moment);
+  };
+
+  const begin = (pass, lap, {address, restingValue, gestureId}, samples) => {
+    const stroke = {
+      pass,
+      lap,
+      address,
+      gestureId,
+      samples,
+      basePoints: findLane(song(), {...address, ...lap})?.points ?? [],
+      restingValue: valueToTravel(
+        restingValue ?? resolve(address).value,
+        resolve(address).spec,
+      ),
+      writtenTick: -Infinity,
+    };
+    strokes.set(keyOf(address), stroke);
+    return stroke;
+  };
+
+  /** A move that runs on from one lap into the next leaves no gap in either. */
+  const strokeFor = (pass, lap, move, {tick, steadyTick}) => {
+    const stroke = strokes.get(keyOf(move.address));
+    const runsOn = steadyTick - stroke?.steadyTick < REST_TICKS;
+    if (runsOn && stroke.pass === pass && isSameLap(stroke.lap, lap)) {
+      return Object.assign(stroke, {lap});
+    }
+    const last = runsOn && stroke.samples.at(-1);
+    if (last && stroke.lap.toTick - last.tick < REST_TICKS) {
+      pushSample(stroke.samples, {...last, tick: stroke.lap.toTick});
+    }
+    end(move.address);
+    const isCarried = last && tick - lap.originTick - lap.fromTick < REST_TICKS;
+    return begin(
+      pass,
+      lap,
+      move,
+      isCarried ? [{...last, tick: lap.fromTick}] : [],
+    );
+  };
+
+  return {
+    add: (pass, move, moment) => {
+      const spec = resolve(move.address)?.spec;
+      const lap = spec && lapFor(pass, move.address, moment);
+      if (!lap) {
+        return;
+      }
+      const stroke = strokeFor(pass, lap, move, moment);
+      const tick = moment.tick - lap.originTick;
+      pushSample(stroke.samples, {
+        tick,
+        value: valueToTravel(move.value, spec),
+      });
+      stroke.steadyTick = moment.steadyTick;
+      if (tick - stroke.writtenTick >= GROWTH_TICKS) {
+        write(stroke);
+      }
+    },
+    /** Writes what is left of controllers that have come to rest. */
+    advance: ({steadyTick}) =>
+      strokes.forEach(
+        stroke =>
+          steadyTick - stroke.steadyTick >= REST_TICKS && end(stroke.address),
+      ),
+    end,
+    endAll: () => strokes.forEach(({address}) => end(address)),
+  };
+};
