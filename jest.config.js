@@ -35,4 +35,23 @@ const shared = {
   testPathIgnorePatterns: ignored,
 };
 
-module.exports = {projects: [logic, shared], testTimeout: 120000};
+/** The app as an iPhone runs it: React Native's preset, and the natively built core. */
+const ios = {
+  displayName: 'ios',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/**/*.ios.test.js'],
+  testPathIgnorePatterns: ignored,
+  globalSetup: '<rootDir>/test/phone/build.js',
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  moduleNameMapper: {
+    '^@native/(.+)$': '<rootDir>/native/ios/js/$1',
+    '^lodash-es$': 'lodash',
+  },
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    '/node_modules/(?!.*react-n|@gorhom|@reduxjs|immer|react-redux|p-timeout|standard-navigation)',
+  ],
+};
+
+module.exports = {projects: [logic, ios, shared], testTimeout: 120000};

@@ -28,7 +28,9 @@ run(
     folder,
   ],
   {
-    input: uniq(compiled).join('\0'),
+    input: uniq(compiled)
+      .filter(file => !file.includes('/node_modules/'))
+      .join('\0'),
     stdio: ['pipe', 'inherit', 'inherit'],
   },
 );

@@ -8,7 +8,7 @@ const FLAVOURS = {
   },
   thread: {flags: '-O1 -g1 -fsanitize=thread'},
   plain: {flags: '-O1'},
-  release: {flags: '-O3 -DNDEBUG'},
+  release: {flags: '-O3 -DNDEBUG -fPIC -fvisibility=hidden'},
   arm: {flags: '-O2 -static', compiler: 'aarch64-linux-gnu-g++'},
 };
 

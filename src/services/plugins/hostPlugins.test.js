@@ -3,6 +3,7 @@ import {restartDevice} from '../../../test/standIns/AudioEngine';
 import {openLiveRig} from '../../../test/support/liveRig';
 import {buildSong} from '../../../test/support/songs';
 import {storeInTempFolder} from '../../../test/support/storage';
+import {until} from '../../../test/support/until';
 import {slotParamId} from '../../music/params/address';
 import {withEntry} from '../../music/song/change';
 import {makeSlot} from '../../music/song/records';
@@ -40,13 +41,6 @@ const trimmedSong = (stateBlob = trimState(0.5)) =>
       stateBlob,
     }),
   ]);
-
-const {setImmediate} = global;
-const until = async isMet => {
-  while (!isMet()) {
-    await new Promise(setImmediate);
-  }
-};
 
 const levelOf = ({dispatch, render}) => {
   dispatch(play());
