@@ -1,5 +1,6 @@
 /** What can be loaded into a slot. Each entry has a componentId, a name and a role. */
 import {partition, sortBy} from 'lodash-es';
+import {matchesSearch} from '../../utils/matchesSearch';
 import {DEVICES} from '../devices';
 import {Component, isBuiltIn} from '../song/components';
 
@@ -11,6 +12,7 @@ const BUILT_IN_DEVICES = Object.entries({
   ...DEVICES,
   [Component.drum]: instrument('Drum sampler', 'A kit of up to 64 pads'),
   [Component.keys]: instrument('Key sampler', 'One sample, across the keys'),
+  [Component.midiOut]: instrument('MIDI Out', 'Plays outside gear'),
 }).map(([componentId, {name, role, summary}]) => ({
   componentId,
   name,
@@ -32,11 +34,8 @@ export const slotName = ({componentId, name}) =>
  * `onlyIds` it keeps just those, in that order.
  */
 export const searchDevices = (installed, {role, query, onlyIds}) => {
-  const words = query.toLowerCase().split(/\s+/);
-  const matches = ({name, maker, category, summary}) => {
-    const text = [name, maker, category, summary].join(' ').toLowerCase();
-    return words.every(word => text.includes(word));
-  };
+  const matches = ({name, maker, category, summary}) =>
+    matchesSearch([name, maker, category, summary].join(' '), query);
   const offered = onlyIds?.flatMap(id => findDevice(id, installed) ?? []) ?? [
     ...BUILT_IN_DEVICES,
     ...sortBy(installed, ({name}) => name.toLowerCase()),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {DEVICES} from '../devices';
 import {formatValue} from './formatValue';
+import {nudge} from './nudge';
 import {PAD_PARAMS} from './padParams';
 import {parseValue} from './parseValue';
 import {choiceParam, param, travelToValue} from './spec';
@@ -87,4 +88,14 @@ test('typing what a control shows leaves it showing the same', () => {
     ),
     {seed: 4, numRuns: 3000},
   );
+});
+
+test.each([
+  ['volumeDb', -2.4, 1, -2],
+  ['volumeDb', 5, 10, 6],
+  ['pitchSemis', 0.2, -1, -1],
+  ['drive', 0.5, 1, 0.51],
+  ['wave', 0, 1, 1],
+])('%s at %d, nudged %d steps, is %d', (key, value, steps, nudged) => {
+  expect(nudge(value, steps, SPECS[key])).toBeCloseTo(nudged, 9);
 });

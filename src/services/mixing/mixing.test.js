@@ -1,4 +1,5 @@
 import {openLiveRig} from '../../../test/support/liveRig';
+import {peakOf} from '../../../test/support/signals';
 import {buildSong, notesAt} from '../../../test/support/songs';
 import {meterShare} from '../../music/mixing/meterBallistics';
 import {gainToDb} from '../../music/params/decibels';
@@ -12,9 +13,6 @@ import {onParamTouch, touchParam} from './paramTouches';
 import {levelOf, onLevelChange, resetMeters} from './stripLevels';
 
 const SECOND = 48000;
-
-const peakOf = samples =>
-  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
 const playSong = (tracks, ...edits) => {
   const rig = openLiveRig(buildSong({tracks}), {jobs: [startMixingJobs]});

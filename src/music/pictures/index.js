@@ -1,0 +1,37 @@
+import {Component} from '../song/components';
+import {
+  chorusPicture,
+  compressorPicture,
+  delayPicture,
+  drivePicture,
+  limiterPicture,
+  reverbPicture,
+} from './effects';
+import {glazePicture} from './glaze';
+import {eqPicture, filterPicture} from './spectra';
+
+const PICTURES = {
+  [Component.glaze]: glazePicture,
+  [Component.eq]: eqPicture,
+  [Component.compressor]: compressorPicture,
+  [Component.limiter]: limiterPicture,
+  [Component.filter]: (values, rateHz) =>
+    filterPicture(values, rateHz, [-values.sweepSemis, values.sweepSemis]),
+  [Component.drive]: drivePicture,
+  [Component.chorus]: chorusPicture,
+  [Component.delay]: delayPicture,
+  [Component.reverb]: reverbPicture,
+};
+
+/**
+ * What a built-in device does at these values, on a square from 0 to 1 with y upward. Besides its
+ * `title`, a picture has any of:
+ *
+ *   curve, ghosts       points `{x, y}`, and lists of them to draw fainter
+ *   baseline            the height from which the curve is filled
+ *   stems               upright bars `{x, top, bottom}`
+ *   columns, rows       grid lines `{at, label}`
+ *   rangeDb, outputDb   for a picture of levels, its span and its curve as a function
+ */
+export const pictureOf = (componentId, values, {rateHz, group}) =>
+  PICTURES[componentId](values, rateHz, group);
