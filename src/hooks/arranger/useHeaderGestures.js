@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {withTrackAt} from '../../music/tracks/trackEdits';
 import {Route} from '../../navigator/config/routeName';
@@ -10,6 +11,7 @@ import {nearestRow, rowAt} from '../../utils/arranger/rows';
 const useHeaderGestures = ({rows, sheet, dragEdit}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const [isLifting, setLifting] = useState(false);
 
   const onRow = handle => (point, how) => {
     const row = rowAt(rows, point.y);
@@ -18,7 +20,7 @@ const useHeaderGestures = ({rows, sheet, dragEdit}) => {
   const openMenu = ({track, lane}) =>
     lane ? sheet.open('lane', lane) : sheet.open('track', track.id);
 
-  return {
+  const handlers = {
     onTap: onRow(row => {
       if (row.lane) {
         openMenu(row);
@@ -27,9 +29,13 @@ const useHeaderGestures = ({rows, sheet, dragEdit}) => {
         navigation.navigate(Route.trackSettings, {trackId: row.track.id});
       }
     }),
-    onLongPress: onRow(
-      ({track, lane}) => lane || dispatch(trackChosen(track.id)),
-    ),
+    onLongPress: onRow(({track, lane}) => {
+      if (!lane) {
+        dispatch(trackChosen(track.id));
+        setLifting(true);
+      }
+    }),
+    onRelease: () => setLifting(false),
     onLongPressLift: onRow(openMenu),
     onDragStart: onRow(({track, lane}, from, {isHeld}) =>
       isHeld && !lane
@@ -45,6 +51,8 @@ const useHeaderGestures = ({rows, sheet, dragEdit}) => {
         : null,
     ),
   };
+
+  return {isLifting, handlers};
 };
 
 export default useHeaderGestures;

@@ -1,7 +1,10 @@
 import {clamp, pick} from 'lodash-es';
+import {Refusal} from '../Refusal';
+import {withEntry} from '../song/change';
 import {clipStartTick, clipsOf} from '../song/queries';
+import {makeClip} from '../song/records';
 import {tempoAtTick, TICKS_PER_QUARTER, ticksToBars} from '../time';
-import {reachOf, withClipsReplaced} from './clipEdits';
+import {reachOf, withClips, withClipsReplaced} from './clipEdits';
 import {
   barsOfSpan,
   fileSecondsAt,
@@ -14,6 +17,27 @@ import {
 export const clipSeconds = (clip, project) => {
   const {startTick, endTick} = spanOf(clip, project);
   return secondsBetween(startTick, endTick, project);
+};
+
+/** Lays whole files, each `{name, file}`, end to end on a track. */
+export const withAudioClips = (
+  song,
+  {trackId, startTick: firstTick, sounds},
+) => {
+  if (!(trackId in song.tracks)) {
+    throw new Refusal('That track is no longer in the song.');
+  }
+  let startTick = firstTick;
+  return sounds.reduce((before, {name, file}) => {
+    const next = withEntry(before, 'audioFiles', file.id, file);
+    const id = `${file.id}-clip`;
+    const startBar = ticksToBars(startTick, song.project);
+    const clip = makeClip({id, trackId, name, audioFileId: file.id, startBar});
+    const endTick = Math.max(reachOf(next, clip).endTick, startTick + 1);
+    const bars = barsOfSpan({startTick, endTick}, song.project);
+    startTick = endTick;
+    return withClips(next, {clips: [{...clip, ...bars}], idSeed: id});
+  }, song);
 };
 
 /** The bars that a clip's whole file lasts at its own speed. */

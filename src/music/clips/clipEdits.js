@@ -1,4 +1,4 @@
-import {clamp, groupBy, mapValues} from 'lodash-es';
+import {clamp, groupBy, mapValues, round} from 'lodash-es';
 import {snapTick} from '../grid';
 import {withNewPattern, withPatternCopy} from '../patterns/patternEdits';
 import {Refusal} from '../Refusal';
@@ -78,7 +78,7 @@ export const reachOf = (song, clip) => {
   const fileSeconds = fileSecondsOf(song, clip);
   return {
     startTick: Math.max(Math.round(tickAtFileSeconds(song, clip, 0)), 0),
-    endTick: Math.ceil(tickAtFileSeconds(song, clip, fileSeconds)),
+    endTick: Math.ceil(round(tickAtFileSeconds(song, clip, fileSeconds), 6)),
   };
 };
 

@@ -100,10 +100,10 @@ export const withTrackAt = (song, {trackId, index}) => {
   );
 };
 
-const sampleIdsInUse = song =>
+export const sampleIdsInUse = song =>
   Object.values(song.kits).flatMap(kit => kit.pads.map(pad => pad.sampleId));
 
-const audioFileIdsInUse = song =>
+export const audioFileIdsInUse = song =>
   Object.values(song.tracks).flatMap(track => [
     track.frozen?.audioFileId,
     ...clipsOf(song, track.id).flatMap(clip => [

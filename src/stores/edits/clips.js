@@ -1,4 +1,7 @@
-import {withAudioClipFields} from '../../music/clips/audioClipEdits';
+import {
+  withAudioClipFields,
+  withAudioClips,
+} from '../../music/clips/audioClipEdits';
 import {
   withClipName,
   withClipsResized,
@@ -16,6 +19,7 @@ import {defineEdit} from '../slices/song';
 
 export const clipAdded = defineEdit('clipAdded', withNewClip);
 export const clipRenamed = defineEdit('clipRenamed', withClipName);
+export const audioClipsAdded = defineEdit('audioClipsAdded', withAudioClips);
 export const audioClipChanged = defineEdit(
   'audioClipChanged',
   withAudioClipFields,

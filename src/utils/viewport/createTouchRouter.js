@@ -116,11 +116,16 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
       touch.kind = isClaimed ? 'claimed' : touch.kind;
       isClaimed = false;
       viewport.setHeld(false);
+      getHandlers().onRelease?.();
     },
 
     tapAt: point =>
       getHandlers().onFingerDown?.(point) || getHandlers().onTap?.(point),
 
-    stop: () => stopMotion(),
+    stop: () => {
+      stopMotion();
+      isClaimed = false;
+      viewport.setHeld(false);
+    },
   };
 };

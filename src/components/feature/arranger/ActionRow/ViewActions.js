@@ -1,12 +1,16 @@
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Scan from 'lucide-react-native/icons/scan';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import {useDispatch, useSelector} from 'react-redux';
 import {songBars} from '../../../../music/song/queries';
 import {barsToTicks, ticksToBars} from '../../../../music/time';
 import {FIRST_CLIP_BARS} from '../../../../music/tracks/trackEdits';
 import {heardPosition} from '../../../../services/transport';
+import {backToSong} from '../../../../services/transport/launching';
+import {selectHasLeftSong} from '../../../../stores/selectors/performance';
 import {SNAPS} from '../../../../utils/arranger/snaps';
 import Chip from '../../../common/Chip';
 
@@ -15,6 +19,8 @@ const FIT_MARGIN = 1.08;
 
 const ViewActions = ({arranger, actions}) => {
   const {song, viewport, selection, options, sheet} = arranger;
+  const dispatch = useDispatch();
+  const hasLeftSong = useSelector(selectHasLeftSong);
   const snapName = SNAPS[options.snap].label;
 
   const fit = () => {
@@ -30,6 +36,13 @@ const ViewActions = ({arranger, actions}) => {
 
   return (
     <>
+      {hasLeftSong && (
+        <Chip
+          label="Back to song"
+          icon={ChartNoAxesGantt}
+          onPress={() => dispatch(backToSong())}
+        />
+      )}
       {actions.canPaste && (
         <Chip
           label="Paste"

@@ -1,9 +1,13 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import {useDispatch} from 'react-redux';
 import {roomForClip} from '../../../../music/clips/clipRoom';
 import {formatPosition} from '../../../../music/formatPosition';
 import {patternsOf} from '../../../../music/patterns/patternEdits';
+import {importClips} from '../../../../services/arranging/importClips';
+import {record, seek} from '../../../../services/transport';
 import {clipAdded} from '../../../../stores/edits/clips';
 import {patternChosen} from '../../../../stores/slices/workspace';
 import {counted} from '../../../../utils/counted';
@@ -31,17 +35,32 @@ const AddClipSheet = ({
     }
   };
 
+  const audioItems = [
+    {
+      label: 'Import audio',
+      detail: 'WAV, AIFF, M4A or MP3',
+      icon: FileMusic,
+      onPress: () => dispatch(importClips({trackId, startTick})),
+    },
+    {
+      label: 'Record from here',
+      detail: 'With the microphone, along with the song',
+      icon: Mic,
+      onPress: () => {
+        dispatch(seek(startTick));
+        dispatch(record());
+      },
+    },
+  ];
   const items = [
     actions.canPaste && {
       label: 'Paste here',
       icon: ClipboardPaste,
       onPress: () => actions.paste({trackId, tick: startTick}),
     },
-    track.type !== 'audio' && {
-      label: 'New pattern',
-      icon: Plus,
-      onPress: () => add(newId()),
-    },
+    ...(track.type === 'audio'
+      ? audioItems
+      : [{label: 'New pattern', icon: Plus, onPress: () => add(newId())}]),
     ...patternsOf(song, trackId).map(pattern => ({
       label: pattern.name,
       detail: counted(pattern.lengthBars, 'bar'),

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import usePeaks from '../../../../hooks/usePeaks';
+import {formatDuration} from '../../../../music/audio/formatDuration';
 import {clipSeconds, naturalBars} from '../../../../music/clips/audioClipEdits';
 import {clipName, findClips} from '../../../../music/clips/clipEdits';
 import {param} from '../../../../music/params/spec';
@@ -66,7 +67,7 @@ const AudioClipSheet = ({arranger: {song}, subject: clipId, onClose}) => {
   return (
     <Sheet
       title={clipName(song, clip)}
-      subtitle={`${track.name} · ${seconds.toFixed(1)} s`}
+      subtitle={`${track.name} · ${formatDuration(seconds)}`}
       onClose={onClose}>
       {file.status === 'failed' && (
         <Row

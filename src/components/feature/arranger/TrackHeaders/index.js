@@ -6,7 +6,7 @@ import ViewportSurface from '../../timeline/ViewportSurface';
 import LaneHeader from './LaneHeader';
 import TrackHeader from './TrackHeader';
 
-const Headers = ({arranger: {rows, viewport, currentTrackId}}) =>
+const Headers = ({arranger: {rows, viewport, currentTrackId}, isLifting}) =>
   rowsWithin(rows, useDrawnBand(viewport)).map(({key, track, lane, top}) =>
     lane ? (
       <LaneHeader key={key} track={track} lane={lane} top={top} />
@@ -16,21 +16,25 @@ const Headers = ({arranger: {rows, viewport, currentTrackId}}) =>
         track={track}
         top={top}
         isCurrent={track.id === currentTrackId}
+        isLifted={isLifting && track.id === currentTrackId}
       />
     ),
   );
 
-const TrackHeaders = ({arranger, width}) => (
-  <ViewportSurface
-    viewport={arranger.viewport}
-    axis="y"
-    label="Tracks"
-    style={{width}}
-    {...useHeaderGestures(arranger)}>
-    <ViewportLayer viewport={arranger.viewport}>
-      <Headers arranger={arranger} />
-    </ViewportLayer>
-  </ViewportSurface>
-);
+const TrackHeaders = ({arranger, width}) => {
+  const {isLifting, handlers} = useHeaderGestures(arranger);
+  return (
+    <ViewportSurface
+      viewport={arranger.viewport}
+      axis="y"
+      label="Tracks"
+      style={{width}}
+      {...handlers}>
+      <ViewportLayer viewport={arranger.viewport}>
+        <Headers arranger={arranger} isLifting={isLifting} />
+      </ViewportLayer>
+    </ViewportSurface>
+  );
+};
 
 export default TrackHeaders;

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../../theme';
-import {TRACK_HEIGHT} from '../../../../utils/arranger/rows';
+import {LANE_HEIGHT, TRACK_HEIGHT} from '../../../../utils/arranger/rows';
 
 export default StyleSheet.create({
   header: {
@@ -17,6 +17,8 @@ export default StyleSheet.create({
     justifyContent: 'center',
   },
   current: {backgroundColor: colors.selectedFill},
+  lifted: {boxShadow: `inset 0 0 0 1.5px ${colors.heading}`},
+  lane: {height: LANE_HEIGHT - 5, backgroundColor: colors.panel},
   line: {flexDirection: 'row', alignItems: 'center', gap: 5},
   name: {flex: 1},
   level: {marginTop: spacing.xs, marginRight: 3},

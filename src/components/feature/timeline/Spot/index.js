@@ -1,6 +1,7 @@
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {View} from 'react-native';
 import {pressedState} from '../../../common/Touchable/pressedState';
+import touchable from '../../../common/Touchable/style';
 import {TapContext} from '../ViewportSurface/TapContext';
 import {activation} from './activation';
 
@@ -8,13 +9,20 @@ import {activation} from './activation';
  * A button on a `ViewportSurface`, which takes the touches itself. A screen reader or a keyboard
  * presses it by tapping the surface at `point`.
  */
-const Spot = ({label, selected, point, ...props}) => {
+const Spot = ({label, selected, point, style, ...props}) => {
   const tapAt = useContext(TapContext);
+  const [isTouched, setTouched] = useState(false);
+  const letGo = () => setTouched(false);
   return (
     <View
       accessible
       role="button"
       aria-label={label}
+      style={[style, isTouched && touchable.pressed]}
+      onTouchStart={() => setTouched(true)}
+      onTouchMove={letGo}
+      onTouchEnd={letGo}
+      onTouchCancel={letGo}
       {...pressedState(selected)}
       {...activation(() => tapAt(point))}
       {...props}

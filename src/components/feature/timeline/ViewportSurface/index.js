@@ -20,7 +20,7 @@ const preventClick = event => event.cancelable && event.preventDefault();
  * `onLongPressLift` (if the finger never moved) and `onDragStart(point, {isHeld, isSideways})`. The
  * last takes the finger by giving `{move, end, cancel}`, and the view then scrolls only at its
  * edges. A drag with no `cancel` is ended instead. `onFingerDown` hears every finger as it lands;
- * if it gives true, nothing else happens until all have lifted.
+ * if it gives true, nothing else happens until all have lifted, which `onRelease` hears.
  */
 const ViewportSurface = ({
   viewport,
