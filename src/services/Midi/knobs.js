@@ -10,6 +10,7 @@ import {AudioEngine, liveEngine} from '../AudioEngine';
 import {selectFed} from '../feed/feedLiveEngine';
 import {paramTarget} from '../feed/paramTarget';
 import {targetColumns} from '../feed/sequencer/targetColumns';
+import {setTrackParam} from '../livePlay';
 import {liveValueOf} from '../mixing/liveValues';
 import {touchParam} from '../mixing/paramTouches';
 import {keepSent} from './keepSent';
@@ -79,13 +80,8 @@ export const followKnobs = store => {
     for (const {address, touch} of ended) {
       touch.end();
       // The core ignored the song while the knob moved, and an undo may have come meanwhile.
-      const stored = paramTarget(
-        liveEngine,
-        selectFed(store.getState()),
-        address,
-      );
-      if (stored && parseParamId(address.paramId).scope !== 'midi') {
-        liveEngine.send('setParam', stored);
+      if (parseParamId(address.paramId).scope !== 'midi') {
+        store.dispatch(setTrackParam(address.trackId, address.paramId));
       }
     }
   };

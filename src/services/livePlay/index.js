@@ -1,6 +1,8 @@
 /** Playing by hand. These go straight to the engine, with no store update before them. */
 import {CONTROLLER_PARAMS} from '../../music/params/controllerParams';
 import {AudioEngine, liveEngine} from '../AudioEngine';
+import {selectFed} from '../feed/feedLiveEngine';
+import {paramTarget} from '../feed/paramTarget';
 
 export {onPlayed, onSoundingPitches} from './reports';
 
@@ -71,3 +73,15 @@ export const setRepeater = (trackId, stepTicks) =>
 
 /** Lets go of every live note, the sustain pedal and any latched chord. */
 export const allNotesOff = () => liveEngine.send('releaseAllKeys');
+
+/** A thunk that sets a parameter in the engine alone: to a value, or else back to the song's. */
+export const setTrackParam =
+  (trackId, paramId, value) => (dispatch, getState) => {
+    const target = paramTarget(liveEngine, selectFed(getState()), {
+      trackId,
+      paramId,
+    });
+    if (target) {
+      liveEngine.send('setParam', {...target, value: value ?? target.value});
+    }
+  };

@@ -4,6 +4,7 @@ import {stopAll} from '../../utils/stopAll';
 import {AudioEngine, liveEngine} from '../AudioEngine';
 import {selectFed} from '../feed/feedLiveEngine';
 import {paramTarget} from '../feed/paramTarget';
+import {setTrackParam} from '../livePlay';
 import {showLiveValue} from '../mixing/liveValues';
 import {onParamTouch} from '../mixing/paramTouches';
 
@@ -77,7 +78,7 @@ const passOnTouches = store => {
       liveEngine.send('touchParam', {...target, touched: phase === 'begin'});
     } else if (target && parseParamId(address.paramId).scope === 'midi') {
       // The song stores no value for a controller, so the feed has nothing to send.
-      liveEngine.send('setParam', {...target, value});
+      store.dispatch(setTrackParam(address.trackId, address.paramId, value));
     }
   });
 };

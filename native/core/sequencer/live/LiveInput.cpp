@@ -4,6 +4,7 @@ namespace kb::sequencing {
 
 // A stamp that is further ahead than this comes from some other clock.
 constexpr double kLongestWaitSeconds = 2;
+constexpr double kStallSeconds = 0.5;
 
 static uint8_t sevenBit(uint32_t value, uint32_t lowest = 0) {
   return std::clamp(value, lowest, 127u);
@@ -102,6 +103,10 @@ void LiveInput::schedule(const Gesture& gesture) {
   context_.commands.post([this, gesture = gesture]() mutable {
     const double nowSeconds = conductor_.hearing().secondsOf(0);
     if (gesture.atSeconds > nowSeconds + kLongestWaitSeconds) gesture.atSeconds = nowSeconds;
+    // Notes that piled up while the audio device stood still would all sound at once.
+    const bool piledUp =
+        std::max(gesture.atSeconds, lastBlockSeconds_) < nowSeconds - kStallSeconds;
+    if (gesture.kind == Gesture::kPress && piledUp) return;
     if (waiting_.size() == waiting_.capacity()) {
       for (const Gesture& early : waiting_) perform(early, 0);
       waiting_.clear();
@@ -182,6 +187,7 @@ void LiveInput::reportPitches() noexcept {
 }
 
 void LiveInput::beginBlock() noexcept {
+  lastBlockSeconds_ = conductor_.hearing().secondsOf(0);
   performDueGestures();
   endDueAuditions();
   if (context_.isReportBlock) reportPitches();

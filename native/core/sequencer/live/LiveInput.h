@@ -50,6 +50,7 @@ class LiveInput {
 
   // Audio thread.
   std::vector<Gesture> waiting_;
+  double lastBlockSeconds_ = 0;
   std::vector<Audition> auditions_;
   uint32_t watchedStrip_ = 0;
   std::bitset<kPitchCount> litPitches_;

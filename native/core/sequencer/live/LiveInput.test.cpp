@@ -136,6 +136,17 @@ TEST_CASE_FIXTURE(SequencerRig, "a hit that is over between two reports still li
   CHECK(lights[1].pitches.empty());
 }
 
+TEST_CASE_FIXTURE(SequencerRig,
+                  "late notes play, unless they waited for the audio device to start") {
+  using sequencing::Gesture;
+  startSeconds = 60;
+  sequencer.input().schedule({Gesture::kPress, kTrack, 1, 58, 60, 100});
+  renderTo(1000);
+  sequencer.input().schedule({Gesture::kPress, kTrack, 2, 58, 62, 100});
+  renderTo(2000);
+  CHECK(pitches() == Pitches{62});
+}
+
 TEST_CASE("no run of changes under held fingers leaves a note on") {
   constexpr uint32_t kTrack = SequencerRig::kTrack;
   for (uint32_t seed = 0; seed < 100; ++seed) {

@@ -50,15 +50,16 @@ void Automation::swapParams(std::vector<AutomatedParam>& params) noexcept {
     const auto before = std::ranges::find(params, param.place, &AutomatedParam::place);
     if (before == params.end()) continue;
     param.strayed = before->strayed;
+    param.overwritten = true;
     if (param.storedValue == before->storedValue) param.laneValue = before->laneValue;
   }
-  markOverwritten();
 }
 
 // The song stores no value for a controller, so it never overwrites one.
 void Automation::markOverwritten() noexcept {
-  for (AutomatedParam& param : params_)
-    param.overwritten = !param.place.isControllerOf(outlet_.strip);
+  for (AutomatedParam& param : params_) {
+    param.overwritten = param.overwritten || !param.place.isControllerOf(outlet_.strip);
+  }
 }
 
 void Automation::apply(AutomatedParam& param, std::optional<float> value, int frame) noexcept {
@@ -84,6 +85,8 @@ void Automation::play(const Stretch& stretch, PatternClips clips) noexcept {
   quietUntil_ = kNever;
   gliding_ = false;
   for (AutomatedParam& param : params_) {
+    // An instrument that came late, such as gear just plugged in, catches up at each jump.
+    if (stretch.entry != Stretch::kOnward) param.overwritten = true;
     Ruling ruling{.until = stretch.from};
     while (ruling.until < stretch.to) {
       const Tick tick = ruling.until;

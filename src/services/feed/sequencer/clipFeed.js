@@ -10,12 +10,14 @@ import {ticksPerBar} from '../../../music/time';
 import {messageId} from '../../AudioEngine/wire';
 import {patternNumbersOf} from './patternFeed';
 
+const originTick = (clip, meter) =>
+  clipStartTick(clip, meter) - clip.offsetTicks;
+
 /** A split leaves an offset that counts on from the clip before; an import says so outright. */
 const continues = (clip, previous, meter) =>
-  previous !== undefined &&
-  (clip.continuesPrevious ||
-    clipStartTick(clip, meter) - clip.offsetTicks ===
-      clipStartTick(previous, meter) - previous.offsetTicks);
+  clip.continuesPrevious ||
+  (clip.patternId === previous?.patternId &&
+    originTick(clip, meter) === originTick(previous, meter));
 
 const oneShotPitches = (song, track) =>
   track.instrumentRef === Component.drum
