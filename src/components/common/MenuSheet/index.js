@@ -14,13 +14,14 @@ const MenuItem = ({
   color,
   danger,
   checked,
+  role = checked === undefined ? 'button' : 'radio',
   disabled,
   onPress,
 }) => (
   <Touchable
     label={label}
     accessibilityHint={detail}
-    role={checked === undefined ? 'button' : 'radio'}
+    role={role}
     aria-checked={checked}
     disabled={disabled}
     onPress={onPress}

@@ -14,6 +14,7 @@ import {Route} from '../../../../navigator/config/routeName';
 import {closeProject} from '../../../../services/projects';
 import IconButton from '../../../common/IconButton';
 import ScreenTitle from '../../../common/ScreenTitle';
+import RecordSheet from '../../recording/RecordSheet';
 import ProjectMenu from '../ProjectMenu';
 import TrackPicker from '../TrackPicker';
 import TransportBar from '../TransportBar';
@@ -93,8 +94,13 @@ const ProjectHeader = ({title, subtitle, menuItems = [], picksTrack}) => {
         />
       </View>
       {sheet.name === 'more' && (
-        <ProjectMenu items={menuItems} onClose={sheet.close} />
+        <ProjectMenu
+          items={menuItems}
+          onRecordingOptions={() => sheet.open('record')}
+          onClose={sheet.close}
+        />
       )}
+      {sheet.name === 'record' && <RecordSheet onClose={sheet.close} />}
       {sheet.name === 'tracks' && <TrackPicker onClose={sheet.close} />}
       {sheet.name === 'unsaved' && <UnsavedSheet onClose={sheet.close} />}
     </View>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Cable from 'lucide-react-native/icons/cable';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Import from 'lucide-react-native/icons/import';
 import Mic from 'lucide-react-native/icons/mic';
 import Save from 'lucide-react-native/icons/save';
@@ -14,7 +15,7 @@ import {colors} from '../../../../theme';
 import MenuSheet from '../../../common/MenuSheet';
 
 /** A screen's own `items`, then what can be reached from anywhere in a project. */
-const ProjectMenu = ({items, onClose}) => {
+const ProjectMenu = ({items, onRecordingOptions, onClose}) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const name = useSelector(state => selectProject(state).name);
@@ -33,6 +34,12 @@ const ProjectMenu = ({items, onClose}) => {
           onPress: save,
         },
         ...items,
+        {
+          label: 'Recording options',
+          icon: CircleDot,
+          color: colors.pink,
+          onPress: onRecordingOptions,
+        },
         {
           label: 'Sync & Export',
           icon: Share,

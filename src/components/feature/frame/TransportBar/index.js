@@ -17,6 +17,7 @@ import Label from '../../../common/Label';
 import LiveLabel from '../../../common/LiveLabel';
 import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
+import RecordSheet from '../../recording/RecordSheet';
 import TempoSheet from '../../timing/TempoSheet';
 import styles from './style';
 
@@ -74,6 +75,7 @@ const TransportBar = ({style}) => {
         label="Record"
         isOn={recording}
         onPress={toggleRecord}
+        onLongPress={() => sheet.open('record')}
         {...(recording && RECORDING)}
       />
       <LiveLabel
@@ -105,7 +107,8 @@ const TransportBar = ({style}) => {
         isOn={bar.metronomeOn}
         onPress={bar.toggleMetronome}
       />
-      {sheet.name && <TempoSheet onClose={sheet.close} />}
+      {sheet.name === 'record' && <RecordSheet onClose={sheet.close} />}
+      {sheet.name === 'tempo' && <TempoSheet onClose={sheet.close} />}
     </View>
   );
 };

@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
+import {Route} from '../../../../navigator/config/routeName';
+import {fillPads} from '../../../../services/library/actions';
+import SampleLibrarySheet from '../SampleLibrarySheet';
+
+/** Chooses the sound of the pad at `index`, or with no index of a new pad. */
+const PadSoundSheet = ({trackId, index, onClose}) => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  return (
+    <SampleLibrarySheet
+      subtitle={index === null ? 'For a new pad' : `For pad ${index + 1}`}
+      onPick={sounds => dispatch(fillPads({trackId, index, sounds}))}
+      onRecord={() =>
+        navigation.navigate(Route.sampleRecorder, {
+          trackId,
+          index: index ?? undefined,
+        })
+      }
+      onClose={onClose}
+    />
+  );
+};
+
+export default PadSoundSheet;

@@ -1,0 +1,98 @@
+import Import from 'lucide-react-native/icons/import';
+import Mic from 'lucide-react-native/icons/mic';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import useAudition from '../../../../hooks/useAudition';
+import useLibrary from '../../../../hooks/useLibrary';
+import {importSounds, usesOfSound} from '../../../../services/library/actions';
+import {matchesSearch} from '../../../../utils/matchesSearch';
+import Chip from '../../../common/Chip';
+import ChipRow from '../../../common/ChipRow';
+import EmptyState from '../../../common/EmptyState';
+import SearchField from '../../../common/SearchField';
+import Sheet from '../../../common/Sheet';
+import LibraryPending from '../LibraryPending';
+import DeleteSoundSheet from './DeleteSoundSheet';
+import SoundRow from './SoundRow';
+
+/** Every sound, to search, hear, choose or delete. `onPick` gets a list, since an import may bring several. */
+const SampleLibrarySheet = ({subtitle, onPick, onRecord, onClose}) => {
+  const dispatch = useDispatch();
+  const {sounds, error} = useLibrary();
+  const {playingPath, play, stop} = useAudition();
+  const [search, setSearch] = useState('');
+  const [doomed, setDoomed] = useState(null);
+
+  const pick = chosen => {
+    if (chosen?.length > 0) {
+      onClose();
+      onPick(chosen);
+    }
+  };
+  const record = () => {
+    onClose();
+    onRecord();
+  };
+  const renderItem = ({item: sound}) => (
+    <SoundRow
+      sound={sound}
+      isPlaying={sound.path === playingPath}
+      onHear={() => (sound.path === playingPath ? stop() : play(sound.path))}
+      onUse={() => pick([sound])}
+      onDelete={async () =>
+        setDoomed({sound, uses: await dispatch(usesOfSound(sound))})
+      }
+    />
+  );
+
+  return (
+    <>
+      <Sheet
+        title="Sample library"
+        subtitle={subtitle}
+        onClose={onClose}
+        header={
+          <>
+            <SearchField
+              placeholder="Name or kit"
+              value={search}
+              onChangeText={setSearch}
+            />
+            <ChipRow wrap>
+              <Chip
+                icon={Import}
+                label="From a file"
+                onPress={async () => pick(await importSounds())}
+              />
+              {onRecord && (
+                <Chip icon={Mic} label="Record one" onPress={record} />
+              )}
+            </ChipRow>
+          </>
+        }
+        list={{
+          data: sounds?.filter(({name, collection}) =>
+            matchesSearch(`${name} ${collection}`, search),
+          ),
+          renderItem,
+          windowSize: 5,
+          ListEmptyComponent: sounds ? (
+            <EmptyState
+              icon={SearchX}
+              title="No sound has that name"
+              message="Try fewer letters, or bring one in from a file."
+            />
+          ) : (
+            <LibraryPending error={error} />
+          ),
+        }}
+      />
+      {doomed && (
+        <DeleteSoundSheet {...doomed} onClose={() => setDoomed(null)} />
+      )}
+    </>
+  );
+};
+
+export default SampleLibrarySheet;

@@ -1,0 +1,45 @@
+import Sheet from '../../../common/Sheet';
+import ParamPicker from '../../automation/ParamPicker';
+import KitSheet from '../../kits/KitSheet';
+import PadSoundSheet from '../../kits/PadSoundSheet';
+import RateChoice from '../RateChoice';
+
+/** `sheet` is from `useSheet`, and `pads` from `useDrumPads`. */
+const DrumPadSheets = ({sheet: {name, subject, close}, trackId, pads}) => {
+  const repeatAt = stepTicks => {
+    pads.change({stepTicks, stepsOn: true});
+    close();
+  };
+  const axisField = `${subject}ParamId`;
+  switch (name) {
+    case 'rate':
+      return (
+        <Sheet
+          title="Repeat rate"
+          subtitle="A held pad repeats in time with the song"
+          onClose={close}>
+          <RateChoice value={pads.stepTicks} onChange={repeatAt} />
+        </Sheet>
+      );
+    case 'axis':
+      return (
+        <ParamPicker
+          trackId={trackId}
+          title={`${subject.toUpperCase()} axis`}
+          chosenIds={[pads[axisField]]}
+          onPick={paramId => pads.change({[axisField]: paramId})}
+          onClose={close}
+        />
+      );
+    case 'kits':
+      return <KitSheet trackId={trackId} onClose={close} />;
+    case 'library':
+      return (
+        <PadSoundSheet trackId={trackId} index={subject} onClose={close} />
+      );
+    default:
+      return null;
+  }
+};
+
+export default DrumPadSheets;

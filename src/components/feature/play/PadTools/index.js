@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {times} from 'lodash-es';
+import List from 'lucide-react-native/icons/list';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {gridLabel} from '../../../../music/grid';
+import {Route} from '../../../../navigator/config/routeName';
+import Chip from '../../../common/Chip';
+import ChipRow from '../../../common/ChipRow';
+import Segmented from '../../../common/Segmented';
+import CaptureChip from '../../recording/CaptureChip';
+
+const bankOption = value => ({
+  value,
+  label: 'ABCD'[value],
+  accessibilityLabel: `Bank ${'ABCD'[value]}`,
+});
+
+/** `pads` is from `useDrumPads`. */
+const PadTools = ({pads, onChooseRate}) => {
+  const navigation = useNavigation();
+  const {banks, stepsOn, change} = pads;
+  const rate = gridLabel(pads.stepTicks);
+  return (
+    <ChipRow>
+      {banks > 1 && (
+        <Segmented
+          label="Bank"
+          options={times(banks, bankOption)}
+          value={pads.bank}
+          onChange={bank => change({bank})}
+        />
+      )}
+      <Chip
+        icon={Repeat}
+        label="Repeat"
+        selected={stepsOn}
+        onPress={() => change({stepsOn: !stepsOn})}
+      />
+      <Chip
+        label={rate}
+        accessibilityLabel={`Repeat rate ${rate}`}
+        onPress={onChooseRate}
+      />
+      <Chip
+        icon={List}
+        label="Edit kit"
+        onPress={() => navigation.navigate(Route.kitEditor)}
+      />
+      <CaptureChip />
+    </ChipRow>
+  );
+};
+
+export default PadTools;

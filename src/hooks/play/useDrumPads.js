@@ -1,0 +1,42 @@
+import {useCallback, useEffect, useRef} from 'react';
+import {useSelector} from 'react-redux';
+import {padParamId} from '../../music/params/address';
+import {bankCount} from '../../music/surfaces/padBank';
+import {setRepeater} from '../../services/livePlay';
+import {onParamTouch} from '../../services/mixing/paramTouches';
+import {selectCurrentPad, selectKit} from '../../stores/selectors/play';
+import usePlaySetup from './usePlaySetup';
+import useWhileShown from './useWhileShown';
+
+const useDrumPads = trackId => {
+  const [setup, change] = usePlaySetup(trackId);
+  const padNote = useSelector(state => selectCurrentPad(state, trackId)?.note);
+  const banks = useSelector(state =>
+    bankCount(selectKit(state, trackId)?.pads ?? []),
+  );
+  useWhileShown(setRepeater, trackId, setup.stepsOn ? setup.stepTicks : null);
+
+  // One hand may drum while the other turns a knob, which must stay with the pad that it began on.
+  const isTweaking = useRef(false);
+  useEffect(() => {
+    isTweaking.current = false;
+    return onParamTouch(({phase}) => (isTweaking.current = phase !== 'end'));
+  }, []);
+
+  return {
+    ...setup,
+    change,
+    padNote,
+    banks,
+    bank: Math.min(setup.bank, banks - 1),
+    xParamId: setup.xParamId ?? padParamId(padNote, 'filterHz'),
+    yParamId: setup.yParamId ?? padParamId(padNote, 'reverbSend'),
+    xyFollowsPad: setup.xParamId === null && setup.yParamId === null,
+    selectPad: useCallback(
+      note => isTweaking.current || change({padNote: note}),
+      [change],
+    ),
+  };
+};
+
+export default useDrumPads;

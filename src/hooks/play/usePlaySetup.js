@@ -1,0 +1,18 @@
+import {useCallback} from 'react';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {selectPlaySetup} from '../../stores/selectors/play';
+import {playSetupChanged} from '../../stores/slices/play';
+
+/** Gives `[setup, change(fields)]` for a track's pads or keys. */
+const usePlaySetup = trackId => {
+  const dispatch = useDispatch();
+  return [
+    useSelector(state => selectPlaySetup(state, trackId), shallowEqual),
+    useCallback(
+      fields => dispatch(playSetupChanged({trackId, fields})),
+      [dispatch, trackId],
+    ),
+  ];
+};
+
+export default usePlaySetup;

@@ -1,0 +1,31 @@
+import {Component} from '../../music/song/components';
+import {makeKit, makePad} from '../../music/song/records';
+import {instrumentChanged} from '../../stores/edits/slots';
+import {newId} from '../../utils/newId';
+import {projectTask} from '../sampling/projectTask';
+import {bringSound} from './sounds';
+
+const MIDDLE_C = 60;
+
+/** A thunk that makes a sound a track's instrument, in one undo step. */
+export const playSoundOnKeys = (trackId, sound) =>
+  projectTask(
+    {title: 'Loading the sample', failureTitle: 'Could not load the sample'},
+    async ({song, folder}) => {
+      const sample = sound.isProjectOnly
+        ? song.samples[sound.id]
+        : await bringSound(sound, folder);
+      const pad = makePad({
+        index: 0,
+        note: MIDDLE_C,
+        sampleId: sample.id,
+        oneShot: false,
+      });
+      return instrumentChanged({
+        trackId,
+        device: {id: newId(), componentId: Component.keys},
+        kit: makeKit({id: newId(), name: sample.name, pads: [pad]}),
+        samples: [sample],
+      });
+    },
+  );
