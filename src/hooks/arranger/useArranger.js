@@ -4,11 +4,12 @@ import {MAX_BARS} from '../../music/limits';
 import {songBars} from '../../music/song/queries';
 import {TICKS_PER_QUARTER, barsToTicks} from '../../music/time';
 import {selectCurrentTrack} from '../../stores/selector';
-import {TRACK_HEIGHT, layOutRows, rowsHeight} from '../../utils/arranger/rows';
+import {layOutRows, rowsHeight} from '../../utils/arranger/rows';
 import {SNAPS} from '../../utils/arranger/snaps';
 import useArrangerSelection from './useArrangerSelection';
 import useDraggedEdit from './useDraggedEdit';
 import useSheet from '../useSheet';
+import useShownLanes from './useShownLanes';
 import useViewport from '../useViewport';
 
 const FIRST_PX_PER_QUARTER = 14.5;
@@ -17,7 +18,6 @@ const MAX_PX_PER_QUARTER = 240;
 const MIN_TIMELINE_PX = 240;
 /** Room to work in, after the last clip. */
 const SPARE_BARS = 32;
-const NO_LANES = {};
 
 /** What all parts of the Arranger share. Its `song` shows any drag that is under way. */
 const useArranger = () => {
@@ -27,13 +27,12 @@ const useArranger = () => {
   const [options, setOptions] = useState({
     snap: 'auto',
     follows: true,
-    showsLanes: true,
   });
 
-  const lanes = options.showsLanes ? song.lanes : NO_LANES;
+  const lanes = useShownLanes(song);
   const rows = useMemo(
-    () => layOutRows({tracks, buses, lanes}),
-    [tracks, buses, lanes],
+    () => layOutRows({tracks, buses, lanes: lanes.shown}),
+    [tracks, buses, lanes.shown],
   );
 
   const usedBars = Math.max(
@@ -47,8 +46,7 @@ const useArranger = () => {
   );
   const viewport = useViewport({
     lengthTicks,
-    // The last row holds "Add track".
-    heightPx: rowsHeight(rows) + TRACK_HEIGHT,
+    heightPx: rowsHeight(rows),
     pxPerTick: FIRST_PX_PER_QUARTER / TICKS_PER_QUARTER,
     minPxPerTick: MIN_TIMELINE_PX / lengthTicks,
     maxPxPerTick: MAX_PX_PER_QUARTER / TICKS_PER_QUARTER,
@@ -65,6 +63,7 @@ const useArranger = () => {
   return {
     song,
     rows,
+    lanes,
     viewport,
     currentTrackId,
     options,

@@ -11,6 +11,7 @@ import {
   barsOfSpan,
   clipsAround,
   fileSecondsOf,
+  isSplitFrom,
   reframed,
   secondsBetween,
   spanOf,
@@ -166,7 +167,7 @@ export const sharersOf = (song, clips) => {
 export const withClipsUnique = (song, {clipIds, idSeed}) => {
   const nextId = idsFrom(idSeed);
   const patterned = findClips(song, clipIds).filter(clip => clip.patternId);
-  return Object.entries(groupBy(patterned, 'patternId')).reduce(
+  const parted = Object.entries(groupBy(patterned, 'patternId')).reduce(
     (next, [patternId, clips]) => {
       const copyId = nextId();
       return withClipsReplaced(
@@ -177,6 +178,18 @@ export const withClipsUnique = (song, {clipIds, idSeed}) => {
     },
     song,
   );
+  // Notes still ring across a split whose halves no longer share a pattern.
+  const seamIds = Object.entries(song.clips).flatMap(([trackId, clips]) => {
+    const after = parted.clips[trackId];
+    const isSplitAt = (list, index) =>
+      isSplitFrom(list[index], list[index - 1], song.project);
+    return clips
+      .filter((_, index) => isSplitAt(clips, index) && !isSplitAt(after, index))
+      .map(({id}) => id);
+  });
+  return withClipsReplaced(parted, seamIds, clip => [
+    {...clip, continuesPrevious: true},
+  ]);
 };
 
 export const clipName = ({patterns, audioFiles}, clip) =>

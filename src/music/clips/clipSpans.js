@@ -76,6 +76,12 @@ export const shifted = (clip, deltaTicks, meter) => ({
   startBar: ticksToBars(clipStartTick(clip, meter) + deltaTicks, meter),
 });
 
+/** Whether a clip carries on the pattern of the one before it, as the second half of a split does. */
+export const isSplitFrom = (clip, previous, meter) =>
+  clip.patternId === previous?.patternId &&
+  clipStartTick(clip, meter) - clip.offsetTicks ===
+    clipStartTick(previous, meter) - previous.offsetTicks;
+
 /** A pattern's offset counts on through repeats, which is how a clip is known to continue another. */
 const offsetAt = (song, clip, tick) => {
   if (clip.audioFileId) {

@@ -18,7 +18,7 @@ import {withEntry} from '../../music/song/change';
 import {makeNote} from '../../music/song/records';
 import {withMeter} from '../../music/timing/meterEdits';
 import {createStore} from '../../stores/createStore';
-import {clipsSplit} from '../../stores/edits/clips';
+import {clipsMadeUnique, clipsSplit} from '../../stores/edits/clips';
 import {trackDeleted, trackDuplicated} from '../../stores/edits/tracks';
 import {selectCurrentPattern, selectSong} from '../../stores/selector';
 import {editRedone, editUndone, songOpened} from '../../stores/slices/song';
@@ -164,6 +164,15 @@ it('splitting never changes what is heard, chance and held notes included', asyn
     ),
     {seed: SEED, numRuns: 10},
   );
+});
+
+it('a held note rings on across a split after one half is made unique', async () => {
+  const whole = smallArrangement();
+  const {dispatch, song} = openStore(whole);
+  dispatch(clipsSplit({clipIds: ['t1-c0'], tick: 2.5 * BAR_TICKS}));
+  dispatch(clipsMadeUnique({clipIds: ['t1-c0']}));
+  expect(song().clips.t1[0].patternId).not.toBe('t1-p0');
+  expectSameSound(await renderOffline(song()), await renderOffline(whole));
 });
 
 it('“Keep the sound” leaves every frame as it was', async () => {

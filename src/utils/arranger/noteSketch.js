@@ -4,11 +4,11 @@ import {floorTick} from '../../music/grid';
 import {Component} from '../../music/song/components';
 import {notesOf, patternTicks} from '../../music/song/queries';
 
-const LEVELS = 9;
+const LEVELS = 7;
 /** Strokes closer than this are drawn as one, which bounds the work by the pixels. */
 const MERGE_PX = 1;
 /** A round cap reaches this far past each end of a stroke. */
-const CAP_PX = 1.5;
+const CAP_PX = 1.4;
 
 export const SKETCH_STROKE = {
   strokeWidth: 2 * CAP_PX,

@@ -5,12 +5,12 @@ export const LANE_HEIGHT = 72;
 
 /**
  * The Arranger from top to bottom, as `{key, track, trackIndex, lane, top, bottom}`: each track,
- * then those of `lanes` that run along it. The lanes of buses come last, with the bus as `track`.
+ * then its `lanes`. The lanes of buses come last, with the bus as `track`.
  */
 export const layOutRows = ({tracks, buses, lanes}) => {
   let bottom = 0;
   return allStrips({tracks, buses}).flatMap((track, trackIndex) => {
-    const songLanes = lanes[track.id]?.filter(lane => !lane.patternId) ?? [];
+    const songLanes = lanes[track.id] ?? [];
     return (track.id in tracks ? [null, ...songLanes] : songLanes).map(lane => {
       const top = bottom;
       bottom += lane ? LANE_HEIGHT : TRACK_HEIGHT;

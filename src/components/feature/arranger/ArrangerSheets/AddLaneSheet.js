@@ -3,16 +3,12 @@ import {lanesOf} from '../../../../music/song/queries';
 import {laneAdded} from '../../../../stores/edits/lanes';
 import ParamPicker from '../../automation/ParamPicker';
 
-const AddLaneSheet = ({
-  arranger: {song, setOption},
-  subject: trackId,
-  onClose,
-}) => {
+const AddLaneSheet = ({arranger: {song, lanes}, subject: trackId, onClose}) => {
   const dispatch = useDispatch();
   const songLanes = lanesOf(song, trackId).filter(lane => !lane.patternId);
   const add = paramId => {
     dispatch(laneAdded({trackId, paramId}));
-    setOption({showsLanes: true});
+    lanes.show(trackId);
   };
   return (
     <ParamPicker

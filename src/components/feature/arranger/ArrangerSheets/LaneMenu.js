@@ -1,4 +1,5 @@
 import Eraser from 'lucide-react-native/icons/eraser';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useDispatch} from 'react-redux';
@@ -7,7 +8,7 @@ import {stripOf} from '../../../../music/song/queries';
 import {laneCleared, laneDeleted} from '../../../../stores/edits/lanes';
 import MenuSheet from '../../../common/MenuSheet';
 
-const LaneMenu = ({arranger: {song, sheet}, subject: lane, onClose}) => {
+const LaneMenu = ({arranger: {song, lanes, sheet}, subject: lane, onClose}) => {
   const dispatch = useDispatch();
   const {name} = useLaneParam(lane);
   const {id: laneId, trackId} = lane;
@@ -16,6 +17,11 @@ const LaneMenu = ({arranger: {song, sheet}, subject: lane, onClose}) => {
       label: 'Add another lane',
       icon: Plus,
       onPress: () => sheet.open('addLane', trackId),
+    },
+    {
+      label: 'Hide these lanes',
+      icon: EyeOff,
+      onPress: () => lanes.hide(trackId),
     },
     lane.points.length > 0 && {
       label: 'Clear its points',

@@ -5,7 +5,11 @@ import {trackRenamed} from '../../../../stores/edits/tracks';
 import MenuSheet from '../../../common/MenuSheet';
 import TrackColors from '../../tracks/TrackColors';
 
-const TrackMenu = ({arranger: {song, sheet}, subject: trackId, onClose}) => {
+const TrackMenu = ({
+  arranger: {song, lanes, sheet},
+  subject: trackId,
+  onClose,
+}) => {
   const track = song.tracks[trackId];
   const actions = useTrackActions(track, {
     onRename: () =>
@@ -15,12 +19,19 @@ const TrackMenu = ({arranger: {song, sheet}, subject: trackId, onClose}) => {
         actionFor: name => trackRenamed({trackId, name}),
       }),
   });
-  const automate = {
-    label: 'Automate',
-    detail: 'Draw a parameter along the song',
-    icon: Spline,
-    onPress: () => sheet.open('addLane', trackId),
-  };
+  const isFolded = lanes.areOn(trackId) && !(trackId in lanes.shown);
+  const automate = isFolded
+    ? {
+        label: 'Show its automation',
+        icon: Spline,
+        onPress: () => lanes.show(trackId),
+      }
+    : {
+        label: 'Automate',
+        detail: 'Draw a parameter along the song',
+        icon: Spline,
+        onPress: () => sheet.open('addLane', trackId),
+      };
 
   return (
     <MenuSheet

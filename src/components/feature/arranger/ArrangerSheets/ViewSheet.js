@@ -1,5 +1,4 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Spline from 'lucide-react-native/icons/spline';
 import {SNAPS} from '../../../../utils/arranger/snaps';
 import Section from '../../../common/Section';
 import Segmented from '../../../common/Segmented';
@@ -27,13 +26,6 @@ const ViewSheet = ({arranger: {options, setOption}, onClose}) => (
       subtitle="Turn the page when it leaves the view"
       value={options.follows}
       onChange={follows => setOption({follows})}
-    />
-    <ToggleRow
-      icon={Spline}
-      title="Show automation"
-      subtitle="Hold a track’s header to add a lane"
-      value={options.showsLanes}
-      onChange={showsLanes => setOption({showsLanes})}
     />
   </Sheet>
 );

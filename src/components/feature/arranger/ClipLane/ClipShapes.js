@@ -43,9 +43,10 @@ const ClipShapes = ({song, track, span}) => {
     const box = boxInSpan(span, spanOf(clip, song.project));
     const gap = Math.min(box.width / 8, 1);
     const [left, width] = [box.left + gap, Math.max(box.width - 2 * gap, 1)];
-    bodies += roundedRectPath(left, 0, width, CLIP_HEIGHT, CLIP_RADIUS);
-    titles += roundedRectPath(left, 0, width, TITLE_HEIGHT, CLIP_RADIUS);
-    titles += rectPath(left, CLIP_RADIUS, width, TITLE_HEIGHT - CLIP_RADIUS);
+    const radius = Math.min(CLIP_RADIUS, Math.floor(width / 4));
+    bodies += roundedRectPath(left, 0, width, CLIP_HEIGHT, radius);
+    titles += roundedRectPath(left, 0, width, TITLE_HEIGHT, radius);
+    titles += rectPath(left, radius, width, TITLE_HEIGHT - radius);
     notes += clip.patternId ? notesPath(song, clip, span) : '';
   }
 

@@ -1,28 +1,30 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
+import Spline from 'lucide-react-native/icons/spline';
 import {View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import useLayout from '../../../../hooks/useLayout';
 import usePlayheadTick from '../../../../hooks/usePlayheadTick';
+import useSize from '../../../../hooks/useSize';
+import {TOUCH_SIZE, colors} from '../../../../theme';
 import {rowsHeight} from '../../../../utils/arranger/rows';
 import Chip from '../../../common/Chip';
 import EmptyState from '../../../common/EmptyState';
 import Hint from '../../../common/Hint';
+import IconButton from '../../../common/IconButton';
 import Playhead from '../../timeline/Playhead';
 import ClipArea from '../ClipArea';
 import SongRuler from '../SongRuler';
 import TrackHeaders from '../TrackHeaders';
 import styles, {HEADER_WIDTH, WIDE_HEADER_WIDTH} from './style';
 
-/** The song as tracks by bars. */
+/** The song as tracks by bars. "Add track" follows the last one, or stands above them all once they fill the view. */
 const Timeline = ({arranger, onOpenClip}) => {
-  const {rows, viewport, options, sheet} = arranger;
+  const {rows, lanes, viewport, options, sheet} = arranger;
   const playheadTick = usePlayheadTick();
+  const [{height}, onLayout] = useSize();
   const headerWidth = useLayout().isWide ? WIDE_HEADER_WIDTH : HEADER_WIDTH;
-  const {view} = viewport;
-  const scrolled = useAnimatedStyle(() => ({
-    transform: [{translateY: -view.get().y}],
-  }));
+  const hasTracks = rows.length > 0;
+  const isFull = hasTracks && rowsHeight(rows) + TOUCH_SIZE > height;
   const addTrack = {
     label: 'Add track',
     icon: Plus,
@@ -30,36 +32,53 @@ const Timeline = ({arranger, onOpenClip}) => {
   };
 
   return (
-    <View style={styles.timeline}>
-      <SongRuler arranger={arranger} style={{marginLeft: headerWidth}} />
-      <View style={styles.tracks}>
+    <View style={styles.fill}>
+      <View style={styles.top}>
+        <View style={[styles.corner, {width: headerWidth}]}>
+          {isFull && (
+            <IconButton {...addTrack} size={19} style={styles.cornerButton} />
+          )}
+          {lanes.exist && (
+            <IconButton
+              icon={Spline}
+              label={lanes.areShown ? 'Hide automation' : 'Show automation'}
+              size={18}
+              color={lanes.areShown ? colors.amber : colors.text}
+              style={styles.cornerButton}
+              onPress={lanes.toggleAll}
+            />
+          )}
+        </View>
+        <SongRuler arranger={arranger} style={styles.fill} />
+      </View>
+
+      <View style={styles.tracks} onLayout={onLayout}>
         <TrackHeaders arranger={arranger} width={headerWidth} />
         <ClipArea arranger={arranger} onOpenClip={onOpenClip} />
-        {rows.length > 0 && (
+        {hasTracks ? (
           <Playhead
             viewport={viewport}
             tick={playheadTick}
             follows={options.follows}
             style={[styles.playhead, {left: headerWidth}]}
           />
+        ) : (
+          <EmptyState
+            icon={ListMusic}
+            title="No tracks yet"
+            message="Start with drums, an instrument or a recording."
+            action={addTrack}
+            style={styles.empty}
+          />
         )}
-        <View style={styles.overlay}>
-          {rows.length > 0 ? (
-            <Animated.View
-              style={[styles.addTrack, {top: rowsHeight(rows)}, scrolled]}>
-              <Chip {...addTrack} />
-            </Animated.View>
-          ) : (
-            <EmptyState
-              icon={ListMusic}
-              title="No tracks yet"
-              message="Start with drums, an instrument or a recording."
-              action={addTrack}
-            />
-          )}
-        </View>
+        {hasTracks && !isFull && (
+          <Chip
+            {...addTrack}
+            style={[styles.addTrack, {top: rowsHeight(rows)}]}
+          />
+        )}
       </View>
-      {rows.length > 0 && (
+      {hasTracks && (
         <Hint
           id="arranger"
           text="Tap a clip to edit it, drag it or its ends, or hold it for more."

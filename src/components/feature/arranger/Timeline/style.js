@@ -1,12 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {colors, spacing} from '../../../../theme';
+import {TOUCH_SIZE, colors, spacing} from '../../../../theme';
 import {RULER_HEIGHT} from '../../timeline/Ruler/style';
 
 export const HEADER_WIDTH = 100;
 export const WIDE_HEADER_WIDTH = 132;
 
 export default StyleSheet.create({
-  timeline: {flex: 1},
+  fill: {flex: 1},
+  top: {flexDirection: 'row'},
+  corner: {flexDirection: 'row', alignItems: 'flex-end', paddingLeft: 6},
+  cornerButton: {
+    marginTop: RULER_HEIGHT - TOUCH_SIZE,
+    paddingTop: TOUCH_SIZE - RULER_HEIGHT,
+  },
   tracks: {
     flex: 1,
     flexDirection: 'row',
@@ -14,11 +20,6 @@ export default StyleSheet.create({
     borderColor: colors.border,
   },
   playhead: {top: -RULER_HEIGHT},
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
+  empty: {position: 'absolute', inset: 0},
   addTrack: {position: 'absolute', left: spacing.sm, marginTop: spacing.xs},
 });

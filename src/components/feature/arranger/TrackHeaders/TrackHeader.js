@@ -1,6 +1,7 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Snowflake from 'lucide-react-native/icons/snowflake';
+import Spline from 'lucide-react-native/icons/spline';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import Zap from 'lucide-react-native/icons/zap';
@@ -37,7 +38,7 @@ const MARKS = {
   armed: {text: 'Armed', icon: CircleDot, color: colors.coral},
 };
 
-const TrackHeader = ({track, top, isCurrent, isLifted}) => {
+const TrackHeader = ({track, top, isAutomated, isCurrent, isLifted}) => {
   const sound = useSelector(state => soundName(selectSong(state), track.id));
   const mark = MARKS[useSelector(state => selectTrackState(state, track))];
   const {text = sound, icon: Icon = trackIcon(track), color} = mark ?? {};
@@ -58,9 +59,12 @@ const TrackHeader = ({track, top, isCurrent, isLifted}) => {
           {track.name}
         </Label>
       </View>
-      <Label variant="micro" color={color} lines={1}>
-        {text}
-      </Label>
+      <View style={styles.line}>
+        <Label variant="micro" color={color} lines={1} style={styles.name}>
+          {text}
+        </Label>
+        {isAutomated && !mark && <Spline size={10} color={colors.secondary} />}
+      </View>
       <LevelBar stripId={track.id} color={track.color} style={styles.level} />
     </Spot>
   );

@@ -6,7 +6,10 @@ import ViewportSurface from '../../timeline/ViewportSurface';
 import LaneHeader from './LaneHeader';
 import TrackHeader from './TrackHeader';
 
-const Headers = ({arranger: {rows, viewport, currentTrackId}, isLifting}) =>
+const Headers = ({
+  arranger: {rows, lanes, viewport, currentTrackId},
+  isLifting,
+}) =>
   rowsWithin(rows, useDrawnBand(viewport)).map(({key, track, lane, top}) =>
     lane ? (
       <LaneHeader key={key} track={track} lane={lane} top={top} />
@@ -15,6 +18,7 @@ const Headers = ({arranger: {rows, viewport, currentTrackId}, isLifting}) =>
         key={key}
         track={track}
         top={top}
+        isAutomated={lanes.areOn(track.id)}
         isCurrent={track.id === currentTrackId}
         isLifted={isLifting && track.id === currentTrackId}
       />

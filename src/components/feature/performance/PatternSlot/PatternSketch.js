@@ -10,6 +10,8 @@ import {PADDING} from './style';
 
 const HEIGHT_SHARE = 0.3;
 const MARGIN = 2;
+/** A busy pattern shows only its opening, which can still be read. */
+const PX_PER_NOTE = 3;
 
 const PatternSketch = ({pattern, color, slotSize}) => {
   const music = useSelector(
@@ -18,10 +20,12 @@ const PatternSketch = ({pattern, color, slotSize}) => {
   );
   const width = slotSize.width - 2 * PADDING;
   const height = Math.round(slotSize.height * HEIGHT_SHARE);
+  const firstLeftOut = music.notes[Math.ceil(width / PX_PER_NOTE)];
+  const toTick = Math.min(firstLeftOut?.startTick || Infinity, music.loopTicks);
   const path = noteSketch(music, {
     fromTick: 0,
-    toTick: music.loopTicks,
-    pxPerTick: width / music.loopTicks,
+    toTick,
+    pxPerTick: width / toTick,
     left: 0,
     top: MARGIN,
     height: height - 2 * MARGIN,

@@ -1,9 +1,9 @@
 import {useContext, useState} from 'react';
 import {View} from 'react-native';
 import {pressedState} from '../../../common/Touchable/pressedState';
-import touchable from '../../../common/Touchable/style';
 import {TapContext} from '../ViewportSurface/TapContext';
 import {activation} from './activation';
+import styles from './style';
 
 /**
  * A button on a `ViewportSurface`, which takes the touches itself. A screen reader or a keyboard
@@ -18,7 +18,7 @@ const Spot = ({label, selected, point, style, ...props}) => {
       accessible
       role="button"
       aria-label={label}
-      style={[style, isTouched && touchable.pressed]}
+      style={[styles.spot, style, isTouched && styles.touched]}
       onTouchStart={() => setTouched(true)}
       onTouchMove={letGo}
       onTouchEnd={letGo}
