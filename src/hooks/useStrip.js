@@ -11,6 +11,7 @@ const FIELDS = [
   'solo',
   'groupId',
   'frozen',
+  'instrumentRef',
 ];
 
 /**

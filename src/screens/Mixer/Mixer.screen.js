@@ -1,32 +1,59 @@
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import {useState} from 'react';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
+import IconButton from '../../components/common/IconButton';
+import DeviceSheets from '../../components/feature/devices/DeviceSheets';
 import ProjectFrame from '../../components/feature/frame/ProjectFrame';
+import AddStrip from '../../components/feature/mixer/AddStrip';
 import ChannelStrip from '../../components/feature/mixer/ChannelStrip';
+import {SHORTEST_WHOLE_STRIP} from '../../components/feature/mixer/ChannelStrip/style';
 import StripList from '../../components/feature/mixer/StripList';
+import AddTrackSheet from '../../components/feature/tracks/AddTrackSheet';
+import useMixer from '../../hooks/useMixer';
+import useSheet from '../../hooks/useSheet';
 import useSize from '../../hooks/useSize';
 import {MASTER_ID} from '../../music/song/records';
-import {selectProject, selectTracks} from '../../stores/selector';
-import {selectStripIds} from '../../stores/selectors/mixing';
-import {counted} from '../../utils/counted';
 import styles from './Mixer.style';
 
-const selectSubtitle = state =>
-  `${selectProject(state).name} · ${counted(selectTracks(state).length, 'track')}`;
+const HALVES = [
+  {value: 'levels', label: 'Show faders', icon: SlidersVertical},
+  {value: 'effects', label: 'Show effects and sends', icon: Rows3},
+];
 
 const MixerScreen = () => {
-  const subtitle = useSelector(selectSubtitle);
-  const stripIds = useSelector(selectStripIds);
+  const {subtitle, stripIds, hasTracks, menuItems} = useMixer();
+  const sheet = useSheet();
   const [{height}, onLayout] = useSize();
+  const [half, setHalf] = useState('levels');
+  const part = height < SHORTEST_WHOLE_STRIP ? half : 'all';
+  const strips = {height, part, openSheet: sheet.open};
+
   return (
-    <ProjectFrame title="Mixer" subtitle={subtitle}>
+    <ProjectFrame title="Mixer" subtitle={subtitle} menuItems={menuItems}>
       <View style={styles.desk} onLayout={onLayout}>
         {height > 0 && (
           <>
-            <StripList stripIds={stripIds} height={height} />
-            <ChannelStrip stripId={MASTER_ID} height={height} />
+            {part !== 'all' && (
+              <View>
+                {HALVES.map(({value, ...button}) => (
+                  <IconButton
+                    key={value}
+                    {...button}
+                    selected={value === half}
+                    onPress={() => setHalf(value)}
+                  />
+                ))}
+              </View>
+            )}
+            {!hasTracks && <AddStrip onPress={() => sheet.open('track')} />}
+            <StripList stripIds={stripIds} {...strips} />
+            <ChannelStrip stripId={MASTER_ID} {...strips} />
           </>
         )}
       </View>
+      {sheet.name === 'track' && <AddTrackSheet onClose={sheet.close} />}
+      <DeviceSheets sheet={sheet} />
     </ProjectFrame>
   );
 };

@@ -1,3 +1,76 @@
-const TrackSettingsScreen = () => null;
+import {useEffect} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import NameSheet from '../../components/common/NameSheet';
+import DeviceSheets from '../../components/feature/devices/DeviceSheets';
+import ProjectFrame from '../../components/feature/frame/ProjectFrame';
+import TrackColors from '../../components/feature/tracks/TrackColors';
+import DeviceSections from '../../components/feature/trackSettings/DeviceSections';
+import FreezeRow from '../../components/feature/trackSettings/FreezeRow';
+import GroupMembers from '../../components/feature/trackSettings/GroupMembers';
+import LevelSection from '../../components/feature/trackSettings/LevelSection';
+import OutputRow from '../../components/feature/trackSettings/OutputRow';
+import useLayout from '../../hooks/useLayout';
+import useSheet from '../../hooks/useSheet';
+import useStrip from '../../hooks/useStrip';
+import useStripActions from '../../hooks/useStripActions';
+import {isBus, kindName} from '../../music/mixing/stripKinds';
+import {Component} from '../../music/song/components';
+import {trackRenamed} from '../../stores/edits/tracks';
+import styles from './TrackSettings.style';
+
+const StripSettings = ({strip}) => {
+  const dispatch = useDispatch();
+  const {isWide} = useLayout();
+  const sheet = useSheet();
+  const menuItems = useStripActions(strip, {
+    onRename: () => sheet.open('rename'),
+  });
+  const isTrack = !isBus(strip);
+  const column = [styles.column, isWide && styles.half];
+
+  return (
+    <ProjectFrame
+      title={strip.name}
+      subtitle={kindName(strip)}
+      menuItems={menuItems}>
+      <ScrollView
+        contentContainerStyle={[styles.content, isWide && styles.twoColumns]}>
+        <View style={column}>
+          {strip.type !== 'master' && <TrackColors track={strip} />}
+          {strip.type === 'group' && <GroupMembers groupId={strip.id} />}
+          <DeviceSections strip={strip} openSheet={sheet.open} />
+        </View>
+        <View style={column}>
+          <LevelSection strip={strip} />
+          {isTrack && <OutputRow track={strip} />}
+          {isTrack && strip.instrumentRef !== Component.midiOut && (
+            <FreezeRow track={strip} />
+          )}
+        </View>
+      </ScrollView>
+      {sheet.name === 'rename' && (
+        <NameSheet
+          title="Rename"
+          name={strip.name}
+          onSubmit={name => dispatch(trackRenamed({trackId: strip.id, name}))}
+          onClose={sheet.close}
+        />
+      )}
+      <DeviceSheets sheet={sheet} />
+    </ProjectFrame>
+  );
+};
+
+/** Shows the track or bus that the route's `trackId` names, and leaves when that is deleted. */
+const TrackSettingsScreen = ({route, navigation}) => {
+  const strip = useStrip(route.params.trackId);
+  useEffect(() => {
+    if (!strip) {
+      navigation.goBack();
+    }
+  }, [strip, navigation]);
+  return strip ? <StripSettings strip={strip} /> : null;
+};
 
 export default TrackSettingsScreen;

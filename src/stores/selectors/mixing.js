@@ -1,5 +1,5 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {isEqual, sortBy} from 'lodash-es';
+import {isEqual, some, sortBy} from 'lodash-es';
 import {audibility} from '../../music/routing';
 import {inOrder, stripOf} from '../../music/song/queries';
 import {selectSong, selectTracks} from '../selector';
@@ -31,3 +31,6 @@ export const selectIsHeard = (state, stripId) => {
   const strip = selectStrip(state, stripId);
   return Boolean(strip) && selectAudibility(state)(strip).outputOn;
 };
+
+export const selectHasSolo = state =>
+  some(selectSong(state).tracks, 'solo') || some(selectBuses(state), 'solo');

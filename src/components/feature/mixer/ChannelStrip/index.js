@@ -1,51 +1,67 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import useStrip from '../../../../hooks/useStrip';
-import {colors} from '../../../../theme';
+import {sendsOf} from '../../../../music/mixing/stripKinds';
 import Card from '../../../common/Card';
-import Label from '../../../common/Label';
 import ParamFader from '../../params/ParamFader';
 import ParamKnob from '../../params/ParamKnob';
 import LevelMeter from '../LevelMeter';
+import MasterReadout from '../MasterReadout';
 import MuteSolo from '../MuteSolo';
-import styles, {FRAME_HEIGHT} from './style';
+import SlotRack from '../SlotRack';
+import NamePlate from './NamePlate';
+import styles, {EFFECTS_HEIGHT, FRAME_HEIGHT} from './style';
 
-const ChannelStrip = ({stripId, height}) => {
+/** `part` is 'all', or where there is no room for that, 'levels' or 'effects'. */
+const ChannelStrip = ({stripId, height, part, openSheet}) => {
   const strip = useStrip(stripId);
   if (!strip) {
     return null;
   }
   const {type, name, color} = strip;
+  const isMaster = type === 'master';
+  const showsEffects = part !== 'levels';
+  const faderHeight =
+    height - FRAME_HEIGHT - (showsEffects ? EFFECTS_HEIGHT : 0);
   const control = (paramId, role) => ({
     trackId: stripId,
     paramId,
     color,
-    accessibilityLabel: `${name} ${role}`,
+    accessibilityLabel: `${name} ${role.toLowerCase()}`,
   });
 
   return (
     <Card
       role="group"
       aria-label={`${name} strip`}
-      variant={type === 'master' ? 'selected' : 'plain'}
+      variant={isMaster ? 'selected' : 'plain'}
       style={[styles.strip, {height}]}>
-      <View style={styles.head}>
-        <View style={[styles.plate, {backgroundColor: color}]}>
-          <Label
-            variant="control"
-            color={colors.onAccent}
-            lines={1}
-            style={styles.name}>
-            {name}
-          </Label>
+      <NamePlate strip={strip} />
+      {showsEffects && <SlotRack strip={strip} openSheet={openSheet} />}
+      {showsEffects && !isMaster && (
+        <View style={styles.sends}>
+          {sendsOf(strip).map(({paramId, label}) => (
+            <ParamKnob
+              key={paramId}
+              {...control(paramId, `${label} send`)}
+              label={label}
+              size={32}
+              caption="brief"
+              style={styles.send}
+            />
+          ))}
         </View>
-      </View>
-      <ParamKnob {...control('pan', 'pan')} size={34} caption="beside" />
-      <ParamFader
-        {...control('volumeDb', 'volume')}
-        height={height - FRAME_HEIGHT}>
-        <LevelMeter stripId={stripId} />
-      </ParamFader>
+      )}
+      {showsEffects && isMaster ? (
+        <MasterReadout style={styles.readout} />
+      ) : (
+        <ParamKnob {...control('pan', 'pan')} size={34} caption="beside" />
+      )}
+      {part !== 'effects' && (
+        <ParamFader {...control('volumeDb', 'volume')} height={faderHeight}>
+          <LevelMeter stripId={stripId} />
+        </ParamFader>
+      )}
       <MuteSolo strip={strip} />
     </Card>
   );

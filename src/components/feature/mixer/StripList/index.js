@@ -11,7 +11,7 @@ const getItemLayout = (ids, index) => ({
 });
 
 /** Strips side by side. Only those in view, and a screenful to each side, exist. */
-const StripList = ({stripIds, height}) => {
+const StripList = ({stripIds, height, part, openSheet}) => {
   const frame = useRef(null);
   const list = useRef(null);
   const offset = useRef(0);
@@ -24,10 +24,15 @@ const StripList = ({stripIds, height}) => {
   const renderItem = useCallback(
     ({item}) => (
       <View style={styles.cell}>
-        <ChannelStrip stripId={item} height={height} />
+        <ChannelStrip
+          stripId={item}
+          height={height}
+          part={part}
+          openSheet={openSheet}
+        />
       </View>
     ),
-    [height],
+    [height, part, openSheet],
   );
   return (
     <View ref={frame} style={styles.frame}>

@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {TOUCH_SIZE, spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  bar: {flex: 1, flexDirection: 'row', padding: 0},
+  name: {
+    flex: 1,
+    height: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  shrinks: {flexShrink: 1},
+});

@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import {FlatList} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {kitOf} from '../../../../music/song/queries';
+import {Route} from '../../../../navigator/config/routeName';
+import {triggerPad} from '../../../../services/livePlay';
+import {selectFolder, selectSong} from '../../../../stores/selector';
+import {trackChosen} from '../../../../stores/slices/workspace';
+import {counted} from '../../../../utils/counted';
+import Card from '../../../common/Card';
+import Chip from '../../../common/Chip';
+import EmptyState from '../../../common/EmptyState';
+import Label from '../../../common/Label';
+import Row from '../../../common/Row';
+import Touchable from '../../../common/Touchable';
+import Waveform from '../../sampling/Waveform';
+import styles from './style';
+
+/** A sampler's sounds, to look at and try. They are changed in the Kit Editor. */
+const SamplerPanel = ({trackId, color, onLeave}) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const folder = useSelector(selectFolder);
+  const kit = useSelector(state => kitOf(selectSong(state), trackId));
+  const samples = useSelector(state => selectSong(state).samples);
+  const pads = kit?.pads.filter(({sampleId}) => samples[sampleId]) ?? [];
+
+  const edit = () => {
+    onLeave();
+    dispatch(trackChosen(trackId));
+    navigation.navigate(Route.kitEditor);
+  };
+  const renderItem = ({item: {note, sampleId}}) => {
+    const {name, fileUri} = samples[sampleId];
+    return (
+      <Touchable
+        label={name}
+        onPressIn={() => triggerPad(trackId, note)}
+        style={styles.target}>
+        <Card style={styles.pad}>
+          <Waveform fills path={`${folder}/${fileUri}`} color={color} />
+          <Label variant="micro" lines={1}>
+            {name}
+          </Label>
+        </Card>
+      </Touchable>
+    );
+  };
+
+  return (
+    <>
+      <Row
+        title={kit?.name ?? 'No kit'}
+        subtitle={counted(pads.length, 'sound')}>
+        <Chip label="Edit kit" onPress={edit} />
+      </Row>
+      <FlatList
+        data={pads}
+        renderItem={renderItem}
+        numColumns={4}
+        columnWrapperStyle={styles.gaps}
+        contentContainerStyle={styles.gaps}
+        ListEmptyComponent={
+          <EmptyState
+            icon={AudioLines}
+            title="No sound yet"
+            message="Tap Edit kit to add a sample."
+          />
+        }
+      />
+    </>
+  );
+};
+
+export default SamplerPanel;

@@ -1,0 +1,102 @@
+import Search from 'lucide-react-native/icons/search';
+import useDeviceSearch from '../../../../hooks/useDeviceSearch';
+import {PluginHost} from '../../../../services/PluginHost';
+import EmptyState from '../../../common/EmptyState';
+import SearchField from '../../../common/SearchField';
+import Section from '../../../common/Section';
+import Segmented from '../../../common/Segmented';
+import Sheet from '../../../common/Sheet';
+import DeviceRow from './DeviceRow';
+import NoPlugins from './NoPlugins';
+
+const SHELVES = [
+  {value: 'all', label: 'All'},
+  {value: 'favourites', label: 'Favourites'},
+  {value: 'recent', label: 'Recent'},
+  {value: 'builtIn', label: 'Built-in'},
+];
+
+const NO_MATCH = {
+  title: 'Nothing found',
+  message: 'Try another name or maker.',
+};
+const EMPTY_SHELVES = {
+  favourites: {
+    title: 'No favourites yet',
+    message: 'Tap a star to keep a device here.',
+  },
+  recent: {
+    title: 'Nothing used yet',
+    message: 'The devices that you load gather here.',
+  },
+};
+
+const linesOf = (heading, entries) =>
+  entries.length > 0 ? [{key: heading, heading}, ...entries] : [];
+
+const asLine = device => ({key: `device ${device.componentId}`, device});
+
+/** Lists the plug-ins and built-in devices of one role. The other props are the sheet's. */
+const PluginBrowser = ({role, onPick, ...sheet}) => {
+  const search = useDeviceSearch(role);
+  const {plugins, builtIns, query, shelf} = search;
+  const hasNone = plugins.length === 0 && shelf === 'all' && query === '';
+  const data = [
+    ...linesOf(
+      PluginHost.capabilities.formatName,
+      hasNone ? [{key: 'none'}] : plugins.map(asLine),
+    ),
+    ...linesOf('Built-in', builtIns.map(asLine)),
+  ];
+
+  const renderItem = ({item: {heading, device}}) => {
+    if (device) {
+      return (
+        <DeviceRow
+          device={device}
+          isFavourite={search.favourites.includes(device.componentId)}
+          onPress={() => onPick(device)}
+          onToggleFavourite={() => search.toggleFavourite(device.componentId)}
+        />
+      );
+    }
+    return heading ? (
+      <Section title={heading} />
+    ) : (
+      <NoPlugins installed={search.installed} role={role} />
+    );
+  };
+
+  return (
+    <Sheet
+      {...sheet}
+      header={
+        <>
+          <SearchField
+            placeholder="Name or maker"
+            value={query}
+            onChangeText={search.setQuery}
+          />
+          <Segmented
+            label="Show"
+            options={SHELVES}
+            value={shelf}
+            onChange={search.setShelf}
+          />
+        </>
+      }
+      list={{
+        data,
+        renderItem,
+        ListEmptyComponent: (
+          <EmptyState
+            icon={Search}
+            {...(query ? NO_MATCH : EMPTY_SHELVES[shelf])}
+          />
+        ),
+      }}
+    />
+  );
+};
+
+export default PluginBrowser;

@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import {colors, spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  icon: {
+    width: 44,
+    height: 44,
+    borderRadius: 11,
+    backgroundColor: colors.raised,
+  },
+  star: {marginRight: -spacing.sm},
+  note: {
+    gap: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.sheet,
+  },
+});

@@ -1,0 +1,74 @@
+import {partition} from 'lodash-es';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import {View} from 'react-native';
+import Sortable from 'react-native-sortables';
+import {useDispatch, useSelector} from 'react-redux';
+import {isEffect, nextPosition} from '../../../../music/mixing/effectSlots';
+import {effectMoved} from '../../../../stores/edits/slots';
+import {selectSlots} from '../../../../stores/selectors/slots';
+import {colors} from '../../../../theme';
+import Button from '../../../common/Button';
+import Section from '../../../common/Section';
+import SlotRow from '../SlotRow';
+import styles from './style';
+
+/** A strip's instrument and its effects, which are put in order by their handles. */
+const DeviceSections = ({
+  strip: {id: stripId, type, color, frozen},
+  openSheet,
+}) => {
+  const dispatch = useDispatch();
+  const slots = useSelector(state => selectSlots(state, stripId));
+  const [effects, [source]] = partition(slots, isEffect);
+
+  const renderItem = ({item}) => (
+    <SlotRow slot={item} openSheet={openSheet}>
+      {effects.length > 1 && !frozen && (
+        <Sortable.Handle style={styles.handle}>
+          <View style={styles.grip}>
+            <GripVertical size={18} color={colors.faint} />
+          </View>
+        </Sortable.Handle>
+      )}
+    </SlotRow>
+  );
+
+  return (
+    <>
+      {source && (
+        <Section title={type === 'return' ? 'Return' : 'Instrument'}>
+          <SlotRow slot={source} color={color} openSheet={openSheet} />
+        </Section>
+      )}
+      <Section title="Effects">
+        {effects.length > 0 && (
+          <Sortable.Grid
+            customHandle
+            data={effects}
+            renderItem={renderItem}
+            rowGap={6}
+            overDrag="vertical"
+            activeItemScale={1.02}
+            dragActivationDelay={0}
+            onDragEnd={({key: slotId, fromIndex, toIndex: index}) =>
+              index !== fromIndex &&
+              dispatch(effectMoved({stripId, slotId, index}))
+            }
+          />
+        )}
+        {nextPosition(slots) !== null && (
+          <Button
+            variant="dashed"
+            icon={Plus}
+            label="Add effect"
+            disabled={Boolean(frozen)}
+            onPress={() => openSheet('browser', {stripId})}
+          />
+        )}
+      </Section>
+    </>
+  );
+};
+
+export default DeviceSections;

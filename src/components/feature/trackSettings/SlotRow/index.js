@@ -1,0 +1,60 @@
+import {ActivityIndicator} from 'react-native';
+import {useDispatch} from 'react-redux';
+import useSlotState from '../../../../hooks/useSlotState';
+import {isEffect} from '../../../../music/mixing/effectSlots';
+import {reloadPlugin} from '../../../../services/plugins/actions';
+import {slotBypassed} from '../../../../stores/edits/slots';
+import {colors} from '../../../../theme';
+import Chip from '../../../common/Chip';
+import Row from '../../../common/Row';
+import Toggle from '../../../common/Toggle';
+import {deviceLook} from '../../devices/deviceLook';
+import {STATUS_LOOKS} from '../../devices/statusLook';
+
+/** A slot with the one control that its state calls for. `children` come after that. */
+const SlotRow = ({slot, color, openSheet, children}) => {
+  const dispatch = useDispatch();
+  const {status, name, title, detail} = useSlotState(slot);
+  const place = {stripId: slot.trackId, slotId: slot.id};
+  const open = () => openSheet('device', place);
+  const chip = (label, onPress) => (
+    <Chip
+      label={label}
+      accessibilityLabel={`${label} ${name}`}
+      onPress={onPress}
+    />
+  );
+
+  const controls = {
+    loading: (
+      <ActivityIndicator color={colors.amber} aria-label={`Loading ${name}`} />
+    ),
+    missing: chip('Replace', () => openSheet('browser', place)),
+    stopped: chip('Reload', () => dispatch(reloadPlugin(slot.id))),
+    ready: isEffect(slot) ? (
+      <Toggle
+        label={`${name} on`}
+        value={!slot.bypass}
+        onChange={isOn => dispatch(slotBypassed({...place, bypass: !isOn}))}
+      />
+    ) : (
+      chip('Open', open)
+    ),
+  };
+
+  return (
+    <Row
+      {...deviceLook(slot.componentId)}
+      {...(color && {color})}
+      {...STATUS_LOOKS[status]}
+      title={title}
+      subtitle={detail}
+      variant={status === 'missing' ? 'warning' : 'plain'}
+      onPress={open}>
+      {controls[status]}
+      {children}
+    </Row>
+  );
+};
+
+export default SlotRow;

@@ -1,0 +1,62 @@
+import {isEqual} from 'lodash-es';
+import {useCallback, useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {presetsOf} from '../music/devices/presets';
+import {
+  choosePreset,
+  deleteOwnPreset,
+  listOwnPresets,
+  saveOwnPreset,
+} from '../services/mixing/presets';
+import {notifyFailure} from '../services/notices';
+import {selectPluginStatus} from '../stores/selectors/plugins';
+
+/** The presets for a slot's device, the user's own first, and what can be done with them. */
+const usePresets = slot => {
+  const dispatch = useDispatch();
+  const {id, componentId, presetName, params} = slot;
+  const pluginNames = useSelector(
+    state => selectPluginStatus(state, id)?.presets,
+  );
+  const [own, setOwn] = useState([]);
+
+  const refresh = useCallback(
+    () =>
+      listOwnPresets(componentId).then(setOwn, error =>
+        notifyFailure('Your presets could not be read', error),
+      ),
+    [componentId],
+  );
+  useEffect(() => {
+    refresh();
+  }, [refresh]);
+  const refreshAfter = (work, failureTitle) =>
+    work.then(refresh, error => notifyFailure(failureTitle, error));
+
+  const all = [
+    ...own,
+    ...(pluginNames?.map((name, index) => ({name, index})) ??
+      presetsOf(componentId)),
+  ];
+  const current = all.find(({name}) => name === presetName);
+  const choose = preset => dispatch(choosePreset(slot, preset));
+
+  return {
+    all,
+    current,
+    isEdited: Boolean(current?.params) && !isEqual(current.params, params),
+    choose,
+    chooseNext: () => choose(all[all.indexOf(current) + 1] ?? all[0]),
+    choosePrevious: () =>
+      choose(all[all.indexOf(current) - 1] ?? all[all.length - 1]),
+    save: name =>
+      refreshAfter(
+        dispatch(saveOwnPreset(slot, name)),
+        'The preset could not be saved',
+      ),
+    remove: preset =>
+      refreshAfter(deleteOwnPreset(preset), 'The preset could not be deleted'),
+  };
+};
+
+export default usePresets;

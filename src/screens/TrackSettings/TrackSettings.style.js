@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+
+export default StyleSheet.create({
+  content: {gap: 6, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  twoColumns: {flexDirection: 'row', gap: spacing.xl},
+  column: {gap: 6},
+  half: {flex: 1},
+});

@@ -1,0 +1,72 @@
+/**
+ * A preset is `{name}` with a built-in device's `params`, a plug-in's `stateBlob`, or the `index` of
+ * one that the plug-in came with. Users' own are files in the library, and also have a `path`.
+ */
+import {compact, sortBy} from 'lodash-es';
+import uuid from 'react-native-uuid';
+import {z} from 'zod';
+import {isBuiltIn} from '../../music/song/components';
+import {typedName, unusedName} from '../../music/song/naming';
+import {presetChosen} from '../../stores/edits/slots';
+import {newId} from '../../utils/newId';
+import {Files} from '../Files';
+import {
+  applyPluginState,
+  choosePluginPreset,
+  readPluginState,
+} from '../plugins/actions';
+
+const DEVICE_PRESET = z.object({
+  name: z.string(),
+  params: z.record(z.string(), z.number()),
+});
+const PLUGIN_PRESET = z.object({name: z.string(), stateBlob: z.string()});
+
+/** A plug-in's id is its maker's text, so it is hashed before it names a folder. */
+const folderOf = componentId =>
+  `library/presets/${uuid.v5(componentId, uuid.URL)}`;
+
+/** In order of name. A damaged file is left out, and hides none of the others. */
+export const listOwnPresets = async componentId => {
+  const folder = folderOf(componentId);
+  const schema = isBuiltIn(componentId) ? DEVICE_PRESET : PLUGIN_PRESET;
+  const read = async path => ({
+    ...schema.parse(JSON.parse(await Files.readText(path))),
+    path,
+  });
+  const names = await Files.list(folder);
+  const results = await Promise.allSettled(
+    names.map(name => read(`${folder}/${name}`)),
+  );
+  return sortBy(compact(results.map(({value}) => value)), ({name}) =>
+    name.toLowerCase(),
+  );
+};
+
+export const choosePreset = (slot, preset) => {
+  if (preset.params) {
+    return presetChosen({stripId: slot.trackId, slotId: slot.id, preset});
+  }
+  return preset.path
+    ? applyPluginState(slot.id, {
+        stateBlob: preset.stateBlob,
+        presetName: preset.name,
+      })
+    : choosePluginPreset(slot.id, preset.index);
+};
+
+/** A thunk that keeps a slot's sound for every project. A name in use gets a number. */
+export const saveOwnPreset = (slot, name) => async dispatch => {
+  const {id, componentId, params} = slot;
+  const preset = {
+    name: unusedName(typedName(name), await listOwnPresets(componentId)),
+    ...(isBuiltIn(componentId)
+      ? {params}
+      : {stateBlob: await dispatch(readPluginState(id))}),
+  };
+  const path = `${folderOf(componentId)}/${newId()}.json`;
+  await Files.write(path, JSON.stringify(preset));
+  await dispatch(choosePreset(slot, {...preset, path}));
+};
+
+export const deleteOwnPreset = ({path}) => Files.remove(path);
