@@ -74,7 +74,7 @@ export const NIGHT_FIRING = {
     },
     {
       name: 'Bass',
-      glaze: ['Rubber Bass', {cutoffHz: 440}],
+      glaze: 'Rubber Bass',
       strip: {volumeDb: 0.5},
       effects: {drive: 'Warmth'},
       parts: {

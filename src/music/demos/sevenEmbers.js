@@ -23,7 +23,7 @@ const STRIDE = {
 const RIDING = {
   kick: 'X..o X... ...ox.',
   snare: '.... .... X....?',
-  ride: 'X.x. X.x. X.x.x.',
+  ride: 'x.o. x.o. x.o.o.',
   clap: '.... .... x.....',
 };
 

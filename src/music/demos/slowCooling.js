@@ -47,7 +47,7 @@ export const SLOW_COOLING = {
         ride: beat({
           kick: 'x... .... ..x. .... | x... ...o ..x. ....',
           rim: '.... X... .... X..o',
-          ride: 'x.o. x.oo x.o. x.oo',
+          ride: 'o... o..? o... o..o',
         }),
         fill: beat({
           ...BACKBEAT,

@@ -56,7 +56,7 @@ export const GLAZE = {
     ]),
     ...grouped('Filter envelope', [
       milliseconds('filterAttackMs', 'Filter attack', 2, ATTACK_MS),
-      milliseconds('filterDecayMs', 'Filter decay', 700, FALL_MS),
+      milliseconds('filterDecayMs', 'Filter decay', 1400, FALL_MS),
       amount('filterSustain', 'Filter sustain', 0.2),
       milliseconds('filterReleaseMs', 'Filter release', 400, FALL_MS),
     ]),
