@@ -3,8 +3,9 @@
 //   replay FOLDER RATE_HZ BLOCKS BLOCKS_PER_POLL [FILE_NUMBER PATH]...
 //
 // It reads FOLDER/batch, and writes FOLDER/result as floats: the left side, the right side, the
-// seconds that each block took, and the seconds that everything took.
+// seconds that each block took, and the seconds of processor time that everything took.
 #include <chrono>
+#include <ctime>
 #include <filesystem>
 #include <fstream>
 
@@ -37,7 +38,7 @@ int main(int count, char** words) {
   const size_t frames = blocks * kBlockFrames;
   std::vector<float> result(2 * frames + blocks + 1);
 
-  const auto start = Clock::now();
+  const std::clock_t start = std::clock();
   test::MemoryFiles files;
   for (int at = 5; at + 1 < count; at += 2) {
     files.bytes[std::stoul(words[at])] = readFile<std::byte>(words[at + 1]);
@@ -58,7 +59,7 @@ int main(int count, char** words) {
                    .heardAtSeconds = static_cast<double>(at) / rateHz});
     result[2 * frames + block] = secondsSince(blockStart);
   }
-  result.back() = secondsSince(start);
+  result.back() = static_cast<float>(std::clock() - start) / CLOCKS_PER_SEC;
 
   std::ofstream(folder / "result", std::ios::binary)
       .write(reinterpret_cast<const char*>(result.data()), std::ssize(result) * sizeof(float));

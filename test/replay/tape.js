@@ -1,6 +1,6 @@
 /**
  * A tape is what the app's own feed sends to play a song. Either core replays it from a cold start,
- * a block at a time, and gives `{left, right, blockSeconds, seconds}`.
+ * a block at a time, and gives `{left, right, blockSeconds, cpuSeconds}`.
  */
 import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
@@ -52,7 +52,7 @@ export const replayNatively = ({batch, files, rateHz, blocks}, program) => {
     left: result.subarray(0, frames),
     right: result.subarray(frames, 2 * frames),
     blockSeconds: result.subarray(2 * frames, -1),
-    seconds: result.at(-1),
+    cpuSeconds: result.at(-1),
   };
 };
 
@@ -61,9 +61,8 @@ export const replayOnWasm = ({batch, files, rateHz, blocks}) => {
     new Float32Array(blocks * BLOCK_FRAMES).fill(0),
   );
   const blockSeconds = new Float32Array(blocks);
-  const secondsSince = startMs => (performance.now() - startMs) / 1000;
 
-  const startMs = performance.now();
+  const usedBefore = process.cpuUsage();
   const {engine, bindFile, settle} = createEngineSession(rateHz, () => {});
   files.forEach(binding => bindFile(...binding));
   engine.receive(batch);
@@ -75,12 +74,13 @@ export const replayOnWasm = ({batch, files, rateHz, blocks}) => {
     const output = sides.map(side => side.subarray(at, at + BLOCK_FRAMES));
     const blockStartMs = performance.now();
     engine.render([], output, at / rateHz, 0);
-    blockSeconds[block] = secondsSince(blockStartMs);
+    blockSeconds[block] = (performance.now() - blockStartMs) / 1000;
   }
+  const {user, system} = process.cpuUsage(usedBefore);
   return {
     left: sides[0],
     right: sides[1],
     blockSeconds,
-    seconds: secondsSince(startMs),
+    cpuSeconds: (user + system) / 1e6,
   };
 };
