@@ -3,10 +3,10 @@
 namespace kb::devices {
 
 StereoFilter::StereoFilter(double rateHz)
-    : warp_(rateHz), damping_(rateHz), dry_(rateHz, 1), band_(rateHz), low_(rateHz) {}
+    : octaves_(rateHz), damping_(rateHz), dry_(rateHz, 1), band_(rateHz), low_(rateHz) {}
 
 void StereoFilter::aim(float warp, const FilterShape& shape) noexcept {
-  warp_.aim(warp);
+  octaves_.aim(static_cast<float>(std::log2(double{warp})));
   damping_.aim(shape.damping);
   if (isFlat()) restart();
   dry_.aim(shape.dry);
@@ -15,8 +15,9 @@ void StereoFilter::aim(float warp, const FilterShape& shape) noexcept {
 }
 
 void StereoFilter::restart() noexcept {
-  for (Glide* glide : {&warp_, &damping_, &dry_, &band_, &low_}) glide->snap();
+  for (Glide* glide : {&octaves_, &damping_, &dry_, &band_, &low_}) glide->snap();
   state_ = {};
+  stride_.reset();
 }
 
 bool StereoFilter::rings() const noexcept {
@@ -25,31 +26,84 @@ bool StereoFilter::rings() const noexcept {
 
 void StereoFilter::process(Signal& audio) noexcept {
   if (isFlat()) return;
-  const Ramp warp = warp_.next(), damping = damping_.next();
-  auto tuning = Svf::Tuning::of(splat(warp.from), splat(damping.from));
-  const auto tuningStep =
-      tuning.stepToward(Svf::Tuning::of(splat(warp.to), splat(damping.to)), kBlockFrames);
-
-  const Ramp ramps[] = {dry_.next(), band_.next(), low_.next()};
-  Vec4 weights[3], weightSteps[3];
-  for (int part = 0; part < 3; ++part) {
-    weights[part] = splat(ramps[part].from);
-    weightSteps[part] = splat((ramps[part].to - ramps[part].from) / kBlockFrames);
+  const Moves moves{octaves_.next(), damping_.next(), dry_.next(), band_.next(), low_.next()};
+  if (std::ranges::all_of(moves, [](Ramp move) { return move.from == move.to; })) {
+    if (!stride_) stride_ = strideOf(settingAt(moves, &Ramp::to));
+    runSteady(audio, *stride_);
+  } else {
+    stride_.reset();
+    runMoving(audio, settingAt(moves, &Ramp::from), settingAt(moves, &Ramp::to));
   }
+  state_.flush();
+}
 
+StereoFilter::Setting StereoFilter::settingAt(const Moves& moves, float Ramp::*end) noexcept {
+  const auto& [octaves, damping, dry, band, low] = moves;
+  const auto warp = static_cast<float>(std::exp2(double{octaves.*end}));
+  return {Svf::Tuning::of(splat(warp), splat(damping.*end)), splat(dry.*end), splat(band.*end),
+          splat(low.*end)};
+}
+
+void StereoFilter::runMoving(Signal& audio, Setting setting, const Setting& goal) noexcept {
+  const auto stepOf = [](Vec4 from, Vec4 to) { return (to - from) * (1.0f / kBlockFrames); };
+  const Setting step{setting.tuning.stepToward(goal.tuning, kBlockFrames),
+                     stepOf(setting.dry, goal.dry), stepOf(setting.band, goal.band),
+                     stepOf(setting.low, goal.low)};
   auto& [left, right] = audio.channels;
   Svf state = state_;
   for (int at = 0; at < kBlockFrames; ++at) {
-    tuning += tuningStep;
-    for (int part = 0; part < 3; ++part) weights[part] += weightSteps[part];
-    const Vec4 input{left[at], right[at]};
-    const auto [band, low] = state.run(input, tuning);
-    const Vec4 output = weights[0] * input + weights[1] * band + weights[2] * low;
+    setting.tuning += step.tuning;
+    setting.dry += step.dry;
+    setting.band += step.band;
+    setting.low += step.low;
+    const Vec4 output = setting.run(state, Vec4{left[at], right[at]});
     left[at] = output[0];
     right[at] = output[1];
   }
-  state.flush();
   state_ = state;
+}
+
+// The filter is linear, so it is enough to watch it for four frames: in one lane from a unit of
+// band, in the next from a unit of low, and in the third from a single sample.
+StereoFilter::Stride StereoFilter::strideOf(const Setting& setting) noexcept {
+  Stride stride{};
+  Svf trial{{1, 0, 0, 0}, {0, 1, 0, 0}};
+  const auto stateIn = [&](int lane) {
+    return Vec4{trial.band[lane], trial.low[lane], trial.band[lane], trial.low[lane]};
+  };
+  for (int frame = 0; frame < 4; ++frame) {
+    const Vec4 output = setting.run(trial, Vec4{0, 0, frame == 0 ? 1.0f : 0.0f, 0});
+    stride.band.output[frame] = output[0];
+    stride.low.output[frame] = output[1];
+    for (int sample = 0; sample + frame < 4; ++sample)
+      stride.samples[sample].output[sample + frame] = output[2];
+    stride.samples[3 - frame].state = stateIn(2);
+  }
+  stride.band.state = stateIn(0);
+  stride.low.state = stateIn(1);
+  return stride;
+}
+
+void StereoFilter::runSteady(Signal& audio, const Stride& stride) noexcept {
+  const Influence &band = stride.band, &low = stride.low, *samples = stride.samples;
+  const auto outputOf = [&](Vec4 input, float heldBand, float heldLow) {
+    return (input[0] * samples[0].output + input[1] * samples[1].output) +
+           (input[2] * samples[2].output + input[3] * samples[3].output) +
+           (heldBand * band.output + heldLow * low.output);
+  };
+  Vec4 state{state_.band[0], state_.low[0], state_.band[1], state_.low[1]};
+  for (int at = 0; at < kBlockFrames; at += 4) {
+    const Vec4 left = load(audio.channels[0] + at), right = load(audio.channels[1] + at);
+    store(audio.channels[0] + at, outputOf(left, state[0], state[1]));
+    store(audio.channels[1] + at, outputOf(right, state[2], state[3]));
+    state = (__builtin_shufflevector(left, right, 0, 0, 4, 4) * samples[0].state +
+             __builtin_shufflevector(left, right, 1, 1, 5, 5) * samples[1].state) +
+            (__builtin_shufflevector(left, right, 2, 2, 6, 6) * samples[2].state +
+             __builtin_shufflevector(left, right, 3, 3, 7, 7) * samples[3].state) +
+            (__builtin_shufflevector(state, state, 0, 0, 2, 2) * band.state +
+             __builtin_shufflevector(state, state, 1, 1, 3, 3) * low.state);
+  }
+  state_ = {Vec4{state[0], state[2]}, Vec4{state[1], state[3]}};
 }
 
 }  // namespace kb::devices

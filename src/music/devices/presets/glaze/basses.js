@@ -15,7 +15,7 @@ import {
 export const BASSES = [
   preset(
     'Round Bass',
-    10.1,
+    10,
     osc1('Triangle'),
     osc2('Saw', 0.35),
     filter('Low 24', 700, 0.05, 20),
@@ -34,7 +34,7 @@ export const BASSES = [
   ),
   preset(
     'Rubber Bass',
-    13,
+    12.6,
     osc1('Saw'),
     osc2('Pulse', 0.45, 12),
     filter('Low 24', 500, 0.38, 38),
@@ -43,7 +43,7 @@ export const BASSES = [
   ),
   preset(
     'Knock Bass',
-    8.6,
+    8.9,
     osc1('Sine'),
     osc2('Sine', 0, 12),
     fm(0.12, 0.5),
@@ -54,7 +54,7 @@ export const BASSES = [
   ),
   preset(
     'Deep Sub',
-    5.7,
+    5.4,
     osc1('Sine'),
     osc2('Triangle', 0.16, 12),
     filter('Low 12', 1200, 0, 0),
@@ -64,7 +64,7 @@ export const BASSES = [
   ),
   preset(
     'Acid Etch',
-    9,
+    10.5,
     only('Saw'),
     filter('Low 24', 650, 0.68, 36),
     sweep(0.5, 1000, 0, 300),
@@ -85,7 +85,7 @@ export const BASSES = [
   ),
   preset(
     'Wobble Bass',
-    7.2,
+    6.8,
     osc1('Pulse'),
     osc2('Saw', 0.7, 12, 6),
     filter('Low 24', 1100, 0.42, 0),

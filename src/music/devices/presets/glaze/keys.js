@@ -1,10 +1,10 @@
 import {amp, filter, fm, lfo, osc1, osc2, preset, sweep, unison} from './parts';
 
 export const KEYS = [
-  preset('First Firing', 2.4),
+  preset('First Firing', 2.2),
   preset(
     'Clay Piano',
-    6.2,
+    5.8,
     osc1('Pulse', 0.8),
     osc2('Saw', 0.55, 0, 3),
     filter('Low 12', 520, 0, 33),
@@ -19,7 +19,7 @@ export const KEYS = [
   ),
   preset(
     'Tine Keys',
-    4.8,
+    5.1,
     osc1('Sine'),
     osc2('Sine', 0.12, 0, 2),
     fm(0.12, 0.3),
@@ -31,7 +31,7 @@ export const KEYS = [
   ),
   preset(
     'Wire Clav',
-    10,
+    9.3,
     osc1('Pulse'),
     osc2('Pulse', 0.35, 12, 2),
     filter('Low 12', 1100, 0.4, 26),
@@ -41,7 +41,7 @@ export const KEYS = [
   ),
   preset(
     'Quill',
-    4.4,
+    4.3,
     osc1('Pulse'),
     osc2('Saw', 0.7, 12, 3),
     filter('High', 330, 0.1, 0),
@@ -50,7 +50,7 @@ export const KEYS = [
   ),
   preset(
     'Drawbars',
-    -0.2,
+    -0.4,
     osc1('Triangle'),
     osc2('Sine', 0.55, 19, 2),
     fm(0.06, 0.12),
@@ -62,7 +62,7 @@ export const KEYS = [
   ),
   preset(
     'Chapel Pipes',
-    0.2,
+    0.1,
     osc1('Pulse', 0.8),
     osc2('Saw', 0.55, 24, 2),
     unison(2, 4, 0.8),
@@ -72,7 +72,7 @@ export const KEYS = [
   ),
   preset(
     'Soft Vibes',
-    4.9,
+    4.7,
     osc1('Sine'),
     osc2('Sine', 0.1, 24),
     fm(0, 0.13),
@@ -84,7 +84,7 @@ export const KEYS = [
   ),
   preset(
     'House Stab',
-    8.4,
+    8.8,
     osc1('Saw'),
     osc2('Pulse', 0.6, 12, -6),
     unison(2, 11, 0.7),

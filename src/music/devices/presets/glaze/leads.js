@@ -15,7 +15,7 @@ import {
 export const LEADS = [
   preset(
     'Saw Lead',
-    5,
+    4.8,
     osc1('Saw'),
     osc2('Saw', 0.6, 0, 9),
     filter('Low 12', 4200, 0.18, 10),
@@ -23,7 +23,7 @@ export const LEADS = [
   ),
   preset(
     'Square Lead',
-    6.6,
+    6.3,
     only('Pulse'),
     filter('Low 12', 6000, 0.05, 0),
     amp(2, 300, 0.85, 70),
@@ -31,7 +31,7 @@ export const LEADS = [
   ),
   preset(
     'Ember Glide',
-    6,
+    5.7,
     osc1('Saw'),
     osc2('Pulse', 0.55, -12, 4),
     filter('Low 24', 1500, 0.32, 18),
@@ -42,7 +42,7 @@ export const LEADS = [
   ),
   preset(
     'Furnace Stack',
-    5.1,
+    4.9,
     osc1('Saw'),
     osc2('Saw', 0.55, 12, 5),
     unison(4, 24, 1),
@@ -51,7 +51,7 @@ export const LEADS = [
   ),
   preset(
     'Grit Lead',
-    5.7,
+    5.4,
     osc1('Triangle'),
     osc2('Sine', 0.3, 0, 3),
     fm(0.55, 0.2),
@@ -62,7 +62,7 @@ export const LEADS = [
   ),
   preset(
     'Bright Horn',
-    7.4,
+    7.1,
     only('Saw'),
     filter('Low 24', 900, 0.2, 28),
     sweep(38, 500, 0.7, 150),
@@ -72,7 +72,7 @@ export const LEADS = [
   ),
   preset(
     'Reed',
-    7,
+    6.8,
     osc1('Pulse'),
     osc2('Saw', 0.3),
     filter('Low 12', 1500, 0.28, 12),
@@ -83,7 +83,7 @@ export const LEADS = [
   ),
   preset(
     'Hollow Wood',
-    6.3,
+    6.1,
     only('Pulse'),
     filter('Low 24', 1300, 0.05, 8),
     sweep(35, 400, 0.7, 150),
@@ -92,7 +92,7 @@ export const LEADS = [
   ),
   preset(
     'Breath Flute',
-    7.5,
+    7.3,
     osc1('Triangle'),
     osc2('Sine', 0.22, 12),
     filter('Low 12', 1500, 0.15, 16),
@@ -103,7 +103,7 @@ export const LEADS = [
   ),
   preset(
     'Solo Bow',
-    7.3,
+    7.1,
     osc1('Saw'),
     osc2('Pulse', 0.2, 12),
     filter('Low 12', 2700, 0.2, 0),

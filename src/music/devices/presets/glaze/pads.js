@@ -14,7 +14,7 @@ export const PADS = [
   ),
   preset(
     'String Section',
-    0.4,
+    0.3,
     osc1('Saw'),
     osc2('Saw', 0.75, 0, 6),
     unison(2, 11, 0.85),
@@ -25,7 +25,7 @@ export const PADS = [
   ),
   preset(
     'Choir Haze',
-    6.4,
+    6.2,
     osc1('Pulse'),
     osc2('Triangle', 0.9, 0, 8),
     unison(3, 12, 0.9),
@@ -36,7 +36,7 @@ export const PADS = [
   ),
   preset(
     'Brass Section',
-    1,
+    0.8,
     osc1('Saw'),
     osc2('Saw', 0.8, 0, -8),
     filter('Low 12', 620, 0.12, 30),
@@ -46,7 +46,7 @@ export const PADS = [
   ),
   preset(
     'Frost',
-    1,
+    0.9,
     osc1('Sine'),
     osc2('Sine', 0.22, 19, 4),
     fm(0.12, 0.18),
@@ -58,7 +58,7 @@ export const PADS = [
   ),
   preset(
     'Slow Sweep',
-    0.9,
+    0.8,
     osc1('Saw'),
     osc2('Saw', 0.6, 12, 5),
     unison(3, 16, 1),
@@ -68,7 +68,7 @@ export const PADS = [
   ),
   preset(
     'Pulse Drift',
-    2.6,
+    2.5,
     osc1('Pulse'),
     osc2('Pulse', 0.5, 12, -5),
     unison(2, 7, 0.8),

@@ -13,7 +13,7 @@ import {
 export const PLUCKS = [
   preset(
     'Spark Pluck',
-    10.5,
+    9.5,
     osc1('Saw'),
     osc2('Pulse', 0.55, 12, 5),
     unison(2, 12, 0.8),
@@ -23,7 +23,7 @@ export const PLUCKS = [
   ),
   preset(
     'Short Pluck',
-    8.9,
+    8.5,
     osc1('Saw'),
     osc2('Triangle', 0.8, 0, 5),
     filter('Low 12', 520, 0.1, 30),
@@ -32,7 +32,7 @@ export const PLUCKS = [
   ),
   preset(
     'Nylon String',
-    4.7,
+    4.5,
     osc1('Pulse', 0.6),
     osc2('Triangle', 1, 0, 2),
     filter('Low 12', 700, 0.05, 24),
@@ -42,7 +42,7 @@ export const PLUCKS = [
   ),
   preset(
     'Steel String',
-    9.4,
+    8.9,
     osc1('Pulse'),
     osc2('Saw', 0.4, 12, 3),
     filter('Low 12', 1050, 0.05, 32),
@@ -52,7 +52,7 @@ export const PLUCKS = [
   ),
   preset(
     'Harp',
-    5.7,
+    5.3,
     osc1('Triangle'),
     osc2('Saw', 0.3, 0, 2),
     filter('Low 12', 800, 0, 26),
@@ -62,7 +62,7 @@ export const PLUCKS = [
   ),
   preset(
     'Wood Bars',
-    8.9,
+    8.5,
     osc1('Sine'),
     osc2('Sine', 0, 19, 2),
     fm(0, 0.3),
@@ -73,7 +73,7 @@ export const PLUCKS = [
   ),
   preset(
     'Music Box',
-    5.7,
+    5.3,
     osc1('Sine'),
     osc2('Sine', 0.14, 31, 10),
     fm(0.02, 0.12),
@@ -83,7 +83,7 @@ export const PLUCKS = [
   ),
   preset(
     'Glass Bell',
-    2.4,
+    1.8,
     osc1('Sine'),
     osc2('Sine', 0.1, 22, -31),
     fm(0.06, 0.3),
@@ -95,7 +95,7 @@ export const PLUCKS = [
   ),
   preset(
     'Droplet',
-    13.5,
+    13,
     only('Pulse'),
     filter('Low 24', 620, 0.7, 34),
     sweep(0.5, 450, 0, 450),
