@@ -11,7 +11,7 @@ import {
 } from './freezeSignature';
 import {pluginSlotsOf} from './slots';
 
-const NEUTRAL_STRIP = {
+export const NEUTRAL_STRIP = {
   mute: false,
   solo: false,
   volumeDb: 0,

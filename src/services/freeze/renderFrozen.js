@@ -24,7 +24,7 @@ export const renderFrozen = async (
     );
   }
   const id = newId();
-  const fileUri = `audio/${id}.wav`;
+  const fileUri = `${id}.wav`;
   const {frames, seconds} = await renderToWavs(
     alone,
     [{stripId: MASTER_ID, path: `${folder}/${fileUri}`}],
