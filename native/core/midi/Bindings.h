@@ -43,27 +43,44 @@ class Bindings {
     const auto [first, last] = bindings_.equal_range(id);
     if (first == last) return false;
 
-    Knob& knob = knobs_.try_emplace(id, Knob{position}).first->second;
+    Knob& knob = knobs_.try_emplace(id, Knob{position, atSeconds}).first->second;
     const bool isCaught = std::abs(atSeconds - knob.caughtAtSeconds) < kCaughtSeconds;
+    bool isButton = false;
     for (auto entry = first; entry != last; ++entry) {
       const Binding& binding = entry->second;
+      if (binding.place.node == 0) {
+        isButton = true;
+        continue;
+      }
       if (binding.picksUp && !isCaught && !binding.liesBetween(knob.position, position)) continue;
       input_.turnKnob(binding.place, binding.valueAt(position));
       knob.caughtAtSeconds = atSeconds;
     }
+    if (isButton && knob.isPressedBy(position, atSeconds)) {
+      replies_.add(wire::ButtonPressed{port, channel, cc});
+    }
     knob.position = position;
+    knob.movedAtSeconds = atSeconds;
     return true;
   }
 
  private:
   // While a knob moves, the stored value lags behind it and is no guide.
   static constexpr double kCaughtSeconds = 0.5;
+  static constexpr double kLongestTapSeconds = 0.6;
 
   using KnobId = std::tuple<uint32_t, uint8_t, uint8_t>;
 
   struct Knob {
     int position;
+    double movedAtSeconds;
     double caughtAtSeconds = -std::numeric_limits<double>::infinity();
+
+    // A momentary button sends 0 right after its 127. A latching one sends it at its next press.
+    bool isPressedBy(int next, double atSeconds) const {
+      if (next >= 64) return position < 64 || next == position;
+      return position >= 64 && atSeconds - movedAtSeconds > kLongestTapSeconds;
+    }
   };
 
   struct Binding : sequencing::ParamTarget {

@@ -32,10 +32,12 @@ void InputPort::release(Test test) {
   std::erase_if(keys_, test);
 }
 
-void InputPort::route(std::span<const uint32_t> strips, bool mpe) {
+void InputPort::route(std::span<const uint32_t> strips, std::span<const uint8_t> chosen, bool mpe) {
   if (std::exchange(mpe_, mpe) != mpe) releaseAll();
-  for (int channel = 0; channel < kChannelCount; ++channel)
+  for (int channel = 0; channel < kChannelCount; ++channel) {
     channels_[channel].strip = strips[channel];
+    channels_[channel].isChosen = chosen[channel] != 0;
+  }
   for (int channel = 0; channel < kChannelCount; ++channel) {
     const auto& sprung = channels_[channel].sprung;
     if (!sprung.empty() && sprung.begin()->second != stripOf(channel)) springBack(channel);
@@ -60,10 +62,9 @@ bool InputPort::receive(std::span<const uint8_t> bytes, double atSeconds) {
   return true;
 }
 
-// A zone plays the track of its manager channel.
 uint32_t InputPort::stripOf(int channel) {
   const auto* zone = zoneOf(channel);
-  return channels_[zone ? zone->manager : channel].strip;
+  return channels_[zone && !channels_[channel].isChosen ? zone->manager : channel].strip;
 }
 
 void InputPort::take(const ChannelMessage& message) {

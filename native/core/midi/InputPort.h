@@ -13,7 +13,7 @@ class InputPort {
       : port_(port), input_(input), bindings_(bindings), lastKey_(lastKey) {}
 
   // Takes a strip for each channel. Held notes stay with the track on which they began.
-  void route(std::span<const uint32_t> strips, bool mpe);
+  void route(std::span<const uint32_t> strips, std::span<const uint8_t> chosen, bool mpe);
   // True if it is time to blink the port's light.
   bool receive(std::span<const uint8_t> bytes, double atSeconds);
   void releaseAll();
@@ -23,6 +23,7 @@ class InputPort {
 
   struct Channel {
     uint32_t strip = 0;
+    bool isChosen = false;
     int parameter = kNoParameter;  // The registered one that data entry would set.
     sequencing::Expression expression;
     // The controllers that spring back to zero and are not there now, each with its strip.

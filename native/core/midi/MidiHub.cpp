@@ -20,9 +20,11 @@ void MidiHub::handle(const wire::SetMidiInputs& message) {
   auto lost = std::exchange(inputs_, {});
   for (size_t at = 0; at < message.ports.size(); ++at) {
     const uint32_t port = message.ports[at];
+    const size_t first = at * midi::kChannelCount;
     inputs_.insert(lost.extract(port));
     inputs_.try_emplace(port, port, sequencer_.input(), bindings_, lastKey_)
-        .first->second.route(message.strips.subspan(at * midi::kChannelCount), message.mpe);
+        .first->second.route(message.strips.subspan(first), message.chosen.subspan(first),
+                             message.mpe);
   }
   for (auto& [port, input] : lost) input.releaseAll();
 }

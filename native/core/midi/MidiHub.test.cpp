@@ -20,7 +20,7 @@ struct MidiRig : EngineRig {
   }
 
   void listen(uint32_t strip, bool mpe = false) {
-    send(wire::SetMidiInputs{Numbers{1}, Numbers(16, strip), mpe});
+    send(wire::SetMidiInputs{Numbers{1}, Numbers(16, strip), Bytes(16), mpe});
   }
   double now() const { return static_cast<double>(output[0].size()) / 48'000; }
 
@@ -110,7 +110,7 @@ TEST_CASE_FIXTURE(MidiRig, "a controller sets up both zones and a bend range") {
   Numbers strips(16, 0);
   strips.front() = track.strip;
   strips.back() = other.strip;
-  send(wire::SetMidiInputs{Numbers{1}, strips, true});
+  send(wire::SetMidiInputs{Numbers{1}, strips, Bytes(16), true});
   play({0xBF, 101, 0, 100, 6, 6, 7, 0xBE, 101, 0, 100, 0, 6, 12, 38, 50});
   play({0xE7, 0, 0, 0x97, 60, 100, 0xE8, 0, 0, 0x98, 60, 100});
   const auto shapes = played(PlayedKind::kExpression);
@@ -118,6 +118,14 @@ TEST_CASE_FIXTURE(MidiRig, "a controller sets up both zones and a bend range") {
   CHECK((shapes[0].strip == track.strip && shapes[0].bend == -48));
   CHECK((shapes[1].strip == other.strip && shapes[1].bend == -12.5));
   CHECK(played(PlayedKind::kController).empty());
+}
+
+TEST_CASE_FIXTURE(MidiRig, "a channel that the user has routed keeps its track under MPE") {
+  Numbers strips(16, other.strip);
+  strips.front() = track.strip;
+  send(wire::SetMidiInputs{Numbers{1}, strips, Bytes(16, true), true});
+  play({0x99, 36, 100});
+  CHECK(played(PlayedKind::kNoteOn).at(0).strip == other.strip);
 }
 
 TEST_CASE_FIXTURE(MidiRig, "a knob with pick-up does nothing until it reaches the value") {

@@ -18,6 +18,7 @@ import {learnSwitched} from '../../stores/slices/midi';
 import {settingsChanged} from '../../stores/slices/settings';
 import {colors} from '../../theme';
 import {counted} from '../../utils/counted';
+import styles from './MidiSettings.style';
 
 const MidiSettingsScreen = () => {
   const dispatch = useDispatch();
@@ -37,7 +38,12 @@ const MidiSettingsScreen = () => {
       title="MIDI Settings"
       subtitle={`${counted(inputs.length, 'input')} · ${counted(outputs.length, 'output')}`}
       action={
-        <Chip label="Panic" icon={OctagonX} onPress={() => dispatch(panic())} />
+        <Chip
+          label="Panic"
+          icon={OctagonX}
+          style={styles.panic}
+          onPress={() => dispatch(panic())}
+        />
       }
       footer={
         hasSong &&

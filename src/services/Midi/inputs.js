@@ -13,17 +13,18 @@ const selectMpe = state => selectSettings(state).mpeEnabled;
 
 const describeInputs = state => {
   const ports = selectInputs(state).filter(port => port.enabled);
-  const stripsOf = ({routes}) =>
-    CHANNELS.map(channel =>
-      routeOf(routes, channel, selectTracksById(state) ?? {}),
-    ).map(route =>
-      route === SELECTED_TRACK
-        ? currentStripOf(state)
-        : liveEngine.nodes.strip(route),
-    );
+  const tracks = selectTracksById(state) ?? {};
+  const routes = ports.flatMap(port =>
+    CHANNELS.map(channel => routeOf(port.routes, channel, tracks)),
+  );
+  const stripOf = route =>
+    route === SELECTED_TRACK
+      ? currentStripOf(state)
+      : liveEngine.nodes.strip(route);
   const inputs = {
     ports: map(ports, 'number'),
-    strips: ports.flatMap(stripsOf),
+    strips: routes.map(stripOf),
+    chosen: routes.map(route => route !== SELECTED_TRACK),
     mpe: selectMpe(state),
   };
   return [['setMidiInputs', inputs]];

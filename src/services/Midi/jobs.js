@@ -3,6 +3,8 @@ import {portConnected, portDisconnected} from '../../stores/slices/midi';
 import {stopAll} from '../../utils/stopAll';
 import {watchStore} from '../../utils/watchStore';
 import {openMidi} from './actions';
+import {sendBindings} from './bindings';
+import {followButtons} from './buttons';
 import {playFromInputs} from './inputs';
 import {followKnobs} from './knobs';
 import {learnKnobs} from './learning';
@@ -23,7 +25,9 @@ export const startMidiJobs = store => {
     watchStore(store, selectNetworkOn, on => Midi.setNetworkSession(on)),
     playFromInputs(store),
     playToOutputs(store),
+    sendBindings(store),
     followKnobs(store),
+    followButtons(store),
     learnKnobs(store),
   );
 };

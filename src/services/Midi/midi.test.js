@@ -11,6 +11,7 @@ import {readDocument} from '../../formats/project/read';
 import {NO_TRACK, withRoute} from '../../music/midi/routes';
 import {gainToDb} from '../../music/params/decibels';
 import {Component} from '../../music/song/components';
+import {MASTER_ID} from '../../music/song/records';
 import {midiOutChosen} from '../../stores/edits/midi';
 import {stripMuted} from '../../stores/edits/mixing';
 import {learnSwitched} from '../../stores/slices/midi';
@@ -18,7 +19,7 @@ import {editUndone} from '../../stores/slices/song';
 import {trackChosen} from '../../stores/slices/workspace';
 import {onPlayed, triggerPad} from '../livePlay';
 import {touchParam} from '../mixing/paramTouches';
-import {play} from '../transport';
+import {heardPosition, play} from '../transport';
 import {startTransportJobs} from '../transport/jobs';
 import {changePort, openMidi, panic} from './actions';
 import {startMidiJobs} from './jobs';
@@ -150,6 +151,28 @@ describe('a learned control', () => {
     rig.turn(74, [0]);
     expect(rig.gainOf('t1')).toBe(0);
   });
+});
+
+test('learned buttons work switches, whether they spring back or latch', async () => {
+  const rig = await launch(twoKits());
+  rig.learn({trackId: 't1', paramId: 'mute'}, 20);
+  rig.learn({trackId: MASTER_ID, paramId: 'play'}, 21);
+  rig.turn(20, [0, 127, 0]);
+  expect(rig.gainOf('t1')).toBe(0);
+  rig.turn(20, [127, 0]);
+  expect(rig.song().tracks.t1.mute).toBe(false);
+
+  const playsAfter = position => {
+    rig.turn(21, [position]);
+    rig.render(48000);
+    return heardPosition().playing;
+  };
+  expect([127, 0, 127, 127].map(playsAfter)).toEqual([
+    true,
+    false,
+    true,
+    false,
+  ]);
 });
 
 describe('outputs', () => {

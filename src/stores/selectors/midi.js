@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {map, sortBy} from 'lodash-es';
+import {STRIP_SWITCHES, TRANSPORT_SWITCHES} from '../../music/midi/switches';
 import {paramName} from '../../music/params/catalogue';
 import {Component} from '../../music/song/components';
 import {inOrder, sourceSlotOf, stripOf} from '../../music/song/queries';
@@ -44,6 +45,15 @@ export const selectSenderNames = (state, portId) => {
 /** Such as "Bass · Glaze Cutoff". Null if the address names nothing now. */
 export const selectControlName = (state, address) => {
   const song = selectSong(state);
-  const name = paramName(song, address, selectPluginParams(state));
-  return name && `${stripOf(song, address.trackId).name} · ${name}`;
+  const strip = song && stripOf(song, address.trackId);
+  if (!strip) {
+    return null;
+  }
+  if (TRANSPORT_SWITCHES.has(address.paramId)) {
+    return TRANSPORT_SWITCHES.get(address.paramId);
+  }
+  const name =
+    STRIP_SWITCHES.get(address.paramId) ??
+    paramName(song, address, selectPluginParams(state));
+  return name && `${strip.name} · ${name}`;
 };

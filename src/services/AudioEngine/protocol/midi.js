@@ -7,10 +7,16 @@ export default {
     midiIn: {port: 'u32', atSeconds: 'f64', bytes: 'u8[]'},
     /**
      * The ports to listen to, each with 16 strips: one for each channel, or 0 to ignore it. A port
-     * that is left out releases its notes.
+     * that is left out releases its notes. A channel of an MPE zone plays the strip of the zone's
+     * manager, unless the user has `chosen` its own.
      */
-    setMidiInputs: {ports: 'u32[]', strips: 'u32[]', mpe: 'bool'},
-    /** Every learned control. */
+    setMidiInputs: {
+      ports: 'u32[]',
+      strips: 'u32[]',
+      chosen: 'u8[]',
+      mpe: 'bool',
+    },
+    /** Every learned control. Node 0 marks a switch. */
     setMidiBindings: {
       ports: 'u32[]',
       channels: 'u8[]',
@@ -30,6 +36,8 @@ export default {
     midiActivity: {port: 'u32'},
     /** Report. */
     knobFound: {port: 'u32', channel: 'u32', cc: 'u32'},
+    /** Report: the button of a learned switch was pressed. */
+    buttonPressed: {port: 'u32', channel: 'u32', cc: 'u32'},
     /** Report, up to 30 a second for each learned control that moves. In real units. */
     knobTurned: {node: 'u32', index: 'u32', value: 'f32'},
     /** Report: that control has been still for long enough to count as let go. */

@@ -26,7 +26,7 @@ const ChannelsSheet = ({port, onClose}) => {
       title={port.name}
       subtitle={
         mpeEnabled
-          ? 'With MPE on, a zone follows channel 1 or 16'
+          ? 'With MPE on, route a zone by its channel 1 or 16'
           : 'Choose the track that each channel plays'
       }
       onClose={onClose}>

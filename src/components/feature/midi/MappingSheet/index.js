@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {isSwitch} from '../../../../music/midi/switches';
 import {param} from '../../../../music/params/spec';
 import {mappingChanged} from '../../../../stores/edits/midi';
 import {selectInputs} from '../../../../stores/selectors/midi';
@@ -35,12 +36,14 @@ const MappingSheet = ({mapping, ...sheet}) => {
         channel={mapping.channel}
         onChange={channel => change({channel})}
       />
-      <ToggleRow
-        title="Pick-up"
-        subtitle="The value stays put until the hardware reaches it"
-        value={mapping.pickUp}
-        onChange={pickUp => change({pickUp})}
-      />
+      {!isSwitch(mapping.target) && (
+        <ToggleRow
+          title="Pick-up"
+          subtitle="The value stays put until the hardware reaches it"
+          value={mapping.pickUp}
+          onChange={pickUp => change({pickUp})}
+        />
+      )}
       {inputs.some(({portId}) => portId !== mapping.portId) && (
         <Section title="Controller">
           <PortChoices
