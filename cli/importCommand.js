@@ -2,11 +2,8 @@ import path from 'node:path';
 import {noop} from 'lodash-es';
 import {Files} from '../src/services/Files';
 import {withTempFolder} from '../src/services/Files/tempFolder';
-import {
-  finishImports,
-  prepareImport,
-  projectNameFor,
-} from '../src/services/importing/prepare';
+import {nameFromFile} from '../src/services/importing/pickedFile';
+import {finishImports, prepareImport} from '../src/services/importing/prepare';
 import {
   documentIn,
   readSong,
@@ -22,7 +19,7 @@ import {runJob} from './runJob';
 const importAll = async (files, {folder, staging, signal}) => {
   const isNewProject = !(await Files.stat(documentIn(folder)));
   const song = isNewProject
-    ? startingSong(projectNameFor(path.basename(files[0])))
+    ? startingSong(nameFromFile(path.basename(files[0])))
     : await readSong(folder);
   const imports = [];
   for (const file of files) {

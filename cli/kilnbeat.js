@@ -33,7 +33,7 @@ const program = new Command('kilnbeat')
 program
   .command('import')
   .description('add audio or MIDI files to a project, making it if need be')
-  .argument('<FILE...>', 'WAV, AIFF, M4A, MP3 or MIDI')
+  .argument('<FILE...>', 'WAV, AIFF, M4A, MP3 or MIDI; or one archive')
   .requiredOption('--project <DIR>', 'the project’s folder')
   .action(async (files, options) =>
     (await import('./importCommand')).importCommand(files, options),
@@ -42,12 +42,12 @@ program
 program
   .command('export')
   .description(
-    'write a project as a file (wav, midi) or a folder (stems, live)',
+    'write a project as a file (wav, midi, archive) or a folder (stems, live)',
   )
   .argument('<DIR>', 'the project’s folder')
   .addOption(
     new Option('--as <KIND>', 'what to write')
-      .choices(['wav'])
+      .choices(['wav', 'stems', 'midi', 'live', 'archive'])
       .makeOptionMandatory(),
   )
   .requiredOption('--out <PATH>', 'where to write it')

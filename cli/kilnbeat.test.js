@@ -55,8 +55,17 @@ test('import makes a project and adds to it, and export writes what it plays', a
   expect(fs.readdirSync(diskPath('new'))).toEqual(['mix.wav']);
 });
 
-test('a hand-written project plays its sample unchanged', () => {
-  run('export plain --as wav --bits 32 --out mix.wav');
+test('a hand-written project plays its sample unchanged, and its missing plug-in is named', () => {
+  const slot = {
+    id: 's',
+    trackId: 'drums',
+    position: 0,
+    componentId: 'aufx:tape',
+  };
+  writeDocument({...plainDocument(), pluginSlots: [slot]});
+  expect(run('export plain --as wav --bits 32 --out mix.wav').stdout).toMatch(
+    /Missing plug-in.*aufx:tape/,
+  );
   const {left, right} = readWithFfmpeg(diskPath('mix.wav'));
   expect(left).toHaveLength(96000);
   expect(left.subarray(0, 480)).toEqual(HIT);
@@ -69,6 +78,26 @@ test('an export may lie in its project’s folder, and replace the last one', ()
   expect(readWithFfmpeg(diskPath('plain/mix.wav')).sampleRateHz).toBe(44100);
 });
 
+test('stems and a Live set are folders, and MIDI and an archive import again', () => {
+  for (const kind of ['stems', 'live', 'midi', 'archive']) {
+    expect(run(`export plain --as ${kind} --out out/${kind}`).status).toBe(0);
+  }
+  expect(filesUnder('out')).toEqual([
+    'archive',
+    'live/Ableton Project Info/About this folder.txt',
+    'live/By hand.als',
+    'live/Samples/Imported/Kits/01 Hit.wav',
+    'live/Samples/Processed/Tracks/01 Drums.wav',
+    'midi',
+    'stems/01 Drums.wav',
+  ]);
+  expect(run('import out/midi --project a').stdout).toContain(
+    '1 track, 2 notes',
+  );
+  expect(run('import out/archive --project b').stdout).toContain('1 sound');
+  expectRefusal(run('import out/archive --project b'), 'a whole project');
+});
+
 test.each([
   ['import notes.txt --project new/song', 'notes.txt: Unsupported file'],
   ['import band.mid notes.txt --project plain', 'Unsupported file'],
@@ -77,7 +106,8 @@ test.each([
   ['export gone --as wav --out new/mix.wav', 'no project.json'],
   ['export plain --as mp3 --out mix', 'Allowed choices'],
   ['export plain --as wav --rate 1 --out mix', 'from 22050 to 192000'],
-  ['export plain --as wav --out plain', 'belongs to a project'],
+  ['export plain --as stems --out notes.txt', 'not a folder'],
+  ['export plain --as live --out plain', 'belongs to a project'],
   ['export plain --as wav --out plain/project.json', 'belongs to a project'],
   ['export plain --as wav --out plain/sounds/hit.wav', 'belongs to a project'],
   ['--plugins gone', 'gone: no such file'],

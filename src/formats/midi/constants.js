@@ -11,6 +11,16 @@ export const Cc = {
   resetAll: 121,
 };
 
+export const Meta = {
+  trackName: 0x03,
+  lyric: 0x05,
+  marker: 0x06,
+  port: 0x21,
+  endOfTrack: 0x2f,
+  tempo: 0x51,
+  meter: 0x58,
+};
+
 export const Rpn = {bendRange: 0, mpeZone: 6};
 
 export const BEND_CENTRE = 8192;

@@ -1,6 +1,7 @@
-import {compact, min, sumBy, uniqBy} from 'lodash-es';
-import {MAX_PADS} from '../../music/limits';
+import {compact, min, sortBy, sumBy, uniqBy} from 'lodash-es';
+import {MAX_BARS, MAX_NAME_LENGTH, MAX_PADS} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
+import {ticksToBars} from '../../music/time';
 import {counted} from '../../utils/counted';
 import {readParts} from './readParts';
 import {readTiming} from './readTiming';
@@ -9,9 +10,22 @@ import {readTracks} from './readTracks';
 const lacksPads = ({isDrums, notes}) =>
   isDrums && uniqBy(notes, 'pitch').length > MAX_PADS;
 
+/** A song has at most one marker to a bar. */
+const markersOf = (file, toTick, meter) => {
+  const markers = file.markers
+    .filter(({name}) => name)
+    .map(({tick, name}, index) => ({
+      id: `marker-${index}`,
+      bar: Math.round(ticksToBars(toTick(tick), meter)),
+      name: name.slice(0, MAX_NAME_LENGTH),
+    }))
+    .filter(({bar}) => bar < MAX_BARS);
+  return uniqBy(sortBy(markers, 'bar'), 'bar');
+};
+
 /**
- * The music in a MIDI file, in the song's ticks: `{timing, parts, leftOut}`. The last names what
- * the file holds that a song cannot.
+ * The music in a MIDI file, in the song's ticks: `{timing, markers, parts, leftOut}`. The last
+ * names what the file holds that a song cannot.
  */
 export const readMidi = bytes => {
   const file = readTracks(bytes);
@@ -23,8 +37,11 @@ export const readMidi = bytes => {
   const {toTick, timing, lostMeters} = readTiming(file, firstNoteTick);
   const parts = readParts(file, toTick);
   const lostPrograms = sumBy(parts, 'lostPrograms');
+  const markers = markersOf(file, toTick, timing);
+  const lostMarkers = file.markers.length - markers.length;
   return {
     timing,
+    markers,
     parts,
     leftOut: compact([
       lostMeters && counted(lostMeters, 'meter change'),
@@ -33,7 +50,7 @@ export const readMidi = bytes => {
         'the settings of a track’s other channels',
       parts.some(lacksPads) && `sounds for drums past the first ${MAX_PADS}`,
       counts.keyPressure && 'key pressure',
-      counts.marker && counted(counts.marker, 'marker'),
+      lostMarkers && counted(lostMarkers, 'marker'),
       counts.lyric && 'lyrics',
       counts.sysEx && counted(counts.sysEx, 'SysEx message'),
     ]),

@@ -1,4 +1,5 @@
 import {groupBy} from 'lodash-es';
+import {RESTING_EXPRESSION, isExpressive} from '../../music/notes/noteFields';
 import {Cc, MPE_BEND_SEMIS} from './constants';
 
 const SLIDE_KEY = `cc${Cc.slide}`;
@@ -13,9 +14,8 @@ const addPoint = (mpe, tick, state) => {
   mpe.slide[at] = state[SLIDE_KEY] / 127;
 };
 
-const isAtRest = ({bend, pressure, slide}) =>
-  [...bend, ...pressure].every(value => value === 0) &&
-  slide.every(value => value === RESTING_SLIDE / 127);
+const isAtRest = mpe =>
+  !Object.keys(RESTING_EXPRESSION).some(key => isExpressive(key, mpe[key]));
 
 /** Gives each note of an MPE part the bend, pressure and slide of its own channel. */
 export const withExpression = (notes, controls) => {

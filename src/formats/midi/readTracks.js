@@ -1,17 +1,8 @@
-import {MAX_NAME_LENGTH, MAX_NOTES} from '../../music/limits';
+import {MAX_BARS, MAX_NAME_LENGTH, MAX_NOTES} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
 import {createMessageReader} from './channelMessages';
-import {MICROSECONDS_PER_MINUTE} from './constants';
+import {MICROSECONDS_PER_MINUTE, Meta} from './constants';
 import {scanTrack, splitChunks} from './scan';
-
-const Meta = {
-  trackName: 0x03,
-  lyric: 0x05,
-  marker: 0x06,
-  port: 0x21,
-  tempo: 0x51,
-  meter: 0x58,
-};
 
 /** Each may occur as often as a song may hold notes. */
 const LIMITED = {note: 'notes', event: 'controller and tempo changes'};
@@ -37,7 +28,7 @@ const nameFrom = bytes => {
 
 /**
  * All that a MIDI file says, in its own ticks:
- * `{format, division, tracks, tempos, meters, counts}`.
+ * `{format, division, tracks, tempos, meters, markers, counts}`.
  */
 export const readTracks = bytes => {
   const {format, division, tracks: chunks} = splitChunks(bytes);
@@ -47,9 +38,16 @@ export const readTracks = bytes => {
     keyPressure: 0,
     sysEx: 0,
     lyric: 0,
-    marker: 0,
   };
-  const file = {format, division, tracks: [], tempos: [], meters: [], counts};
+  const file = {
+    format,
+    division,
+    tracks: [],
+    tempos: [],
+    meters: [],
+    markers: [],
+    counts,
+  };
 
   const tally = kind => {
     if (++counts[kind] > MAX_NOTES && kind in LIMITED) {
@@ -74,8 +72,10 @@ export const readTracks = bytes => {
       } else if (type === Meta.meter && data.length >= 2) {
         tally('event');
         file.meters.push({tick, timeSigNum: data[0], timeSigDen: 2 ** data[1]});
-      } else if (type === Meta.lyric || type === Meta.marker) {
-        tally(type === Meta.lyric ? 'lyric' : 'marker');
+      } else if (type === Meta.marker && file.markers.length < MAX_BARS) {
+        file.markers.push({tick, name: nameFrom(data)});
+      } else if (type === Meta.lyric) {
+        tally('lyric');
       }
     };
     // In format 2 the tracks are pieces that follow one another.

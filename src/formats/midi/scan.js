@@ -1,11 +1,11 @@
 /**
- * Walks a Standard MIDI File one event at a time. midi-file, which writes our files, would first
- * build every event, and so could neither refuse a huge file early nor notice a cut-off one.
+ * Walks a Standard MIDI File one event at a time. A parser that first builds every event, as
+ * midi-file does, can neither refuse a huge file early nor notice one that is cut off.
  */
 import {Refusal} from '../../music/Refusal';
 import {hasTag} from '../bytes';
+import {Meta} from './constants';
 
-const END_OF_TRACK = 0x2f;
 /** Where the MIDI data starts in a RIFF wrapper. */
 const RMID_OFFSET = 20;
 
@@ -96,7 +96,7 @@ export const scanTrack = (bytes, startTick, {onMessage, onMeta, onSysEx}) => {
     const status = track.peek() < 0x80 ? runningStatus : track.byte();
     if (status === 0xff) {
       const type = track.byte();
-      if (type === END_OF_TRACK) {
+      if (type === Meta.endOfTrack) {
         break;
       }
       onMeta(tick, type, track.take(track.variableNumber()));

@@ -1,6 +1,6 @@
 import {mapValues, range} from 'lodash-es';
+import {RESTING_EXPRESSION} from '../../music/notes/noteFields';
 
-export const RESTING_EXPRESSION = {bend: 0, pressure: 0, slide: 0.5};
 const DIMENSIONS = Object.keys(RESTING_EXPRESSION);
 
 const valueAlong = (values, share) => {

@@ -1,33 +1,26 @@
 /** Lays the parts of a MIDI file into a song, each on a track of its own. */
-import {clamp, groupBy, round} from 'lodash-es';
+import {groupBy, round} from 'lodash-es';
 import {presetForProgram} from '../devices/presets/programs';
 import {MAX_BARS, MAX_NAME_LENGTH, MAX_PATTERN_BARS} from '../limits';
 import {controllerParamId} from '../params/address';
 import {CONTROLLER_PARAMS} from '../params/controllerParams';
-import {gainToDb} from '../params/decibels';
 import {valueToTravel} from '../params/spec';
-import {SILENT_DB} from '../params/stripParams';
 import {Refusal} from '../Refusal';
 import {withEntry, withFields} from '../song/change';
 import {Component} from '../song/components';
 import {idsFrom} from '../song/ids';
-import {makeClip, makeLane, makeNote, makePattern} from '../song/records';
+import {
+  MASTER_ID,
+  makeClip,
+  makeLane,
+  makeNote,
+  makePattern,
+} from '../song/records';
 import {ticksPerBar} from '../time';
 import {withBareTrack} from '../tracks/trackEdits';
+import {stripOfSettings} from './channelSettings';
 
 const controllerSpec = key => CONTROLLER_PARAMS.find(spec => spec.key === key);
-
-/** The same curves as an instrument gives these controllers when they move. */
-const stripFieldsOf = settings => {
-  const [volume, pan] = ['cc7', 'cc10'].map(controllerSpec);
-  const {cc7 = volume.defaultValue, cc10 = pan.defaultValue} = settings;
-  const side = (cc10 - pan.defaultValue) / (pan.max - pan.defaultValue);
-  const volumeDb = gainToDb((cc7 / volume.defaultValue) ** 2);
-  return {
-    volumeDb: round(Math.max(volumeDb, SILENT_DB), 1),
-    pan: round(clamp(side, -1, 1), 2),
-  };
-};
 
 const sourceOf = ({isDrums, program, bendSemis, controllers}) => {
   if (isDrums) {
@@ -81,7 +74,7 @@ const stretchesOf = (notes, barTicks) => {
 };
 
 /** A note that runs past its pattern keeps its length, and the next clip lets it sound on. */
-const withNotes = (song, trackId, notes, nextId) => {
+export const withNotes = (song, trackId, notes, nextId) => {
   const barTicks = ticksPerBar(song.project);
   const stretches = stretchesOf(notes, barTicks);
   const tables = {patterns: {...song.patterns}, notes: {...song.notes}};
@@ -143,10 +136,23 @@ const withPart = (song, part, nextId) => {
     bare,
     'tracks',
     trackId,
-    stripFieldsOf(part.settings),
+    stripOfSettings(part.settings),
   );
   const automated = withEntry(mixed, 'lanes', trackId, lanes);
   return withNotes(automated, trackId, part.notes, nextId);
+};
+
+const PARTS_THAT_FIT = 3;
+const MOST_HEADROOM_DB = 8;
+
+/** A large band would lean on the limiter all the time, so the master makes room for it. */
+export const withHeadroomFor = (song, partCount) => {
+  const excessDb = Math.round(10 * Math.log10(partCount / PARTS_THAT_FIT));
+  return excessDb > 0
+    ? withFields(song, 'buses', MASTER_ID, {
+        volumeDb: -Math.min(excessDb, MOST_HEADROOM_DB),
+      })
+    : song;
 };
 
 /** `parts` are those of `readMidi`; one of drums also has its `kit` and `samples`. */

@@ -1,4 +1,5 @@
 import {pickBy} from 'lodash-es';
+import {audioFileIdsInUse, sampleIdsInUse} from '../tracks/trackEdits';
 
 const withKept = (song, table, isKept) =>
   Object.values(song[table]).every(isKept)
@@ -7,15 +8,8 @@ const withKept = (song, table, isKept) =>
 
 /** Forgets the audio files that nothing plays, and the copies of library sounds on no pad. */
 export const withoutUnusedAudio = song => {
-  const audioFileIds = new Set([
-    ...Object.values(song.clips)
-      .flat()
-      .flatMap(clip => [clip.audioFileId, ...clip.takeIds]),
-    ...Object.values(song.tracks).map(track => track.frozen?.audioFileId),
-  ]);
-  const sampleIds = new Set(
-    Object.values(song.kits).flatMap(kit => kit.pads.map(pad => pad.sampleId)),
-  );
+  const audioFileIds = new Set(audioFileIdsInUse(song));
+  const sampleIds = new Set(sampleIdsInUse(song));
   return withKept(
     withKept(song, 'audioFiles', ({id}) => audioFileIds.has(id)),
     'samples',

@@ -6,7 +6,8 @@ import {Files} from '../Files';
 import {withTempFolder} from '../Files/tempFolder';
 import {renderSong} from '../render/renderSong';
 import {convertWav} from './convertWav';
-import {partOfTask} from './partOfTask';
+import {remarksOnMissing} from './remarks';
+import {partOfTask} from './taskParts';
 
 /** Just under full scale, so that rounding and dither cannot clip. */
 const CEILING = 0.9999;
@@ -68,8 +69,8 @@ const renderToFloatFiles = async (song, paths, {onProgress, ...options}) => {
  * Renders `taps`, each `{stripId, path}`, to stereo WAV files of one length. The level is known only
  * at the end, so they go to disk as float first. If one would clip, all are lowered alike.
  *
- * Gives `{frames, seconds, peaks, integratedLufs, truePeakDb, remarks}`; loudness and true peak are
- * the master's, as lowered.
+ * Gives `{frames, seconds, peaks, gain, integratedLufs, peakDb, missingPlugins, remarks}`. `peaks` are
+ * the taps' before `gain`; the master's loudness and the highest peak are after it.
  */
 export const renderToWavs = (song, taps, {range, bits, ...task}) =>
   withTempFolder(async scratch => {
@@ -86,7 +87,7 @@ export const renderToWavs = (song, taps, {range, bits, ...task}) =>
     });
 
     const floatPaths = taps.map((tap, index) => `${scratch}/${index}.wav`);
-    const {frames, peaks, integratedLufs, truePeak, missingPlugins} =
+    const {frames, peaks, integratedLufs, ...missing} =
       await renderToFloatFiles(song, floatPaths, {
         ...range,
         ...partOfTask(task, 0, RENDERING_SHARE),
@@ -112,14 +113,15 @@ export const renderToWavs = (song, taps, {range, bits, ...task}) =>
     return {
       frames,
       peaks,
+      gain,
       seconds: frames / sampleRateHz,
       integratedLufs: integratedLufs + gainDb,
-      truePeakDb: gainToDb(truePeak) + gainDb,
+      peakDb: gainToDb(peak * gain),
+      missingPlugins: missing.missingPlugins,
       remarks: compact([
         gain < 1 &&
           `Lowered by ${Math.max(-gainDb, 0.1).toFixed(1)} dB so that nothing clips.`,
-        missingPlugins.length > 0 &&
-          `Missing plug-ins, not heard: ${missingPlugins.join(', ')}.`,
+        ...remarksOnMissing(song, {...missing, folder}),
       ]),
     };
   });

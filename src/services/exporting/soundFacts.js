@@ -1,16 +1,18 @@
+import {round} from 'lodash-es';
 import {formatDuration} from '../../utils/formatDuration';
 
 /** Below this the loudness meter has nothing to measure. */
 const SILENT_DB = -100;
 
-const level = db => (db > SILENT_DB ? db.toFixed(1) : '-∞').replace('-', '−');
+const level = db =>
+  (db > SILENT_DB ? round(db, 1).toFixed(1) : '-∞').replace('-', '−');
 
 /** What an export's result says of its sound, as `{name, value, unit}`; none if it has no sound. */
-export const soundFacts = ({seconds, integratedLufs, truePeakDb}) =>
+export const soundFacts = ({seconds, integratedLufs, peakDb}) =>
   seconds === undefined
     ? []
     : [
         {name: 'Length', value: formatDuration(seconds), unit: ''},
         {name: 'Loudness', value: level(integratedLufs), unit: 'LUFS'},
-        {name: 'Peak', value: level(truePeakDb), unit: 'dBTP'},
+        {name: 'Peak', value: level(peakDb), unit: 'dBFS'},
       ];

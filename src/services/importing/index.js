@@ -2,18 +2,16 @@ import {Refusal} from '../../music/Refusal';
 import {filesImported} from '../../stores/edits/project';
 import {selectFolder, selectSong} from '../../stores/selector';
 import {counted} from '../../utils/counted';
+import {partOfTask} from '../exporting/taskParts';
 import {Files} from '../Files';
 import {withTempFolder} from '../Files/tempFolder';
 import {notify, notifyFailure} from '../notices';
 import {openProject} from '../projects';
 import {addProject} from '../projects/shelf';
 import {runTask, stopIfCancelled} from '../tasks';
-import {
-  UnsupportedFile,
-  finishImports,
-  prepareImport,
-  projectNameFor,
-} from './prepare';
+import {isZip} from '../zip/readZip';
+import {UnsupportedFile, headOf, nameFromFile} from './pickedFile';
+import {finishImports, prepareImport} from './prepare';
 
 const describeFailure = ({name, error}) =>
   error instanceof UnsupportedFile
@@ -51,7 +49,7 @@ const intoOpenSong = (imports, {staging, folder}, {dispatch, getState}) =>
 const intoNewProject = async (imports, staging) => {
   let reports;
   const projectId = await addProject({
-    name: projectNameFor(imports[0].name),
+    name: nameFromFile(imports[0].name),
     build: async ({song, folder}) => {
       let built;
       reports = await finishImports(imports, {
@@ -67,9 +65,9 @@ const intoNewProject = async (imports, staging) => {
   return {reports, projectId};
 };
 
-const importAll = (files, store, {signal, onProgress}) =>
+/** Into the open song if `folder` is its own, and into a new project if it is null. */
+const importBatch = ({files, folder}, store, {signal, onProgress}) =>
   withTempFolder(async staging => {
-    const folder = selectFolder(store.getState());
     const imports = [];
     const failures = [];
     for (const [index, file] of files.entries()) {
@@ -98,6 +96,34 @@ const importAll = (files, store, {signal, onProgress}) =>
       : {...(await intoNewProject(imports, staging)), failures};
   });
 
+const isArchive = ({path}) => headOf(path).then(isZip, () => false);
+
+/** Each archive is a project of its own, and all other files go together. */
+const importAll = async (files, store, task) => {
+  const folder = selectFolder(store.getState());
+  const areArchives = await Promise.all(files.map(isArchive));
+  const batches = [
+    ...files
+      .filter((file, at) => areArchives[at])
+      .map(archive => ({files: [archive], folder: null})),
+    {files: files.filter((file, at) => !areArchives[at]), folder},
+  ].filter(batch => batch.files.length > 0);
+  const outcomes = [];
+  for (const [at, batch] of batches.entries()) {
+    const part = partOfTask(
+      task,
+      at / batches.length,
+      (at + 1) / batches.length,
+    );
+    outcomes.push(await importBatch(batch, store, part));
+  }
+  return {
+    reports: outcomes.flatMap(({reports}) => reports),
+    failures: outcomes.flatMap(({failures}) => failures),
+    projectId: outcomes.findLast(({projectId}) => projectId)?.projectId,
+  };
+};
+
 /**
  * Brings `[{path, name}]` into the open song as one undo step, or else into a new project, which
  * it opens. A file that cannot be read does not hold the others back. The paths are removed.
@@ -111,7 +137,7 @@ export const importFiles = files => async (dispatch, getState) => {
   if (outcome) {
     announce(outcome);
   }
-  if (outcome?.projectId) {
+  if (outcome?.projectId && !selectSong(getState())) {
     await dispatch(openProject(outcome.projectId));
   }
 };

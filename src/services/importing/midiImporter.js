@@ -1,7 +1,7 @@
-import {isMatch, sortBy, sumBy, uniq} from 'lodash-es';
+import {compact, isMatch, sortBy, sumBy, uniq} from 'lodash-es';
 import {readMidi} from '../../formats/midi/read';
 import {isMidi} from '../../formats/midi/scan';
-import {withScore} from '../../music/importing/withScore';
+import {withHeadroomFor, withScore} from '../../music/importing/withScore';
 import {MAX_MIDI_FILE_BYTES} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
 import {withProjectFields} from '../../music/song/change';
@@ -16,7 +16,9 @@ const prepare = async ({path, size}, {folder}) => {
       `A MIDI file may be at most ${MAX_MIDI_FILE_BYTES / 2 ** 20} MB.`,
     );
   }
-  const {timing, leftOut, ...score} = readMidi(await Files.read(path, 0, size));
+  const {timing, markers, leftOut, ...score} = readMidi(
+    await Files.read(path, 0, size),
+  );
   const parts = [];
   for (const part of score.parts) {
     const pitches = sortBy(uniq(part.notes.map(({pitch}) => pitch)));
@@ -27,13 +29,20 @@ const prepare = async ({path, size}, {folder}) => {
   const noteCount = sumBy(parts, 'notes.length');
 
   return (song, {setsTiming}) => {
-    const timed = setsTiming ? withProjectFields(song, timing) : song;
+    const timed = setsTiming
+      ? withHeadroomFor(
+          withProjectFields(song, {...timing, markers}),
+          parts.length,
+        )
+      : song;
     return {
       song: withScore(timed, {parts, idSeed: newId()}),
       added: `${counted(parts.length, 'track')}, ${counted(noteCount, 'note')}`,
-      leftOut: isMatch(timed.project, timing)
-        ? leftOut
-        : ['its tempo and meter', ...leftOut],
+      leftOut: compact([
+        !isMatch(timed.project, timing) && 'its tempo and meter',
+        !setsTiming && markers.length > 0 && 'its markers',
+        ...leftOut,
+      ]),
     };
   };
 };

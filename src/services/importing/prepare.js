@@ -1,26 +1,11 @@
 /** The steps of an import, for the app and the command line alike. */
 import {partition} from 'lodash-es';
-import {MAX_NAME_LENGTH} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
 import {settle} from '../../music/song/settle';
 import {Files} from '../Files';
+import {archiveImporter} from './archiveImporter';
 import {IMPORTERS} from './importers';
-
-const HEAD_BYTES = 8192;
-
-export class UnsupportedFile extends Refusal {
-  constructor() {
-    super('Unsupported file');
-  }
-}
-
-export const headOf = path => Files.read(path, 0, HEAD_BYTES);
-
-export const projectNameFor = fileName =>
-  fileName
-    .replace(/\.[^.]*$/, '')
-    .trim()
-    .slice(0, MAX_NAME_LENGTH) || 'Untitled';
+import {UnsupportedFile, headOf} from './pickedFile';
 
 /** Reads a file by its content, whatever its name. Its audio waits in `task.folder`. */
 export const prepareImport = async ({path, name}, task) => {
@@ -29,16 +14,24 @@ export const prepareImport = async ({path, name}, task) => {
     throw found ? new UnsupportedFile() : new Refusal('There is no such file.');
   }
   const head = await headOf(path);
-  const importer = IMPORTERS.find(({recognises}) => recognises(head));
-  if (!importer) {
+  const importer = [archiveImporter, ...IMPORTERS].find(it =>
+    it.recognises(head),
+  );
+  const addTo = await importer?.prepare({path, name, size: found.size}, task);
+  if (!addTo) {
     throw new UnsupportedFile();
   }
-  const addTo = await importer.prepare({path, name, size: found.size}, task);
-  return {name, addTo, hasTiming: Boolean(importer.hasTiming)};
+  const {hasTiming, isProject} = importer;
+  return {name, addTo, hasTiming, isProject};
 };
 
 /** In a new project the first file with a tempo sets it, before any audio is laid out in bars. */
 const withImports = (startSong, imports, isNewProject) => {
+  if (imports.some(it => it.isProject) && (imports[1] || !isNewProject)) {
+    throw new Refusal(
+      'An archive is a whole project: import it by itself, into a new one.',
+    );
+  }
   const leader = isNewProject && imports.find(({hasTiming}) => hasTiming);
   let song = startSong;
   const reports = partition(imports, prepared => prepared === leader)

@@ -19,7 +19,7 @@ export const startingSong = (name, id = newId()) => {
   return newSong({id, name, createdAt: now, modifiedAt: now});
 };
 
-const tooLarge = () =>
+export const documentTooLarge = () =>
   new Refusal(
     `A project file may be at most ${MAX_DOCUMENT_BYTES / 2 ** 20} MB.`,
   );
@@ -30,7 +30,7 @@ export const readSong = async folder => {
     throw new Refusal(`There is no ${DOCUMENT_NAME} in this folder.`);
   }
   if (found.size > MAX_DOCUMENT_BYTES) {
-    throw tooLarge();
+    throw documentTooLarge();
   }
   return readDocument(await Files.readText(documentIn(folder)));
 };
@@ -50,7 +50,7 @@ function* withinLimit(pieces) {
   for (const piece of pieces) {
     length += piece.length;
     if (length > MAX_DOCUMENT_BYTES) {
-      throw tooLarge();
+      throw documentTooLarge();
     }
     yield piece;
   }

@@ -3,6 +3,7 @@ import {projectRenamed} from '../../stores/edits/project';
 import {selectSong} from '../../stores/selector';
 import {selectOpenProjectId} from '../../stores/selectors/saving';
 import {notifyFailure} from '../notices';
+import {savePluginStates} from '../plugins/hosted';
 import {runTask} from '../tasks';
 import {readSong} from './folder';
 import {beginSession, closeProject} from './session';
@@ -69,7 +70,9 @@ const copyTask = (projectId, findSong) =>
 export const duplicateProject = projectId => async (dispatch, getState) => {
   const isOpen = projectId === selectOpenProjectId(getState());
   const copyId = await copyTask(projectId, () =>
-    isOpen ? selectSong(getState()) : latestSong(projectId),
+    isOpen
+      ? savePluginStates().then(() => selectSong(getState()))
+      : latestSong(projectId),
   );
   return copyId !== null;
 };

@@ -5,6 +5,7 @@ import {watchStore} from '../../utils/watchStore';
 import {Files} from '../Files';
 import {sweepTempFolders} from '../Files/tempFolder';
 import {importFiles} from '../importing';
+import {savePluginStates} from '../plugins/hosted';
 import {openProject} from '.';
 import {documentIn, folderOf} from './folder';
 import {currentSaver, dropSession} from './session';
@@ -37,7 +38,9 @@ export const startProjectJobs = store => {
     watchStore(store, selectAutosave, updateSaver),
     Files.on('leaving', () => {
       if (selectAutosave(store.getState())) {
-        currentSaver()?.hurry();
+        const hurry = () => currentSaver()?.hurry();
+        hurry();
+        savePluginStates().then(hurry);
       }
     }),
     Files.on('received', files =>

@@ -80,7 +80,7 @@ test('a project sounds the same after its whole storage has moved', async () => 
   fs.renameSync(before, after);
   setRoots({storage: after});
   await app.launch();
-  for (const frame of [45000, 46250, 47500]) {
+  for (const frame of [45000, 46250, 47500, 96000]) {
     expect(peakOf(left.subarray(frame, frame + 500))).toBeGreaterThan(0.1);
   }
   expect((await render()).left).toEqual(left);

@@ -6,6 +6,7 @@ import {settingsChanged} from '../../stores/slices/settings';
 import {songClosed, songOpened} from '../../stores/slices/song';
 import {Files} from '../Files';
 import {notify} from '../notices';
+import {savePluginStates} from '../plugins/hosted';
 import {createSaver} from './autosave';
 import {folderOf, lockProject, readSong, writeSong} from './folder';
 import {forgetUnsaved, withUnsavedEdits} from './journal';
@@ -77,8 +78,10 @@ export const beginSession = projectId => async (dispatch, getState) => {
 };
 
 /** Gives whether the song is now on disk. */
-export const saveProject = () => async () =>
-  (await currentSaver()?.save(true)) ?? true;
+export const saveProject = () => async () => {
+  await savePluginStates();
+  return (await currentSaver()?.save(true)) ?? true;
+};
 
 const putAway = async ({projectId, saver}) => {
   const stored = await saver.stop();
@@ -95,6 +98,9 @@ const putAway = async ({projectId, saver}) => {
 export const closeProject =
   ({discard = false} = {}) =>
   async (dispatch, getState) => {
+    if (session && !discard) {
+      await savePluginStates();
+    }
     while (session && !discard && !session.saver.isSaved()) {
       const {autosave} = selectSettings(getState());
       if (!autosave || !(await session.saver.save())) {
@@ -115,4 +121,5 @@ export const closeProject =
 export const dropSession = () => {
   session?.saver.stop();
   session = null;
+  closing = Promise.resolve();
 };

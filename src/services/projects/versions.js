@@ -2,7 +2,7 @@
  * Earlier documents of a project, each with its summary in a folder under versions/: one for each
  * of the last openings, one from the last closing, and any that were found damaged.
  */
-import {orderBy} from 'lodash-es';
+import {orderBy, partition} from 'lodash-es';
 import {Files} from '../Files';
 import {documentIn, folderOf, readSong} from './folder';
 import {storedSummary, summaryIn, writeSummary} from './summaries';
@@ -36,17 +36,28 @@ const openings = async projectId =>
 export const listVersions = async projectId =>
   (await openings(projectId)).filter(({modifiedAt}) => modifiedAt);
 
+/** The summary comes last, so a version that has one is whole. */
 const keepAs = async (projectId, version, storedSong) => {
   const kept = versionFolder(projectId, version);
+  await Files.remove(kept);
   await Files.copy(documentIn(folderOf(projectId)), documentIn(kept));
   await writeSummary(kept, storedSong);
 };
+
+const removeVersions = (projectId, versions) =>
+  Promise.all(
+    versions.map(it => Files.remove(versionFolder(projectId, it.version))),
+  );
 
 const numberOf = ({version}) => Number(version.slice(OPENED.length));
 
 /** Opening a project again with no change between uses up no place. */
 export const keepOpening = async (projectId, storedSong) => {
-  const kept = orderBy(await openings(projectId), numberOf, 'desc');
+  const [kept, unfinished] = partition(
+    orderBy(await openings(projectId), numberOf, 'desc'),
+    'mark',
+  );
+  await removeVersions(projectId, unfinished);
   const {size} = await Files.stat(documentIn(folderOf(projectId)));
   const [last] = kept;
   if (
@@ -56,9 +67,7 @@ export const keepOpening = async (projectId, storedSong) => {
     return;
   }
   await keepAs(projectId, OPENED + (last ? numberOf(last) + 1 : 1), storedSong);
-  for (const {version} of kept.slice(KEPT_OPENINGS - 1)) {
-    await Files.remove(versionFolder(projectId, version));
-  }
+  await removeVersions(projectId, kept.slice(KEPT_OPENINGS - 1));
 };
 
 export const keepClosing = (projectId, storedSong) =>

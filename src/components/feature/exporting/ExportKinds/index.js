@@ -1,4 +1,8 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Laptop from 'lucide-react-native/icons/laptop';
+import Layers from 'lucide-react-native/icons/layers';
+import Package from 'lucide-react-native/icons/package';
+import Piano from 'lucide-react-native/icons/piano';
 import {View} from 'react-native';
 import {colors} from '../../../../theme';
 import Row from '../../../common/Row';
@@ -12,6 +16,34 @@ const kindsFor = ({bits, sampleRateHz}) => [
     subtitle: `WAV · ${depthLabel(bits)} · ${rateLabel(sampleRateHz)}`,
     icon: AudioLines,
     color: colors.amber,
+  },
+  {
+    kind: 'stems',
+    title: 'Stems',
+    subtitle: 'One WAV for each track',
+    icon: Layers,
+    color: colors.coral,
+  },
+  {
+    kind: 'midi',
+    title: 'MIDI',
+    subtitle: 'Notes, tempo and meter',
+    icon: Piano,
+    color: colors.violet,
+  },
+  {
+    kind: 'live',
+    title: 'Live set',
+    subtitle: 'With its samples, for the desktop',
+    icon: Laptop,
+    color: colors.lime,
+  },
+  {
+    kind: 'archive',
+    title: 'Project archive',
+    subtitle: 'Everything, for Kilnbeat on another device',
+    icon: Package,
+    color: colors.sky,
   },
 ];
 

@@ -1,0 +1,142 @@
+import {range} from 'lodash-es';
+import {presetForProgram} from '../../music/devices/presets/programs';
+import {settingsOfStrip} from '../../music/importing/channelSettings';
+import {audibility} from '../../music/routing';
+import {Component} from '../../music/song/components';
+import {inOrder, sourceSlotOf} from '../../music/song/queries';
+import {barsToTicks} from '../../music/time';
+import {
+  DEFAULT_BEND_SEMIS,
+  DRUM_CHANNEL,
+  MICROSECONDS_PER_MINUTE,
+  Meta,
+  Rpn,
+} from './constants';
+import {
+  bigEndian,
+  controlEvent,
+  headerChunk,
+  metaEvent,
+  noteEvents,
+  parameterEvents,
+  textEvent,
+  trackChunk,
+} from './events';
+import {MPE_MANAGER_CHANNEL, mpeEvents} from './writeExpression';
+
+const MELODIC_CHANNELS = range(16).filter(channel => channel !== DRUM_CHANNEL);
+const CLOCKS_PER_WHOLE_NOTE = 96;
+const THIRTY_SECONDS_PER_QUARTER = 8;
+
+const conductorEvents = project => {
+  const {name, tempo, tempoChanges, timeSigNum, timeSigDen, markers} = project;
+  return [
+    textEvent(0, Meta.trackName, name),
+    metaEvent(0, Meta.meter, [
+      timeSigNum,
+      Math.log2(timeSigDen),
+      CLOCKS_PER_WHOLE_NOTE / timeSigDen,
+      THIRTY_SECONDS_PER_QUARTER,
+    ]),
+    ...[{tick: 0, tempo}, ...tempoChanges].map(change => {
+      const microseconds = Math.round(MICROSECONDS_PER_MINUTE / change.tempo);
+      const data = bigEndian(Math.min(microseconds, 0xffffff), 3);
+      return metaEvent(change.tick, Meta.tempo, data);
+    }),
+    ...markers.map(marker =>
+      textEvent(barsToTicks(marker.bar, project), Meta.marker, marker.name),
+    ),
+  ];
+};
+
+/** Gives each part a `{port, channel}`. MPE takes a port to itself, after those of the others. */
+const withPlaces = parts => {
+  const melodic = parts.filter(({isDrums, isMpe}) => !isDrums && !isMpe);
+  const sharedPorts = Math.max(
+    Math.ceil(melodic.length / MELODIC_CHANNELS.length),
+    parts.some(({isDrums}) => isDrums) ? 1 : 0,
+  );
+  let zones = 0;
+  return parts.map(part => {
+    if (part.isMpe) {
+      return {
+        ...part,
+        port: sharedPorts + zones++,
+        channel: MPE_MANAGER_CHANNEL,
+      };
+    }
+    const index = melodic.indexOf(part);
+    return part.isDrums
+      ? {...part, port: 0, channel: DRUM_CHANNEL}
+      : {
+          ...part,
+          port: Math.floor(index / MELODIC_CHANNELS.length),
+          channel: MELODIC_CHANNELS[index % MELODIC_CHANNELS.length],
+        };
+  });
+};
+
+/** The strip sets volume and pan where no lane does. A muted track keeps its notes, at volume 0. */
+const controlsOf = ({track, source, controllers, isMuted}) => {
+  const moves = controllers.filter(({key}) => !isMuted || key !== 'cc7');
+  const settings = {
+    ...settingsOfStrip(track),
+    ...(isMuted && {cc7: 0}),
+    program: range(128).find(
+      program => presetForProgram(program).name === source.presetName,
+    ),
+  };
+  return [
+    ...Object.entries(settings)
+      .map(([key, value]) => ({key, value}))
+      .filter(({value}) => value !== undefined)
+      .filter(({key}) => !moves.some(move => move.key === key)),
+    ...moves,
+  ];
+};
+
+const partEvents = part => {
+  const {track, source, notes, controllers, isMpe, port, channel} = part;
+  const {bendSemis = DEFAULT_BEND_SEMIS} = source.params;
+  return [
+    textEvent(0, Meta.trackName, track.name),
+    metaEvent(0, Meta.port, [port]),
+    ...(controllers.some(({key}) => key === 'bend')
+      ? parameterEvents(channel, Rpn.bendRange, bendSemis)
+      : []),
+    ...controlsOf(part).map(move => controlEvent(channel, move)),
+    ...(isMpe
+      ? mpeEvents(notes)
+      : notes.flatMap(note => noteEvents(channel, note))),
+  ];
+};
+
+/**
+ * A format 1 file, a chunk at a time. `heard` holds each track's notes and controllers as the
+ * sequencer plays them.
+ */
+export function* midiChunks(song, heard, endTick) {
+  const switchesOf = audibility(song);
+  const parts = inOrder(song.tracks)
+    .filter(({id, type}) => type !== 'audio' && id in heard)
+    .map(track => {
+      const {notes, controllers} = heard[track.id];
+      const isDrums = track.instrumentRef === Component.drum;
+      return {
+        track,
+        source: sourceSlotOf(song, track.id),
+        notes,
+        controllers,
+        isDrums,
+        isMpe: !isDrums && notes.some(note => note.expression.length > 0),
+        isMuted: [track, song.buses[track.groupId] ?? track].some(
+          strip => !switchesOf(strip).outputOn,
+        ),
+      };
+    });
+  yield headerChunk(1 + parts.length);
+  yield trackChunk(conductorEvents(song.project), endTick);
+  for (const part of withPlaces(parts)) {
+    yield trackChunk(partEvents(part), endTick);
+  }
+}

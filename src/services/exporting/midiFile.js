@@ -1,0 +1,35 @@
+import {compact, sumBy} from 'lodash-es';
+import {midiChunks} from '../../formats/midi/write';
+import {Refusal} from '../../music/Refusal';
+import {inOrder} from '../../music/song/queries';
+import {counted} from '../../utils/counted';
+import {Files} from '../Files';
+import {listHeardEvents} from '../render/listHeardEvents';
+import {namedRemark} from './remarks';
+import {untilCancelled} from './taskParts';
+
+export const writeMidiFile = async (song, out, {range, signal}) => {
+  const heard = await listHeardEvents(song, range);
+  const parts = Object.values(heard);
+  const noteCount = sumBy(parts, 'notes.length');
+  if (noteCount === 0) {
+    throw new Refusal(
+      'The song plays no notes, so there is no MIDI to export.',
+    );
+  }
+  await Files.write(
+    out,
+    untilCancelled(midiChunks(song, heard, range.endTick), signal),
+  );
+  return {
+    remarks: compact([
+      `${counted(parts.length, 'track')}, ${counted(noteCount, 'note')}.`,
+      namedRemark(
+        'Audio tracks are left out',
+        inOrder(song.tracks)
+          .filter(({type}) => type === 'audio')
+          .map(({name}) => name),
+      ),
+    ]),
+  };
+};
