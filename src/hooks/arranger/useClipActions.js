@@ -83,7 +83,7 @@ const useClipActions = ({
         dispatch(patternChosen({trackId, patternId, clipId}));
       } else {
         dispatch(trackChosen(trackId));
-        sheet.open('audioClip', clipId);
+        sheet.open('audioClip', {clipId});
       }
       if (patternId && !isTablet) {
         selection.clear();

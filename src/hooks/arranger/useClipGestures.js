@@ -87,7 +87,7 @@ const useClipGestures = (
       const clip = clipAt(song, trackId, point);
       if (clip && selection.isPicking) {
         selection.selectClips(xor(selection.clipIds, [clip.id]));
-      } else if (clip) {
+      } else if (clip && !selection.bars) {
         openClip(clip);
       } else {
         selection.clear();

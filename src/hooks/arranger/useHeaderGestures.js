@@ -18,7 +18,7 @@ const useHeaderGestures = ({rows, sheet, dragEdit}) => {
     return row && handle(row, point, how);
   };
   const openMenu = ({track, lane}) =>
-    lane ? sheet.open('lane', lane) : sheet.open('track', track.id);
+    lane ? sheet.open('lane', lane) : sheet.open('track', {trackId: track.id});
 
   const handlers = {
     onTap: onRow(row => {

@@ -84,7 +84,7 @@ export const reachOf = (song, clip) => {
 };
 
 /** The clips as they are once their 'start' or 'end' edge has moved, as far as each allows. */
-export const resizedClips = (song, {clipIds, edge, deltaTicks}) =>
+const resizedClips = (song, {clipIds, edge, deltaTicks}) =>
   findClips(song, clipIds).map(clip => {
     const {startTick, endTick} = spanOf(clip, song.project);
     const reach = reachOf(song, clip);

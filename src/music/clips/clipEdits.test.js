@@ -3,6 +3,7 @@ import {
   buildSong,
   notesAt,
 } from '../../../test/support/songs';
+import {addLane} from '../automation/lanes';
 import {Component} from '../song/components';
 import {
   splitTickFor,
@@ -96,6 +97,27 @@ describe('moving clips', () => {
     expect(second.patternId).toBe(first.patternId);
     expect(moved.patterns[first.patternId].trackId).toBe('t1');
     expect(moved.notes[first.patternId]).toMatchObject(TWO_BARS.notes);
+  });
+
+  it('points their automation at the instrument of the new track', () => {
+    const automated = addLane(song, {
+      trackId: 't0',
+      patternId: 't0-p0',
+      paramId: 'slot:t0-source:cutoffHz',
+      idSeed: 'lane',
+    });
+    const moved = withClipsMoved(automated, {
+      clipIds: ['t0-c0'],
+      deltaTicks: 0,
+      deltaRows: 1,
+      idSeed,
+    });
+    expect(moved.lanes.t1).toMatchObject([
+      {
+        patternId: moved.clips.t1[0].patternId,
+        target: {paramId: 'slot:t1-source:cutoffHz'},
+      },
+    ]);
   });
 
   it('keeps them off a track of another kind', () => {

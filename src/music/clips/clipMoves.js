@@ -1,4 +1,5 @@
 /** Carrying clips to another time or track: move, duplicate and paste. */
+import {isEqual} from 'lodash-es';
 import {withPatternCopy} from '../patterns/patternEdits';
 import {Refusal} from '../Refusal';
 import {withEntry} from '../song/change';
@@ -79,20 +80,24 @@ const withCarriedClips = (song, source, clips, idSeed) => {
  * The clips as they are after a move. They stop at the song's start, and stay on their tracks unless
  * each has a like track `deltaRows` away.
  */
-export const movedClips = (song, {clipIds, deltaTicks, deltaRows = 0}) => {
+const movedClips = (song, {clipIds, deltaTicks, deltaRows = 0}) => {
   const clips = findClips(song, clipIds);
   const {startTick} = spanOfAll(clips, song.project);
   const targets = likeTracks(song, song, clips, deltaRows);
   return carried(song, song, clips, Math.max(deltaTicks, -startTick), targets);
 };
 
-export const withClipsMoved = (song, payload) =>
-  withCarriedClips(
-    withoutClips(song, payload),
-    song,
-    movedClips(song, payload),
-    payload.idSeed,
-  );
+export const withClipsMoved = (song, payload) => {
+  const moved = movedClips(song, payload);
+  return isEqual(moved, findClips(song, payload.clipIds))
+    ? song
+    : withCarriedClips(
+        withoutClips(song, payload),
+        song,
+        moved,
+        payload.idSeed,
+      );
+};
 
 /** The ids that duplicating or pasting gives to `count` clips. */
 export const copyIdsFrom = (idSeed, count) =>

@@ -2,8 +2,9 @@ import {sortBy} from 'lodash-es';
 import {withEntry, withFields, withoutEntries} from '../song/change';
 import {idsFrom} from '../song/ids';
 import {typedName, unusedName} from '../song/naming';
-import {clipsOf, lanesOf, notesOf} from '../song/queries';
+import {clipsOf, lanesOf, notesOf, slotsOf} from '../song/queries';
 import {makePattern} from '../song/records';
+import {carriedLane} from '../tracks/carriedLane';
 
 /** A track's patterns, in order of slot. */
 export const patternsOf = ({patterns}, trackId) =>
@@ -64,6 +65,13 @@ export const withPatternCopy = (
   }));
   const lanes = lanesOf(source, original.trackId)
     .filter(lane => lane.patternId === patternId)
+    .flatMap(lane =>
+      carriedLane(
+        lane,
+        slotsOf(source, original.trackId),
+        slotsOf(song, trackId),
+      ),
+    )
     .map(lane => ({...lane, id: nextId(), trackId, patternId: copyId}));
   return {
     ...song,

@@ -28,11 +28,16 @@ export const withPatternDropped = (
   song,
   {patternId, trackId, slotIndex, idSeed},
 ) => {
-  const from = song.tracks[song.patterns[patternId].trackId];
-  if (from.id === trackId) {
+  const from = song.tracks[song.patterns[patternId]?.trackId];
+  const to = song.tracks[trackId];
+  // An undo during the drag may have taken either away.
+  if (!from || !to) {
+    return song;
+  }
+  if (from === to) {
     return withPatternInSlot(song, {patternId, slotIndex});
   }
-  return trackKind(from) === trackKind(song.tracks[trackId])
+  return trackKind(from) === trackKind(to)
     ? withPatternCopy(song, {patternId, trackId, slotIndex, copyId: idSeed})
     : song;
 };

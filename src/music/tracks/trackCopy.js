@@ -1,4 +1,3 @@
-import {parseParamId, slotParamId} from '../params/address';
 import {patternsOf} from '../patterns/patternEdits';
 import {idsFrom} from '../song/ids';
 import {unusedName} from '../song/naming';
@@ -10,6 +9,7 @@ import {
   notesOf,
   slotsOf,
 } from '../song/queries';
+import {carriedLane} from './carriedLane';
 import {withTrackAt} from './trackEdits';
 
 /** Copies a track to the row below it. The two share only their audio files. */
@@ -19,9 +19,9 @@ export const withTrackCopy = (song, {trackId, idSeed: copyId}) => {
   const kit = kitOf(song, trackId);
   const kitId = kit ? `${copyId}-kit` : null;
   const nextId = idsFrom(copyId);
-  const newIdsFor = records => new Map(records.map(({id}) => [id, nextId()]));
-  const patternIds = newIdsFor(patternsOf(song, trackId));
-  const slotIds = newIdsFor(slotsOf(song, trackId));
+  const patternIds = new Map(
+    patternsOf(song, trackId).map(({id}) => [id, nextId()]),
+  );
 
   const copyOf = record => ({
     ...record,
@@ -29,18 +29,14 @@ export const withTrackCopy = (song, {trackId, idSeed: copyId}) => {
     trackId: copyId,
     patternId: patternIds.get(record.patternId) ?? null,
   });
-  const laneCopyOf = lane => {
-    const {slotId, key} = parseParamId(lane.target.paramId);
-    const paramId = slotIds.has(slotId)
-      ? slotParamId(slotIds.get(slotId), key)
-      : lane.target.paramId;
-    return {...copyOf(lane), target: {...lane.target, paramId}};
-  };
   const slots = slotsOf(song, trackId).map(slot => ({
     ...slot,
-    id: slotIds.get(slot.id),
+    id: nextId(),
     trackId: copyId,
   }));
+  const lanes = lanesOf(song, trackId).flatMap(lane =>
+    carriedLane(copyOf(lane), slotsOf(song, trackId), slots),
+  );
 
   const patterns = {...song.patterns};
   const notes = {...song.notes};
@@ -61,7 +57,7 @@ export const withTrackCopy = (song, {trackId, idSeed: copyId}) => {
     tracks: {...song.tracks, [copyId]: {...track, id: copyId, name, kitId}},
     kits: kit ? {...song.kits, [kitId]: {...kit, id: kitId}} : song.kits,
     clips: {...song.clips, [copyId]: clipsOf(song, trackId).map(copyOf)},
-    lanes: {...song.lanes, [copyId]: lanesOf(song, trackId).map(laneCopyOf)},
+    lanes: {...song.lanes, [copyId]: lanes},
     slots: {...song.slots, [copyId]: slots},
   };
   return withTrackAt(copied, {

@@ -1,4 +1,4 @@
-import {difference, mapValues, minBy} from 'lodash-es';
+import {difference, mapValues, minBy, partition} from 'lodash-es';
 import {patternsOf, withNewPattern} from '../patterns/patternEdits';
 import {
   withEntry,
@@ -90,12 +90,10 @@ export const withTrackColor = (song, {trackId, color}) =>
   withStripFields(song, trackId, {color});
 
 export const withTrackAt = (song, {trackId, index}) => {
-  const ids = inOrder(song.tracks)
-    .map(({id}) => id)
-    .filter(id => id !== trackId);
-  ids.splice(Math.max(index, 0), 0, trackId);
-  return ids.reduce(
-    (next, id, order) => withFields(next, 'tracks', id, {order}),
+  const [moved, tracks] = partition(inOrder(song.tracks), {id: trackId});
+  tracks.splice(Math.max(index, 0), 0, ...moved);
+  return tracks.reduce(
+    (next, {id}, order) => withFields(next, 'tracks', id, {order}),
     song,
   );
 };

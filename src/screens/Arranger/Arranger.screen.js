@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import ActionRow from '../../components/feature/arranger/ActionRow';
 import ArrangerSheets from '../../components/feature/arranger/ArrangerSheets';
+import EditorDrawer from '../../components/feature/arranger/EditorDrawer';
 import Timeline from '../../components/feature/arranger/Timeline';
-import PatternEditorPane from '../../components/feature/editor/PatternEditorPane';
 import ProjectFrame from '../../components/feature/frame/ProjectFrame';
 import useArranger from '../../hooks/arranger/useArranger';
 import useArrangerShortcuts from '../../hooks/arranger/useArrangerShortcuts';
@@ -30,11 +30,10 @@ const Arranger = () => {
         {hasTracks && <ActionRow arranger={arranger} actions={actions} />}
       </View>
       {showsEditor && (
-        <View
-          style={styles.editor}
-          onPointerDown={() => setEditorOwnsKeys(true)}>
-          <PatternEditorPane ownsKeys={editorOwnsKeys} />
-        </View>
+        <EditorDrawer
+          ownsKeys={editorOwnsKeys}
+          onOwnsKeysChange={setEditorOwnsKeys}
+        />
       )}
       <ArrangerSheets arranger={arranger} actions={actions} />
     </ProjectFrame>

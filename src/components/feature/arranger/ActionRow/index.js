@@ -1,6 +1,7 @@
 import ChipRow from '../../../common/ChipRow';
 import BarActions from './BarActions';
 import ClipActions from './ClipActions';
+import styles from './style';
 import ViewActions from './ViewActions';
 
 const ACTIONS = {bars: BarActions, clips: ClipActions, view: ViewActions};
@@ -17,7 +18,7 @@ const ActionRow = props => {
   const subject = subjectOf(props.arranger.selection);
   const Actions = ACTIONS[subject];
   return (
-    <ChipRow key={subject}>
+    <ChipRow key={subject} style={styles.row}>
       <Actions {...props} />
     </ChipRow>
   );

@@ -3,7 +3,11 @@ import {lanesOf} from '../../../../music/song/queries';
 import {laneAdded} from '../../../../stores/edits/lanes';
 import ParamPicker from '../../automation/ParamPicker';
 
-const AddLaneSheet = ({arranger: {song, lanes}, subject: trackId, onClose}) => {
+const AddLaneSheet = ({
+  arranger: {song, lanes},
+  subject: {trackId},
+  onClose,
+}) => {
   const dispatch = useDispatch();
   const songLanes = lanesOf(song, trackId).filter(lane => !lane.patternId);
   const add = paramId => {

@@ -50,7 +50,7 @@ const slidersFor = seconds => {
   ];
 };
 
-const AudioClipSheet = ({arranger: {song}, subject: clipId, onClose}) => {
+const AudioClipSheet = ({arranger: {song}, subject: {clipId}, onClose}) => {
   const dispatch = useDispatch();
   const [clip] = findClips(song, [clipId]);
   const track = song.tracks[clip.trackId];

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Unlink from 'lucide-react-native/icons/unlink';
+import X from 'lucide-react-native/icons/x';
 import {useDispatch} from 'react-redux';
 import {clipName, sharersOf} from '../../../../music/clips/clipEdits';
 import {barsUnder} from '../../../../music/clips/clipSpans';
@@ -57,6 +58,7 @@ const ClipsMenu = ({arranger: {song, selection, sheet}, actions, onClose}) => {
       icon: SquareDashed,
       onPress: selection.togglePicking,
     },
+    {label: 'Deselect', icon: X, onPress: selection.clear},
   ];
 
   return (

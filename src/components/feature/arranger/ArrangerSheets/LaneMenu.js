@@ -16,7 +16,7 @@ const LaneMenu = ({arranger: {song, lanes, sheet}, subject: lane, onClose}) => {
     {
       label: 'Add another lane',
       icon: Plus,
-      onPress: () => sheet.open('addLane', trackId),
+      onPress: () => sheet.open('addLane', {trackId}),
     },
     {
       label: 'Hide these lanes',

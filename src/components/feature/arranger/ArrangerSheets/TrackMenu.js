@@ -7,7 +7,7 @@ import TrackColors from '../../tracks/TrackColors';
 
 const TrackMenu = ({
   arranger: {song, lanes, sheet},
-  subject: trackId,
+  subject: {trackId},
   onClose,
 }) => {
   const track = song.tracks[trackId];
@@ -30,7 +30,7 @@ const TrackMenu = ({
         label: 'Automate',
         detail: 'Draw a parameter along the song',
         icon: Spline,
-        onPress: () => sheet.open('addLane', trackId),
+        onPress: () => sheet.open('addLane', {trackId}),
       };
 
   return (

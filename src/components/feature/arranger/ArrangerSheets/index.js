@@ -1,3 +1,5 @@
+import {findClips} from '../../../../music/clips/clipEdits';
+import {stripOf} from '../../../../music/song/queries';
 import AddTrackSheet from '../../tracks/AddTrackSheet';
 import AddClipSheet from './AddClipSheet';
 import AddLaneSheet from './AddLaneSheet';
@@ -26,12 +28,18 @@ const SHEETS = {
   view: ViewSheet,
 };
 
+/** A recording can cover a clip, or an undo remove a track, while its sheet is open. */
+const isStillThere = (song, {trackId, clipId}) =>
+  (!trackId || Boolean(stripOf(song, trackId))) &&
+  (!clipId || findClips(song, [clipId]).length > 0);
+
 /** Whichever of the Arranger's sheets is open. */
 const ArrangerSheets = ({arranger, actions}) => {
   const {name, subject, close} = arranger.sheet;
   const Shown = SHEETS[name];
   return (
-    Shown && (
+    Shown &&
+    isStillThere(arranger.song, subject ?? {}) && (
       <Shown
         arranger={arranger}
         actions={actions}

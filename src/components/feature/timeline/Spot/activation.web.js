@@ -1,4 +1,4 @@
-/** A click that no pointer made has a count of 0. */
+/** A click from a keyboard or a screen reader has a count of 0. */
 export const activation = onActivate => ({
-  onClick: ({detail}) => detail === 0 && onActivate(),
+  onClick: ({detail, isTrusted}) => isTrusted && detail === 0 && onActivate(),
 });

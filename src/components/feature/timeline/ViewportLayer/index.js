@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {PixelRatio, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import styles from './style';
@@ -12,7 +13,14 @@ const PIXELS_PER_POINT = PixelRatio.get();
  * The zoom that was drawn is undone by a plain style and the live one applied by an animated one,
  * so a new drawing never has to arrive in the same frame as an animated change.
  */
-const ViewportLayer = ({viewport: {view}, span, axis = 'xy', children}) => {
+const ViewportLayer = ({
+  viewport: {view, getView},
+  span,
+  axis = 'xy',
+  children,
+}) => {
+  // Both zooms are measured against the first, since iOS takes a tiny scale for none at all.
+  const [baseZoom] = useState(getView().pxPerTick);
   const movesAcross = Boolean(span);
   const movesDown = axis !== 'x';
 
@@ -27,10 +35,13 @@ const ViewportLayer = ({viewport: {view}, span, axis = 'xy', children}) => {
     };
   });
   const liveZoom = useAnimatedStyle(() => ({
-    transform: [{scaleX: movesAcross ? view.get().pxPerTick : 1}],
+    transform: [{scaleX: movesAcross ? view.get().pxPerTick / baseZoom : 1}],
   }));
   const drawnZoom = span && {
-    transform: [{translateX: span.fromTick}, {scaleX: 1 / span.pxPerTick}],
+    transform: [
+      {translateX: span.fromTick * baseZoom},
+      {scaleX: baseZoom / span.pxPerTick},
+    ],
   };
 
   return (

@@ -6,11 +6,9 @@ import useWheel from '../../../../hooks/useWheel';
 import {AXES} from '../../../../utils/viewport/createTouchRouter';
 import styles from './style';
 import {TapContext} from './TapContext';
+import {touchKeeping} from './touchKeeping';
 
 const WHEEL_PX_TO_DOUBLE = 200;
-
-/** A browser follows a touch with a click, which would land on whatever the tap had just opened. */
-const preventClick = event => event.cancelable && event.preventDefault();
 
 /**
  * An area that scrolls and zooms a viewport, along `axis`: 'x' for a ruler, 'y' for a column of
@@ -57,7 +55,7 @@ const ViewportSurface = ({
         aria-label={label}
         collapsable={false}
         onLayout={measure}
-        onTouchEnd={preventClick}
+        {...touchKeeping}
         style={[styles.surface, style]}>
         <TapContext value={tapAt}>{children}</TapContext>
       </View>

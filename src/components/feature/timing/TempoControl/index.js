@@ -78,7 +78,7 @@ const TempoControl = ({tick = 0}) => {
         />
       </View>
       <View style={styles.hands}>
-        <TempoWheel tempo={tempo} begin={beginWithoutKeys} />
+        <TempoWheel tempo={tempo} begin={beginWithoutKeys} onStep={stepBy} />
         <Button
           label="Tap"
           accessibilityLabel="Tap tempo"

@@ -12,8 +12,11 @@ import styles, {WHEEL_HEIGHT} from './style';
 const PX_PER_BPM = 7;
 const TEMPOS = range(MIN_TEMPO, MAX_TEMPO + 1);
 
+const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+const STEPS = {increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1};
+
 /** A scale that slides under a needle: one mark for each BPM. */
-const TempoWheel = ({tempo, begin}) => {
+const TempoWheel = ({tempo, begin, onStep}) => {
   const [{width}, onLayout] = useSize();
   const drag = useRef(null);
   const pan = usePanGesture({
@@ -25,6 +28,8 @@ const TempoWheel = ({tempo, begin}) => {
       set(limitTempo(Math.round(from - translationX / PX_PER_BPM)));
     },
   });
+
+  const step = name => name in STEPS && onStep(STEPS[name]);
 
   const marks = (every, length) =>
     TEMPOS.filter(
@@ -39,11 +44,16 @@ const TempoWheel = ({tempo, begin}) => {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
+        accessible
         role="slider"
+        tabIndex={0}
         aria-label="Tempo wheel"
         aria-valuemin={MIN_TEMPO}
         aria-valuemax={MAX_TEMPO}
         aria-valuenow={tempo}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({nativeEvent}) => step(nativeEvent.actionName)}
+        onKeyDown={({key}) => step(key)}
         onLayout={onLayout}
         style={styles.wheel}>
         <Svg width={width} height={WHEEL_HEIGHT}>

@@ -1,0 +1,2 @@
+/** On a phone, a touch stays with the surface by itself. */
+export const touchKeeping = {};

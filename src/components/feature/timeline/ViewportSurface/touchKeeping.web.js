@@ -1,0 +1,11 @@
+/** Events of a sheet that a child has opened come by too. */
+const isOwn = ({currentTarget, target}) => currentTarget.contains(target);
+
+export const touchKeeping = {
+  // A drag may move or remove the element that it began on, and must go on without it.
+  onPointerDown: event =>
+    isOwn(event) && event.currentTarget.setPointerCapture(event.pointerId),
+  // The click that follows a touch would land on whatever the tap had just opened.
+  onTouchEnd: event =>
+    isOwn(event) && event.cancelable && event.preventDefault(),
+};
