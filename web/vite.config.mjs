@@ -79,6 +79,8 @@ const overrides = {
   }),
 };
 
+const QUIET = {checks: {bundlerTimings: false}};
+
 export default defineConfig({
   root: fromRoot('web'),
   appType: 'mpa',
@@ -98,7 +100,7 @@ export default defineConfig({
     exclude: ['lucide-react-native'],
     rolldownOptions: {plugins: [worklets]},
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: QUIET},
   server: {
     host: '127.0.0.1',
     // Hosting plug-ins takes a SharedArrayBuffer, which only an isolated page may have.
@@ -111,6 +113,6 @@ export default defineConfig({
     outDir: fromRoot('dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: {checks: {bundlerTimings: false}},
+    rolldownOptions: QUIET,
   },
 });

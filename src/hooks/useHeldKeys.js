@@ -3,7 +3,10 @@ import {useEffect, useMemo, useState} from 'react';
 import {useManualGesture} from 'react-native-gesture-handler';
 import {createFingers} from '../services/livePlay/fingers';
 
-/** Gives `{gesture, heldPitches}` for a view that many fingers play, by the rules of `createFingers`. */
+/**
+ * Gives `{gesture, heldPitches}` for a view that many fingers play, by the rules of `createFingers`.
+ * `land` and `lift` take `{changedTouches}` from elsewhere.
+ */
 const useHeldKeys = (trackId, pitchAt, onPress, moreRules) => {
   const fingers = useMemo(() => createFingers(trackId), [trackId]);
   const [heldPitches, setHeldPitches] = useState([]);
@@ -24,14 +27,16 @@ const useHeldKeys = (trackId, pitchAt, onPress, moreRules) => {
       setHeldPitches(before => (isEqual(before, pitches) ? before : pitches));
     };
 
+  const land = forEachFinger(fingers.land);
+  const lift = forEachFinger(fingers.lift);
   const gesture = useManualGesture({
     runOnJS: true,
-    onTouchesDown: forEachFinger(fingers.land),
+    onTouchesDown: land,
     onTouchesMove: forEachFinger(fingers.move),
-    onTouchesUp: forEachFinger(fingers.lift),
-    onTouchesCancel: forEachFinger(fingers.lift),
+    onTouchesUp: lift,
+    onTouchesCancel: lift,
   });
-  return {gesture, heldPitches};
+  return {gesture, heldPitches, land, lift};
 };
 
 export default useHeldKeys;

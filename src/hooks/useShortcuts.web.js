@@ -17,7 +17,7 @@ const chordOf = ({key, ctrlKey, metaKey, altKey, shiftKey}) =>
 const mayRepeat = event => /arrow|mod/.test(chordOf(event));
 
 /** Text fields and sheets keep their keys, and a focused slider its arrows. */
-const isTaken = ({target, key}) =>
+export const isTaken = ({target, key}) =>
   target.closest('input, textarea') ||
   document.querySelector('[aria-modal="true"]') ||
   (key.startsWith('Arrow') && target.closest('[role="slider"]'));

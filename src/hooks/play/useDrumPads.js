@@ -1,10 +1,10 @@
-import {useCallback, useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {padParamId} from '../../music/params/address';
 import {bankCount} from '../../music/surfaces/padBank';
 import {setRepeater} from '../../services/livePlay';
-import {onParamTouch} from '../../services/mixing/paramTouches';
+
 import {selectCurrentPad, selectKit} from '../../stores/selectors/play';
+import usePadSelection from './usePadSelection';
 import usePlaySetup from './usePlaySetup';
 import useWhileShown from './useWhileShown';
 
@@ -16,12 +16,7 @@ const useDrumPads = trackId => {
   );
   useWhileShown(setRepeater, trackId, setup.stepsOn ? setup.stepTicks : null);
 
-  // One hand may drum while the other turns a knob, which must stay with the pad that it began on.
-  const isTweaking = useRef(false);
-  useEffect(() => {
-    isTweaking.current = false;
-    return onParamTouch(({phase}) => (isTweaking.current = phase !== 'end'));
-  }, []);
+  const selectPad = usePadSelection(change);
 
   return {
     ...setup,
@@ -32,10 +27,7 @@ const useDrumPads = trackId => {
     xParamId: setup.xParamId ?? padParamId(padNote, 'filterHz'),
     yParamId: setup.yParamId ?? padParamId(padNote, 'reverbSend'),
     xyFollowsPad: setup.xParamId === null && setup.yParamId === null,
-    selectPad: useCallback(
-      note => isTweaking.current || change({padNote: note}),
-      [change],
-    ),
+    selectPad,
   };
 };
 

@@ -1,18 +1,13 @@
-import {useSelector} from 'react-redux';
-import {paramName} from '../../music/params/catalogue';
 import {formatValue} from '../../music/params/formatValue';
 import {travelToValue, valueToTravel} from '../../music/params/spec';
-import {selectPluginParams, selectSong} from '../../stores/selector';
+
 import useParam from '../useParam';
 
 /** One axis of the XY pad. Its `travel` and `moveTo(travel)` run from 0 to 1. */
 const useXyAxis = address => {
   const {spec, value, begin, move, end} = useParam(address);
-  const name = useSelector(state =>
-    paramName(selectSong(state), address, selectPluginParams(state)),
-  );
   return {
-    name: name ?? 'Choose a parameter',
+    name: spec?.name ?? 'Nothing chosen',
     text: spec ? formatValue(value, spec) : '',
     travel: spec ? valueToTravel(value, spec) : 0.5,
     begin,

@@ -1,6 +1,6 @@
 /**
- * A playing surface is `{cells, cellAt(point)}`. Each cell has a box, `{x, y, width, height}`, and
- * the `pitch` that it plays, which is undefined for a silent one.
+ * A playing surface is `{cells, cellAt(point), typedPitches}`. Each cell has a box, `{x, y, width,
+ * height}`, and the `pitch` that it plays, if any. A computer's keys play `typedPitches` in order.
  */
 import {clamp, times} from 'lodash-es';
 

@@ -18,6 +18,7 @@ export const isomorphicGrid = ({width, height}, key, octave) => {
   const rows = clamp(Math.round(height / 68), 2, 8);
   return {
     ladder,
+    typedPitches: ladder.slice(rootRung),
     ...cellGrid({width, height, columns, rows, gap: 6}, (column, row) => ({
       pitch: ladder[rootRung + row * rungsPerRow + column],
     })),

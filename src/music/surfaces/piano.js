@@ -66,5 +66,11 @@ export const piano = ({width, height}, octave) => {
         (!isBlackKey(key.pitch) || point.y < key.y + key.height),
     );
   };
-  return {cells: rowsFromTop.flat(), cellAt, stepX, ladder: WHITE_PITCHES};
+  return {
+    cells: rowsFromTop.flat(),
+    cellAt,
+    stepX,
+    ladder: WHITE_PITCHES,
+    typedPitches: ALL_PITCHES.slice(WHITE_PITCHES[lowest]),
+  };
 };

@@ -1,4 +1,3 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import Drum from 'lucide-react-native/icons/drum';
 import {useCallback} from 'react';
 import {View} from 'react-native';
@@ -28,12 +27,6 @@ const DrumPadsScreen = ({track: {id: trackId, name, color}}) => {
   const menuItems = [
     {label: 'Swap or save the kit', icon: Drum, onPress: () => open('kits')},
     velocityMenuItem(pads, 'a pad is hardest in its middle'),
-    !pads.xyFollowsPad && {
-      label: 'Reset the XY pad',
-      detail: 'Filter and reverb of the pad played last',
-      icon: Crosshair,
-      onPress: () => pads.change({xParamId: null, yParamId: null}),
-    },
   ];
 
   return (
@@ -49,7 +42,7 @@ const DrumPadsScreen = ({track: {id: trackId, name, color}}) => {
             trackId={trackId}
             xParamId={pads.xParamId}
             yParamId={pads.yParamId}
-            onChoose={useCallback(axis => open('axis', axis), [open])}
+            onChoose={useCallback(() => open('xy'), [open])}
           />
           {pads.padNote !== undefined && (
             <PadEffects

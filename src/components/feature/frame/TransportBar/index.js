@@ -17,11 +17,13 @@ import Label from '../../../common/Label';
 import LiveLabel from '../../../common/LiveLabel';
 import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
+import LearnSwitch from '../../midi/LearnSwitch';
 import RecordSheet from '../../recording/RecordSheet';
 import TempoSheet from '../../timing/TempoSheet';
 import styles from './style';
 
 const Key = ({
+  id,
   icon: Icon,
   size = 21,
   color = colors.onAccent,
@@ -30,11 +32,13 @@ const Key = ({
   face = isOn && styles.on,
   ...props
 }) => (
-  <Touchable style={styles.key} {...pressedState(isOn)} {...props}>
-    <View style={[styles.face, face]}>
-      <Icon size={size} color={color} fill={solid ? color : 'none'} />
-    </View>
-  </Touchable>
+  <LearnSwitch id={id}>
+    <Touchable style={styles.key} {...pressedState(isOn)} {...props}>
+      <View style={[styles.face, face]}>
+        <Icon size={size} color={color} fill={solid ? color : 'none'} />
+      </View>
+    </Touchable>
+  </LearnSwitch>
 );
 
 const RECORDING = {
@@ -54,7 +58,7 @@ const TransportBar = ({style}) => {
     'shift+space': stop,
     r: toggleRecord,
     l: bar.toggleLoop,
-    k: bar.toggleMetronome,
+    o: bar.toggleMetronome,
   });
 
   return (
@@ -62,6 +66,7 @@ const TransportBar = ({style}) => {
       <AccentFill radius={radii.bar} />
       <Key
         solid
+        id="play"
         icon={playing ? Pause : Play}
         size={18}
         label={playing ? 'Pause' : 'Play'}
@@ -69,8 +74,16 @@ const TransportBar = ({style}) => {
         face={styles.play}
         onPress={togglePlay}
       />
-      <Key solid icon={Square} size={17} label="Stop" onPress={stop} />
       <Key
+        solid
+        id="stop"
+        icon={Square}
+        size={17}
+        label="Stop"
+        onPress={stop}
+      />
+      <Key
+        id="record"
         icon={CircleDot}
         label="Record"
         isOn={recording}
@@ -94,6 +107,7 @@ const TransportBar = ({style}) => {
         </Label>
       </Touchable>
       <Key
+        id="loop"
         icon={Repeat}
         size={19}
         label="Loop"
@@ -101,6 +115,7 @@ const TransportBar = ({style}) => {
         onPress={bar.toggleLoop}
       />
       <Key
+        id="metronome"
         icon={Metronome}
         size={19}
         label="Metronome"

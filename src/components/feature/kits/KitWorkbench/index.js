@@ -88,13 +88,13 @@ const KitWorkbench = ({trackId, color, onKeys}) => {
         </View>
       )}
       {current && (isWide || onKeys) && (
-        <ScrollView
-          style={styles.panel}
-          contentContainerStyle={styles.panelContent}>
-          {panel}
-        </ScrollView>
+        <View style={styles.panel}>
+          <ScrollView contentContainerStyle={styles.panelContent}>
+            {panel}
+          </ScrollView>
+        </View>
       )}
-      {current && isPanelUp && (
+      {current && isPanelUp && !isWide && (
         <Sheet
           title={current.name}
           subtitle={`Pad ${current.pad.index + 1}`}

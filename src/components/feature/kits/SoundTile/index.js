@@ -7,7 +7,11 @@ import styles from './style';
 const SoundTile = ({children, ...sound}) => (
   <View style={[styles.tile, {backgroundColor: shade(sound.color, 0.16)}]}>
     <View style={styles.mark}>{children}</View>
-    {sound.path && <Waveform fills width={57} height={28} {...sound} />}
+    {sound.path && (
+      <View>
+        <Waveform fills width={57} height={28} {...sound} />
+      </View>
+    )}
   </View>
 );
 

@@ -3,9 +3,14 @@ import ParamPicker from '../../automation/ParamPicker';
 import KitSheet from '../../kits/KitSheet';
 import PadSoundSheet from '../../kits/PadSoundSheet';
 import RateChoice from '../RateChoice';
+import XyMenu from './XyMenu';
 
 /** `sheet` is from `useSheet`, and `pads` from `useDrumPads`. */
-const DrumPadSheets = ({sheet: {name, subject, close}, trackId, pads}) => {
+const DrumPadSheets = ({
+  sheet: {name, subject, open, close},
+  trackId,
+  pads,
+}) => {
   const repeatAt = stepTicks => {
     pads.change({stepTicks, stepsOn: true});
     close();
@@ -20,6 +25,15 @@ const DrumPadSheets = ({sheet: {name, subject, close}, trackId, pads}) => {
           onClose={close}>
           <RateChoice value={pads.stepTicks} onChange={repeatAt} />
         </Sheet>
+      );
+    case 'xy':
+      return (
+        <XyMenu
+          trackId={trackId}
+          pads={pads}
+          onChoose={axis => open('axis', axis)}
+          onClose={close}
+        />
       );
     case 'axis':
       return (

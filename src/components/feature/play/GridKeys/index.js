@@ -13,6 +13,7 @@ import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
 import LitCell from '../LitCell';
 import PlaySurface from '../PlaySurface';
+import {TWO_ROWS} from '../typingRows';
 import styles from './style';
 
 const Key = memo(({cell, color, songKey, ...props}) => {
@@ -57,6 +58,7 @@ const GridKeys = ({track, octave, ...props}) => {
         [songKey, octave],
       )}
       Cell={Key}
+      typingCodes={TWO_ROWS}
       {...props}
     />
   );

@@ -1,6 +1,5 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import Hand from 'lucide-react-native/icons/hand';
+
 import Piano from 'lucide-react-native/icons/piano';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -26,7 +25,9 @@ const LAYOUTS = [
 
 const selectKeyName = state => {
   const key = selectKey(state);
-  return `${ROOT_NAMES[key.scaleRoot]} ${scaleOf(key) ? key.scaleName : 'chromatic'}`;
+  return scaleOf(key)
+    ? `${ROOT_NAMES[key.scaleRoot]} ${scaleOf(key).shortLabel}`
+    : 'No scale';
 };
 
 /** `keys` is from `useKeyboard`. `onOpen` takes 'scale' or 'arpeggiator'. */
@@ -60,15 +61,8 @@ const KeyboardTools = ({keys, onOpen}) => {
               onPress={() => onOpen('scale')}
             />
           )}
-          {keys.supportsMpe && (
-            <Chip
-              icon={Hand}
-              label="MPE"
-              selected={keys.expressive}
-              onPress={keys.toggleMpe}
-            />
-          )}
-          <CaptureChip />
+
+          <CaptureChip iconOnly={!isTablet && keys.layout === 'grid'} />
         </ChipRow>
       </View>
       <View style={[styles.holding, isWide && styles.wideHolding]}>
@@ -89,11 +83,17 @@ const KeyboardTools = ({keys, onOpen}) => {
           />
         </Card>
         <Chip
-          icon={Footprints}
           label="Sustain"
           selected={keys.sustains}
           onPress={keys.toggleSustain}
         />
+        {keys.supportsMpe && (
+          <Chip
+            label="MPE"
+            selected={keys.expressive}
+            onPress={keys.toggleMpe}
+          />
+        )}
       </View>
     </View>
   );

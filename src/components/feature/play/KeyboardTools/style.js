@@ -9,9 +9,9 @@ export default StyleSheet.create({
     paddingVertical: 3,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
   },
-  wideHolding: {width: 340},
+  wideHolding: {width: 380},
   arpeggiator: {
     flex: 1,
     paddingVertical: 0,

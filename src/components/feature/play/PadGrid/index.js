@@ -5,6 +5,7 @@ import {padBank} from '../../../../music/surfaces/padBank';
 import {padVelocity} from '../../../../music/surfaces/touchValues';
 import {selectKit} from '../../../../stores/selectors/play';
 import PlaySurface from '../PlaySurface';
+import {TWO_ROWS} from '../typingRows';
 import Pad from './Pad';
 
 const selectNotesByIndex = (state, trackId) =>
@@ -29,6 +30,7 @@ const PadGrid = ({trackId, bank, fixedVelocity, onSelect, ...props}) => {
         [notesByIndex, bank],
       )}
       Cell={Pad}
+      typingCodes={TWO_ROWS}
       velocityOf={fixedVelocity ? undefined : padVelocity}
       onPress={onSelect}
       onActivate={onSelect}

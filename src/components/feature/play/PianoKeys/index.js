@@ -5,6 +5,7 @@ import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
 import LitCell from '../LitCell';
 import PlaySurface from '../PlaySurface';
+import {PIANO_ROW} from '../typingRows';
 import styles from './style';
 
 const Key = memo(({cell, color, ...props}) => {
@@ -35,6 +36,7 @@ const PianoKeys = ({track, octave, ...props}) => (
     color={track.color}
     layOut={useCallback(size => piano(size, octave), [octave])}
     Cell={Key}
+    typingCodes={PIANO_ROW}
     {...props}
   />
 );

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import useLitPitches from '../../../../hooks/play/useLitPitches';
+import useTypedKeys from '../../../../hooks/play/useTypedKeys';
 import useHeldKeys from '../../../../hooks/useHeldKeys';
 import useSize from '../../../../hooks/useSize';
 import {expressionOf} from '../../../../music/surfaces/touchValues';
@@ -16,6 +17,7 @@ const PlaySurface = ({
   trackId,
   layOut,
   Cell,
+  typingCodes,
   velocityOf,
   expressive,
   glides = true,
@@ -24,16 +26,25 @@ const PlaySurface = ({
 }) => {
   const [size, onLayout] = useSize();
   const surface = useMemo(() => layOut(size), [layOut, size]);
-  const {gesture, heldPitches} = useHeldKeys(
+  const {gesture, heldPitches, land, lift} = useHeldKeys(
     trackId,
-    finger => surface.cellAt(finger)?.pitch,
+    finger =>
+      finger.typed
+        ? surface.typedPitches[finger.place]
+        : surface.cellAt(finger)?.pitch,
     onPress,
     {
       glides,
-      velocityAt: finger => velocityOf?.(finger, surface.cellAt(finger)),
+      velocityAt: finger =>
+        finger.typed ? undefined : velocityOf?.(finger, surface.cellAt(finger)),
       expressionOf:
         expressive && ((pitch, way) => expressionOf(pitch, way, surface)),
     },
+  );
+  useTypedKeys(
+    typingCodes,
+    (id, place) => land({changedTouches: [{id, place, typed: true}]}),
+    id => lift({changedTouches: [{id}]}),
   );
   const litPitches = useLitPitches(heldPitches);
   return (

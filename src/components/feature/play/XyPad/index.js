@@ -1,5 +1,6 @@
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -9,8 +10,9 @@ import {colors} from '../../../../theme';
 import {newId} from '../../../../utils/newId';
 import Card from '../../../common/Card';
 import GradientFill from '../../../common/GradientFill';
+import IconButton from '../../../common/IconButton';
 import Label from '../../../common/Label';
-import Touchable from '../../../common/Touchable';
+
 import styles, {PUCK_SIZE} from './style';
 
 /** The ends of both axes lie this far inside the card, where the puck is still whole. */
@@ -31,28 +33,30 @@ const halo = (
   />
 );
 
-const AxisName = ({axis, direction, icon: Icon, style, onPress}) => (
-  <Touchable
-    label={`${direction} axis: ${axis.name} ${axis.text}`}
-    style={[styles.axis, style]}
-    onPress={onPress}>
-    <View style={styles.axisLine}>
-      <Icon size={12} color={colors.secondary} />
-      <Label
-        variant="micro"
-        color={colors.text}
-        lines={1}
-        style={styles.axisName}>
-        {axis.name}
-      </Label>
-    </View>
+const GUIDES = ['25%', '50%', '75%']
+  .flatMap(share => [
+    [styles.upright, {left: share}],
+    [styles.level, {top: share}],
+  ])
+  .map((line, at) => <View key={at} style={[line, styles.guide]} />);
+
+const AxisReading = ({axis, icon: Icon, style}) => (
+  <View style={[styles.axis, style]}>
+    <Icon size={12} color={colors.secondary} />
+    <Label
+      variant="micro"
+      color={colors.text}
+      lines={1}
+      style={styles.axisName}>
+      {axis.name}
+    </Label>
     <Label variant="micro" style={styles.value}>
       {axis.text}
     </Label>
-  </Touchable>
+  </View>
 );
 
-/** One finger on two parameters of a track, in one undo step. A tap on an axis's name calls `onChoose('x' | 'y')`. */
+/** One finger on two parameters of a track, in one undo step.  */
 const XyPad = ({trackId, xParamId, yParamId, onChoose}) => {
   const [size, onLayout] = useSize();
   const across = useXyAxis({trackId, paramId: xParamId});
@@ -91,6 +95,7 @@ const XyPad = ({trackId, xParamId, yParamId, onChoose}) => {
           collapsable={false}
           style={[StyleSheet.absoluteFill, styles.field]}
           onLayout={onLayout}>
+          {GUIDES}
           <View style={[styles.upright, {transform: [{translateX}]}]} />
           <View style={[styles.level, {transform: [{translateY}]}]} />
           <View
@@ -100,19 +105,15 @@ const XyPad = ({trackId, xParamId, yParamId, onChoose}) => {
           </View>
         </View>
       </GestureDetector>
-      <AxisName
-        axis={up}
-        direction="Y"
-        icon={MoveVertical}
-        style={styles.yName}
-        onPress={() => onChoose('y')}
-      />
-      <AxisName
-        axis={across}
-        direction="X"
-        icon={MoveHorizontal}
-        style={styles.xName}
-        onPress={() => onChoose('x')}
+      <AxisReading axis={up} icon={MoveVertical} style={styles.yName} />
+      <AxisReading axis={across} icon={MoveHorizontal} style={styles.xName} />
+      <IconButton
+        icon={Settings2}
+        size={16}
+        color={colors.secondary}
+        label="Choose the XY pad's parameters"
+        style={styles.choose}
+        onPress={onChoose}
       />
     </Card>
   );

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {TOUCH_SIZE, colors, radii, spacing} from '../../../../theme';
+import {colors, radii, spacing} from '../../../../theme';
 
 export const PUCK_SIZE = 24;
 
@@ -29,17 +29,19 @@ export default StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.heading,
   },
+  guide: {backgroundColor: colors.border},
   axis: {
     position: 'absolute',
-    left: 0,
-    maxWidth: '72%',
-    height: TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
-    justifyContent: 'center',
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'none',
   },
-  yName: {top: 0},
-  xName: {bottom: 14},
-  axisLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  yName: {top: 6},
+  xName: {top: 22},
+  choose: {position: 'absolute', left: -4, bottom: 12},
   axisName: {flexShrink: 1},
-  value: {marginLeft: 16, fontVariant: ['tabular-nums']},
+  value: {flexShrink: 0, fontVariant: ['tabular-nums']},
 });

@@ -1,0 +1,94 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, test} from './support';
+
+/** Runs before the app. React tells this hook, which its developer tools use, of every commit. */
+const countCommits = () => {
+  window.commits = 0;
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: () => window.commits++,
+  };
+};
+
+test('while a demo plays, the position and the pads move with no React render', async ({
+  page,
+  app,
+  sound,
+}) => {
+  await page.addInitScript(countCommits);
+  await app.open();
+  await page
+    .getByRole('button', {name: /^Demo song/})
+    .first()
+    .tap();
+  await app.goTo('Play');
+  await app.button('Play').tap();
+  await sound.expectSound();
+
+  await expect(async () => {
+    const before = await page.evaluate(() => window.commits);
+    const position = await page.getByRole('timer').textContent();
+    expect(await sound.peak(2)).toBeGreaterThan(0.01);
+    expect(await page.getByRole('timer').textContent()).not.toBe(position);
+    expect(await page.evaluate(() => window.commits)).toBe(before);
+  }).toPass({timeout: 60000});
+});
+
+test('the browser, the pads, the Kit Editor and the keys pass an accessibility scan', async ({
+  page,
+  app,
+}) => {
+  const scan = async shown => {
+    await expect(shown).toBeInViewport();
+    const {violations} = await new AxeBuilder({page})
+      .withTags(['wcag2a', 'wcag2aa'])
+      .analyze();
+    expect
+      .soft(violations.map(({id, nodes}) => [id, nodes[0].html]))
+      .toEqual([]);
+  };
+  await app.open();
+  await scan(page.getByText('No projects yet'));
+  await app.newProject();
+  await app.addTrack('drum');
+  await app.goTo('Play');
+  await scan(app.button('Pad 1, Kick'));
+  await app.button('Edit kit').tap();
+  await app.button('Add a sample').tap();
+  await scan(app.button('Use Kick, Foundry'));
+  await page.keyboard.press('Escape');
+  await app.goTo('Arrange');
+  await app.addTrack('instrument');
+  await app.goTo('Play');
+  await scan(app.button('D3'));
+});
+
+test.describe(() => {
+  test.use({expectedErrors: /Cannot draw/});
+
+  test('a screen that fails to draw saves the song and offers a way back', async ({
+    page,
+    app,
+  }) => {
+    await app.newProject();
+    await app.addTrack('drum');
+    await page.evaluate(() => {
+      const {setAttribute} = Element.prototype;
+      Element.prototype.setAttribute = function (name, value) {
+        if (value === 'XY pad') {
+          throw new Error('Cannot draw');
+        }
+        setAttribute.call(this, name, value);
+      };
+    });
+    await app.goTo('Play');
+
+    await expect(page.getByText('Your song has been saved.')).toBeVisible();
+    expect((await app.savedDocument()).tracks).toHaveLength(1);
+    await app.button('Back to the song').tap();
+    await expect(
+      page.getByRole('button', {name: /^Drums track/}),
+    ).toBeVisible();
+  });
+});
