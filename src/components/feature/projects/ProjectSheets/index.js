@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import {useDispatch} from 'react-redux';
 import {
@@ -12,6 +13,7 @@ import {
 import ConfirmSheet from '../../../common/ConfirmSheet';
 import MenuSheet from '../../../common/MenuSheet';
 import NameSheet from '../../../common/NameSheet';
+import VersionsSheet from '../VersionsSheet';
 
 /** A listed project's menu and the sheets that it leads to. `sheet` is from `useSheet`. */
 const ProjectSheets = ({sheet}) => {
@@ -41,6 +43,11 @@ const ProjectSheets = ({sheet}) => {
               onPress: () => dispatch(duplicateProject(project.id)),
             },
             {
+              label: 'Earlier versions',
+              icon: RotateCcwClock,
+              onPress: leadTo('versions'),
+            },
+            {
               label: 'Delete',
               icon: Trash,
               danger: true,
@@ -59,6 +66,8 @@ const ProjectSheets = ({sheet}) => {
           onClose={sheet.close}
         />
       );
+    case 'versions':
+      return <VersionsSheet project={project} onClose={sheet.close} />;
     case 'delete':
       return (
         <ConfirmSheet
