@@ -1,6 +1,7 @@
 #include "sampling/TakeRecorder.h"
 
 #include <cmath>
+#include <utility>
 
 namespace kb::sampling {
 
@@ -24,6 +25,7 @@ void TakeRecorder::handle(const wire::StopTake&) {
 }
 
 void TakeRecorder::record(const TransportInfo& transport) noexcept {
+  meter();
   if (take_.number == 0) return;
   const auto maxFrames = static_cast<int64_t>(wire::kMaxTakeSeconds * context_.sampleRateHz);
   followSong(transport);
@@ -33,6 +35,12 @@ void TakeRecorder::record(const TransportInfo& transport) noexcept {
   } else if (take_.pieceFrames == kPieceFrames) {
     sendPiece();
   }
+}
+
+void TakeRecorder::meter() noexcept {
+  if (!context_.input.sounding) return;
+  peak_ = std::max(peak_, context_.input.peak());
+  if (context_.isReportBlock) context_.reports.pushIfRoomy(wire::InputLevel{std::exchange(peak_, 0.0f)});
 }
 
 void TakeRecorder::followSong(const TransportInfo& transport) noexcept {
@@ -67,7 +75,6 @@ void TakeRecorder::gather(int frames) noexcept {
       *to++ = input.sounding ? input.channels[side][frame] : 0.0f;
     }
   }
-  take_.piecePeak = std::max(take_.piecePeak, input.peak());
   take_.pieceFrames += frames;
   take_.frames += frames;
 }
@@ -75,9 +82,8 @@ void TakeRecorder::gather(int frames) noexcept {
 void TakeRecorder::sendPiece() noexcept {
   const auto samples = std::span(piece_).first(take_.pieceFrames * take_.channels);
   context_.reports.push(
-      wire::TakeGrew{take_.number, context_.sampleRateHz, take_.piecePeak, samples});
+      wire::TakeGrew{take_.number, context_.sampleRateHz, samples});
   take_.pieceFrames = 0;
-  take_.piecePeak = 0;
 }
 
 void TakeRecorder::end() noexcept {

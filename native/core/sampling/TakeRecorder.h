@@ -33,9 +33,9 @@ class TakeRecorder {
     bool followsSong = false;
     double reachedTick = 0;
     int pieceFrames = 0;
-    float piecePeak = 0;
   };
 
+  void meter() noexcept;
   void followSong(const TransportInfo& transport) noexcept;
   void mark(int blockFrame, double tick) noexcept;
   void gather(int frames) noexcept;
@@ -46,6 +46,7 @@ class TakeRecorder {
   const Stage& stage_;
   Take take_;
   int deviceFrames_ = 0;
+  float peak_ = 0;
   std::array<float, 2 * kPieceFrames> piece_{};
 };
 

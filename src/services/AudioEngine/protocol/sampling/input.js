@@ -10,8 +10,10 @@ export default {
     /** The track that is recorded onto, whose own clips are silent meanwhile. 0 is none. */
     routeInput: {strip: 'u32', player: 'u32', monitored: 'bool'},
 
+    /** Report, 30 a second while the microphone is on. */
+    inputLevel: {peak: 'f32'},
     /** Report: the next interleaved frames. */
-    takeGrew: {take: 'u32', sampleRateHz: 'f64', peak: 'f32', samples: 'f32[]'},
+    takeGrew: {take: 'u32', sampleRateHz: 'f64', samples: 'f32[]'},
     /**
      * Report: from this frame of the take, the player heard the recording song run on from `tick`,
      * or heard it end (−1). All latency is allowed for.

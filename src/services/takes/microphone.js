@@ -1,0 +1,35 @@
+import {noop, once} from 'lodash-es';
+import {AudioEngine, liveEngine} from '../AudioEngine';
+import {notifyFailure} from '../notices';
+import {Recorder} from '../Recorder';
+
+let holders = 0;
+let lastSwitch = Promise.resolve();
+
+const inTurn = step => {
+  const done = lastSwitch.then(step);
+  lastSwitch = done.catch(noop);
+  return done;
+};
+
+/**
+ * Keeps the microphone on until `release()`. `opened` is a promise of `{channels}`, or of null if
+ * permission is denied.
+ */
+export const holdMicrophone = () => {
+  holders++;
+  const stopReconnecting = AudioEngine.on('reset', () =>
+    inTurn(Recorder.startInput).catch(error => notifyFailure('The microphone stopped', error)),
+  );
+  return {
+    opened: inTurn(Recorder.startInput),
+    release: once(() => {
+      holders--;
+      stopReconnecting();
+      inTurn(() => holders === 0 && Recorder.stopInput());
+    }),
+  };
+};
+
+/** Tells the microphone's linear peak 30 times a second while it is on. Gives the stop function. */
+export const onInputPeak = listener => liveEngine.onReport('inputLevel', ({peak}) => listener(peak));
