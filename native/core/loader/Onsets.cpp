@@ -11,6 +11,8 @@ using devices::Svf;
 constexpr double kHopsPerSecond = 750;
 constexpr float kBandHz[2][4] = {{90, 250, 600, 1300}, {2600, 5000, 9000, 15000}};
 constexpr float kBandDamping = 0.6f;
+// A wide band's level wavers less by chance, so a rise there counts for more.
+constexpr Vec4 kBandWeights[2] = {{0.1f, 0.15f, 0.3f, 0.6f}, {1.1f, 1.7f, 2.3f, 2.5f}};
 
 // A rise compares the next window with the loudest of the last few, so that the slow waves of a
 // bass note are no rise.
@@ -73,7 +75,7 @@ std::vector<float> riseByHop(std::vector<Bands> powers, float peak) {
         past = vmax(past, powers[hop - back][half]);
       }
       const Vec4 octaves = devices::log2Of((powers[hop][half] + floor) / (past + floor));
-      squares += octaves * vmax(octaves, splat(0));
+      squares += kBandWeights[half] * octaves * vmax(octaves, splat(0));
     }
     rises[hop] = 3.01f * std::sqrt(sumOf(squares) / 8);
   }

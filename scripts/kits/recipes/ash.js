@@ -114,11 +114,11 @@ export default {
   'Open hat': [-12, hat(1.4, 0.06)],
   Cabasa: [
     -14,
-    shake({hz: 5600, rise: 0.007, decay: 0.16, ticksPerSecond: 4000}),
+    shake({hz: 5600, rise: 0.004, decay: 0.16, ticksPerSecond: 4000}),
     lowPass(10000),
   ],
   Ride: [
-    -12,
+    -10,
     layers(
       [
         0.9,
@@ -141,7 +141,7 @@ export default {
           highDecay: 0.9,
         }),
       ],
-      [0.7, strike(5200, 0.03)],
+      [1.8, strike(6000, 0.08)],
     ),
     swell(0.0002),
     lowPass(9000),

@@ -106,7 +106,7 @@ export default {
   Jingles: [-11, jingles([0, 1, 0.2], [0.014, 0.6, 0.5], [0.03, 0.4, 0.9])],
   Caxixi: [
     -13,
-    shake({hz: 4600, rise: 0.008, decay: 0.18, ticksPerSecond: 1800}),
+    shake({hz: 4600, rise: 0.003, decay: 0.18, ticksPerSecond: 1800}),
     bell(2700, 4, 2),
   ],
   Triangle: [
@@ -126,7 +126,7 @@ export default {
           [14580, 0.3, 1.1],
         ),
       ],
-      [0.3, strike(9000, 0.012)],
+      [0.9, strike(9000, 0.03)],
     ),
   ],
   Tumba: [-6, handDrum(147, 0.58)],

@@ -88,7 +88,7 @@ export default {
   Maracas: [
     -13,
     noise,
-    swell(0.009),
+    swell(0.004),
     fade(0.045, 0.03),
     highPass(5600),
     lowPass(14000),

@@ -106,10 +106,10 @@ export default {
   'Open hat': [-11, hat(0.9, 0.07)],
   Shaker: [
     -14,
-    shake({hz: 7800, rise: 0.012, decay: 0.13, ticksPerSecond: 14000}),
+    shake({hz: 7800, rise: 0.005, decay: 0.13, ticksPerSecond: 14000}),
   ],
   Ride: [
-    -12,
+    -10,
     layers(
       [
         0.8,
@@ -126,7 +126,7 @@ export default {
           highDecay: 0.7,
         }),
       ],
-      [0.55, strike(8000, 0.035)],
+      [1.7, strike(8000, 0.09)],
     ),
     swell(0.0002),
     lowPass(15000),

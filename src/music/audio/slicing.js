@@ -2,12 +2,15 @@
 import {orderBy, range, sortBy} from 'lodash-es';
 import {withNotes} from '../importing/withScore';
 import {MAX_PADS} from '../limits';
+import {dbToGain} from '../params/decibels';
 import {Component} from '../song/components';
 import {idsFrom} from '../song/ids';
 import {makeKit, makePad} from '../song/records';
 import {secondsToTick} from '../time';
 import {withBareTrack, withNewTrack} from '../tracks/trackEdits';
+import {peakBetween} from './peaks';
 
+export const DEFAULT_PARTS = 8;
 export const DEFAULT_SENSITIVITY = 50;
 export const MAX_MARKS = MAX_PADS - 1;
 
@@ -15,6 +18,18 @@ export const MAX_MARKS = MAX_PADS - 1;
 const STRICTEST_DB = 24;
 const KEENEST_DB = 1;
 const SENSITIVITY_CURVE = 0.5;
+
+const NORMALISED_DB = -1;
+
+/** What brings the loudest sample of a trimmed sound just under full scale. */
+export const normalisingGain = (waveform, {startFrac, endFrac}) => {
+  const peak = peakBetween(
+    {levels: waveform.levels.slice(-1)},
+    startFrac * waveform.frames,
+    endFrac * waveform.frames,
+  );
+  return peak > 0 ? dbToGain(NORMALISED_DB) / peak : 1;
+};
 
 export const equalMarks = ({startFrac, endFrac}, parts) =>
   range(1, parts).map(part => startFrac + ((endFrac - startFrac) * part) / parts);

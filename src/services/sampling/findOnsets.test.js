@@ -46,7 +46,7 @@ test.each(FACTORY_KITS)('in loops of the $name, 95% of hits are marked within 5 
   const random = seededRandom(7);
   const sounds = await bringKit(id, 'project');
   const counts = {hits: 0, found: 0, marks: 0};
-  for (const tempo of [72, 90, 105, 120, 140, 174]) {
+  for (const tempo of [72, 80, 90, 96, 100, 105, 120, 128, 133, 140, 160, 174]) {
     const notes = randomBeat(random, pads);
     const song = buildSong({tempo, tracks: [{...sounds, patterns: [{notes, lengthBars: 2}]}]});
     const sampleRateHz = tempo % 20 ? 48000 : 44100;

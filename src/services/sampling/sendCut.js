@@ -5,12 +5,13 @@
 import {makeAudioFile} from '../../music/audio/audioTracks';
 import {sliceTrim} from '../../music/audio/slicing';
 import {EDGE_FADE_SECONDS} from '../../music/audio/takes';
+import {unusedName} from '../../music/song/naming';
 import {audioTrackMade, kitSliced} from '../../stores/edits/audio';
 import {padsFilled} from '../../stores/edits/kits';
 import {newId} from '../../utils/newId';
 import {convertWav} from '../exporting/convertWav';
 import {withTempFolder} from '../Files/tempFolder';
-import {addSound, bringSound} from '../library/sounds';
+import {addSound, bringSound, listSounds} from '../library/sounds';
 import {inspectAudio} from './inspectAudio';
 import {projectTask} from './projectTask';
 
@@ -30,7 +31,7 @@ const writeCut = async ({path, trim, gain, marks}, to, {signal, onProgress}) => 
 const makeSampleOf = (cut, task) =>
   withTempFolder(async temp => {
     const {frames, slices} = await writeCut(cut, `${temp}/cut.wav`, task);
-    const sound = await addSound(`${temp}/cut.wav`, cut.name);
+    const sound = await addSound(`${temp}/cut.wav`, unusedName(cut.name, await listSounds()));
     return {frames, sample: {...(await bringSound(sound, task.folder)), slices}};
   });
 

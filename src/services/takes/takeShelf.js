@@ -39,6 +39,9 @@ export const readTake = async id => {
   }
 };
 
+/** A take as the slicer takes it. */
+export const soundOfTake = ({id, path}) => ({takeId: id, path, name: 'Recording'});
+
 const readUnlessRecording = async id =>
   (await Files.lock(takeFolder(id))) && readTake(id).finally(() => Files.unlock(takeFolder(id)));
 

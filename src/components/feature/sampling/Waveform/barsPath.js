@@ -1,5 +1,11 @@
-/** An SVG path of upright bars about the middle, to be stroked `barWidth` wide with round ends. */
-export const barsPath = (columns, {width, height, barWidth, gain}) => {
+const BAR_PITCH = 3;
+
+export const BAR_STROKE = {strokeWidth: 1.8, strokeLinecap: 'round'};
+
+export const barCount = width => Math.round(width / BAR_PITCH);
+
+/** An SVG path of upright bars about the middle, to be drawn with `BAR_STROKE`. */
+export const barsPath = (columns, {width, height, gain = 1}) => {
   const pitch = width / columns.length;
   return columns
     .map((peak, column) => {
@@ -7,7 +13,7 @@ export const barsPath = (columns, {width, height, barWidth, gain}) => {
         return '';
       }
       const length = Math.max(
-        Math.min(peak * gain, 1) * (height - barWidth),
+        Math.min(peak * gain, 1) * (height - BAR_STROKE.strokeWidth),
         0.1,
       );
       const [x, y] = [(column + 0.5) * pitch, (height - length) / 2];

@@ -7,11 +7,9 @@ import useSize from '../../../../hooks/useSize';
 import {peakColumns} from '../../../../music/audio/peaks';
 import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
-import {barsPath} from './barsPath';
+import {BAR_STROKE, barCount, barsPath} from './barsPath';
 import styles from './style';
 
-const BAR_WIDTH = 1.8;
-const BAR_PITCH = 3;
 /** Filling the height never makes more of a sound than this, so that noise still looks quiet. */
 const MOST_FILL_GAIN = 16;
 
@@ -37,7 +35,7 @@ const Waveform = ({
   const height = givenHeight ?? measured.height;
 
   const bars = useMemo(() => {
-    const count = Math.round(width / BAR_PITCH);
+    const count = barCount(width);
     if (waveform.status !== 'ready' || count < 1) {
       return null;
     }
@@ -45,7 +43,6 @@ const Waveform = ({
     return barsPath(reverse ? columns.reverse() : columns, {
       width,
       height,
-      barWidth: BAR_WIDTH,
       gain: fills ? Math.min(1 / Math.max(...columns), MOST_FILL_GAIN) : gain,
     });
   }, [waveform, startFrac, endFrac, loop, reverse, gain, fills, width, height]);
@@ -63,8 +60,8 @@ const Waveform = ({
           <Path
             d={bars}
             stroke={color}
-            strokeWidth={BAR_WIDTH}
-            strokeLinecap="round"
+            {...BAR_STROKE}
+            
           />
         </Svg>
       )}
