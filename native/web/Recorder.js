@@ -1,6 +1,10 @@
 import {liveAudio} from './AudioEngine';
 
-const RAW_AUDIO = {echoCancellation: false, noiseSuppression: false, autoGainControl: false};
+const RAW_AUDIO = {
+  echoCancellation: false,
+  noiseSuppression: false,
+  autoGainControl: false,
+};
 
 let emit;
 let stream = null;

@@ -40,7 +40,8 @@ void TakeRecorder::record(const TransportInfo& transport) noexcept {
 void TakeRecorder::meter() noexcept {
   if (!context_.input.sounding) return;
   peak_ = std::max(peak_, context_.input.peak());
-  if (context_.isReportBlock) context_.reports.pushIfRoomy(wire::InputLevel{std::exchange(peak_, 0.0f)});
+  if (context_.isReportBlock)
+    context_.reports.pushIfRoomy(wire::InputLevel{std::exchange(peak_, 0.0f)});
 }
 
 void TakeRecorder::followSong(const TransportInfo& transport) noexcept {
@@ -81,8 +82,7 @@ void TakeRecorder::gather(int frames) noexcept {
 
 void TakeRecorder::sendPiece() noexcept {
   const auto samples = std::span(piece_).first(take_.pieceFrames * take_.channels);
-  context_.reports.push(
-      wire::TakeGrew{take_.number, context_.sampleRateHz, samples});
+  context_.reports.push(wire::TakeGrew{take_.number, context_.sampleRateHz, samples});
   take_.pieceFrames = 0;
 }
 

@@ -2,7 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Route} from '../../navigator/config/routeName';
-import {sendCutToClip, sendCutToKit, sendCutToPad} from '../../services/sampling/sendCut';
+import {
+  sendCutToClip,
+  sendCutToKit,
+  sendCutToPad,
+} from '../../services/sampling/sendCut';
 import {discardTake} from '../../services/takes/takeShelf';
 import {trackChosen} from '../../stores/slices/workspace';
 import {newId} from '../../utils/newId';
@@ -26,8 +30,14 @@ const useCutSending = (cut, takeId) => {
 
   return {
     isSending,
-    toKit: replays => send(sendCutToKit, {trackId: newId(), replays}, () => navigation.popTo(Route.play)),
-    toClip: () => send(sendCutToClip, {trackId: newId()}, () => navigation.popTo(Route.arranger)),
+    toKit: replays =>
+      send(sendCutToKit, {trackId: newId(), replays}, () =>
+        navigation.popTo(Route.play),
+      ),
+    toClip: () =>
+      send(sendCutToClip, {trackId: newId()}, () =>
+        navigation.popTo(Route.arranger),
+      ),
     toPad: pad => send(sendCutToPad, pad, navigation.goBack),
   };
 };

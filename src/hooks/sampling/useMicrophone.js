@@ -19,7 +19,9 @@ const useMicrophone = () => {
     show({status: 'opening'});
     opened.then(input => show({status: input ? 'on' : 'denied', input}), fail);
     return stopAll(
-      Recorder.on('inputLost', () => fail({message: 'The microphone was disconnected.'})),
+      Recorder.on('inputLost', () =>
+        fail({message: 'The microphone was disconnected.'}),
+      ),
       release,
       () => (isCurrent = false),
     );

@@ -6,7 +6,12 @@ import {soundOfTake} from '../../services/takes/takeShelf';
 /** Gives the `take` under way, or null, and `start(input)`. Leaving the screen ends and keeps it. */
 const useSampleRecording = onSound => {
   const [take, setTake] = useState(null);
-  useEffect(() => () => {take?.stop();}, [take]);
+  useEffect(
+    () => () => {
+      take?.stop();
+    },
+    [take],
+  );
 
   const start = input => {
     const started = startTake(input);

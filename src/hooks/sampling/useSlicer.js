@@ -1,6 +1,13 @@
 import {useEffect, useMemo, useState} from 'react';
 import {shortestSliceFrac} from '../../music/audio/edges';
-import {DEFAULT_PARTS, DEFAULT_SENSITIVITY, equalMarks, normalisingGain, transientMarks, withMarkAt} from '../../music/audio/slicing';
+import {
+  DEFAULT_PARTS,
+  DEFAULT_SENSITIVITY,
+  equalMarks,
+  normalisingGain,
+  transientMarks,
+  withMarkAt,
+} from '../../music/audio/slicing';
 import {notifyFailure} from '../../services/notices';
 import {findOnsets} from '../../services/sampling/findOnsets';
 
@@ -46,7 +53,9 @@ const useSlicer = (path, waveform) => {
       case 'equal':
         return equalMarks(trim, parts);
       default:
-        return ownMarks.filter(mark => mark > trim.startFrac && mark < trim.endFrac);
+        return ownMarks.filter(
+          mark => mark > trim.startFrac && mark < trim.endFrac,
+        );
     }
   }, [method, onsets, trim, gapFrac, sensitivity, parts, ownMarks]);
 
@@ -61,7 +70,8 @@ const useSlicer = (path, waveform) => {
     change,
     setMarks,
     /** Marking by hand starts from the marks that are showing, or from where it was left. */
-    setMethod: next => (next === 'manual' ? setMarks(ownMarks ?? marks) : change({method: next})),
+    setMethod: next =>
+      next === 'manual' ? setMarks(ownMarks ?? marks) : change({method: next}),
     addMark: frac => setMarks(withMarkAt(marks, frac, {trim, gapFrac})),
   };
 };

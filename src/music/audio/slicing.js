@@ -32,7 +32,9 @@ export const normalisingGain = (waveform, {startFrac, endFrac}) => {
 };
 
 export const equalMarks = ({startFrac, endFrac}, parts) =>
-  range(1, parts).map(part => startFrac + ((endFrac - startFrac) * part) / parts);
+  range(1, parts).map(
+    part => startFrac + ((endFrac - startFrac) * part) / parts,
+  );
 
 const isWithin = ({startFrac, endFrac}, gapFrac, frac) =>
   frac >= startFrac + gapFrac && frac <= endFrac - gapFrac;
@@ -41,7 +43,10 @@ const isWithin = ({startFrac, endFrac}, gapFrac, frac) =>
 export const transientMarks = (onsets, {trim, gapFrac, sensitivity}) => {
   const keenness = (sensitivity / 100) ** SENSITIVITY_CURVE;
   const leastDb = STRICTEST_DB * (KEENEST_DB / STRICTEST_DB) ** keenness;
-  const found = onsets.filter(({frac, strengthDb}) => strengthDb >= leastDb && isWithin(trim, gapFrac, frac));
+  const found = onsets.filter(
+    ({frac, strengthDb}) =>
+      strengthDb >= leastDb && isWithin(trim, gapFrac, frac),
+  );
   return sortBy(
     orderBy(found, 'strengthDb', 'desc')
       .slice(0, MAX_MARKS)
@@ -70,10 +75,18 @@ export const sliceTrim = (fromFrame, toFrame, frames) => ({
  * Adds a drum track with a pad for each of `sample.slices`. Slices cut each other off. With
  * `replays` its pattern plays them as they were recorded.
  */
-export const withSlicedKit = (song, {trackId, sample, frames, replays, idSeed}) => {
+export const withSlicedKit = (
+  song,
+  {trackId, sample, frames, replays, idSeed},
+) => {
   const edges = [...sample.slices, frames];
   const pads = sample.slices.map((fromFrame, index) =>
-    makePad({index, sampleId: sample.id, chokeGroup: 1, ...sliceTrim(fromFrame, edges[index + 1], frames)}),
+    makePad({
+      index,
+      sampleId: sample.id,
+      chokeGroup: 1,
+      ...sliceTrim(fromFrame, edges[index + 1], frames),
+    }),
   );
   const track = {
     trackId,
@@ -86,7 +99,9 @@ export const withSlicedKit = (song, {trackId, sample, frames, replays, idSeed}) 
   if (!replays) {
     return withNewTrack(song, track);
   }
-  const ticks = edges.map(frame => Math.round(secondsToTick(frame / sample.sampleRate, song.project)));
+  const ticks = edges.map(frame =>
+    Math.round(secondsToTick(frame / sample.sampleRate, song.project)),
+  );
   const notes = pads.map(({index, note}) => ({
     startTick: ticks[index],
     durationTicks: Math.max(ticks[index + 1] - ticks[index], 1),

@@ -19,8 +19,14 @@ const WHOLE_PASS_SHARE = 0.75;
  */
 export const passesOf = ({marks, frames, sampleRateHz}, project) => {
   const startingAt = (pass, startTick) => {
-    const shift = Math.round(secondsBetween(pass.startTick, startTick, project) * sampleRateHz);
-    return {startTick, firstFrame: pass.firstFrame + shift, frames: pass.frames - shift};
+    const shift = Math.round(
+      secondsBetween(pass.startTick, startTick, project) * sampleRateHz,
+    );
+    return {
+      startTick,
+      firstFrame: pass.firstFrame + shift,
+      frames: pass.frames - shift,
+    };
   };
   const passes = marks
     .map(({frame, tick}, at) => ({
@@ -36,7 +42,12 @@ export const passesOf = ({marks, frames, sampleRateHz}, project) => {
     second?.startTick === barsToTicks(project.loopStartBar, project) &&
     startingAt(first, second.startTick);
   if (looped && looped.frames > 0) {
-    passes.splice(0, 1, {...first, frames: first.frames - looped.frames}, looped);
+    passes.splice(
+      0,
+      1,
+      {...first, frames: first.frames - looped.frames},
+      looped,
+    );
   }
   return passes.filter(pass => pass.frames > 0);
 };
@@ -48,8 +59,14 @@ const spanOfTakes = (takes, project) => {
   const endSeconds = tickToSeconds(startTick, project) + longestMs / 1000;
   return {
     startTick,
-    endTick: Math.max(Math.round(secondsToTick(endSeconds, project)), startTick + 1),
-    audioFileId: findLast(files, file => file.durationMs >= WHOLE_PASS_SHARE * longestMs).id,
+    endTick: Math.max(
+      Math.round(secondsToTick(endSeconds, project)),
+      startTick + 1,
+    ),
+    audioFileId: findLast(
+      files,
+      file => file.durationMs >= WHOLE_PASS_SHARE * longestMs,
+    ).id,
     takeIds: files.length > 1 ? files.map(({id}) => id) : [],
   };
 };
@@ -60,7 +77,9 @@ const spanOfTakes = (takes, project) => {
  */
 export const withTakes = (song, {trackId, takes, timing, idSeed}) => {
   const nextId = idsFrom(idSeed);
-  const spans = Object.values(groupBy(takes, 'startTick')).map(group => spanOfTakes(group, timing));
+  const spans = Object.values(groupBy(takes, 'startTick')).map(group =>
+    spanOfTakes(group, timing),
+  );
   const clips = spans.map(({audioFileId, takeIds, ...span}, at) =>
     makeClip({
       id: nextId(),
@@ -68,12 +87,15 @@ export const withTakes = (song, {trackId, takes, timing, idSeed}) => {
       audioFileId,
       takeIds,
       ...barsOfSpan(span, song.project),
-      fadeInSeconds: spans[at - 1]?.endTick === span.startTick ? 0 : EDGE_FADE_SECONDS,
-      fadeOutSeconds: spans[at + 1]?.startTick === span.endTick ? 0 : EDGE_FADE_SECONDS,
+      fadeInSeconds:
+        spans[at - 1]?.endTick === span.startTick ? 0 : EDGE_FADE_SECONDS,
+      fadeOutSeconds:
+        spans[at + 1]?.startTick === span.endTick ? 0 : EDGE_FADE_SECONDS,
     }),
   );
   const filed = takes.reduce(
-    (next, {audioFile}) => withEntry(next, 'audioFiles', audioFile.id, audioFile),
+    (next, {audioFile}) =>
+      withEntry(next, 'audioFiles', audioFile.id, audioFile),
     song,
   );
   return trackId in song.tracks ? withClips(filed, {clips, idSeed}) : song;

@@ -7,8 +7,13 @@ export const findOnsets = async (path, waveform, task) => {
   const peak = peakBetween(waveform, 0, waveform.frames);
   const onsets = [];
   const search = async stretch => {
-    const {frames, strengthsDb} = await askAboutFile(path, 'findOnsets', {...stretch, peak});
-    frames.forEach((frame, at) => onsets.push({frac: frame / waveform.frames, strengthDb: strengthsDb[at]}));
+    const {frames, strengthsDb} = await askAboutFile(path, 'findOnsets', {
+      ...stretch,
+      peak,
+    });
+    frames.forEach((frame, at) =>
+      onsets.push({frac: frame / waveform.frames, strengthDb: strengthsDb[at]}),
+    );
   };
   await forEachStretch(waveform, search, task);
   return onsets;

@@ -8,5 +8,9 @@ import {reportFailedSounds} from './reportFailedSounds';
 
 export const startSamplingJobs = store => {
   offerLeftTake();
-  return stopAll(reportFailedSounds(store), recordAudioTracks(store), watchStore(store, selectFolder, forgetPeaks));
+  return stopAll(
+    reportFailedSounds(store),
+    recordAudioTracks(store),
+    watchStore(store, selectFolder, forgetPeaks),
+  );
 };

@@ -9,7 +9,10 @@ import {markTakeOffered, takePath} from './takeShelf';
 export const importTakes = () =>
   forEachPickedFile(async ({path, name}, task) => {
     const takeId = newId();
-    await readAudioInto(path, takePath(takeId), {...task, maxSeconds: MAX_RECORDING_SECONDS});
+    await readAudioInto(path, takePath(takeId), {
+      ...task,
+      maxSeconds: MAX_RECORDING_SECONDS,
+    });
     await markTakeOffered(takeId);
     return {takeId, path: takePath(takeId), name: nameFromFile(name)};
   });

@@ -12,7 +12,10 @@ const TAKE_BITS = 24;
 
 const layPasses = (take, passes, {trackId, timing}) =>
   projectTask(
-    {title: 'Saving the take', failureTitle: 'Could not put the take on its track'},
+    {
+      title: 'Saving the take',
+      failureTitle: 'Could not put the take on its track',
+    },
     async ({folder, signal, onProgress}) => {
       const takes = [];
       for (const [index, pass] of passes.entries()) {
@@ -23,7 +26,10 @@ const layPasses = (take, passes, {trackId, timing}) =>
           signal,
           onProgress: share => onProgress((index + share) / passes.length),
         });
-        const audioFile = makeAudioFile({id, sourceName: `Take ${index + 1}`}, audio);
+        const audioFile = makeAudioFile(
+          {id, sourceName: `Take ${index + 1}`},
+          audio,
+        );
         takes.push({startTick: pass.startTick, audioFile});
       }
       return takesRecorded({trackId, takes, timing});
@@ -37,10 +43,16 @@ export const keepTake = (take, place) => async (dispatch, getState) => {
     return song?.project.id === place.timing.id && place.trackId in song.tracks;
   };
   const passes = passesOf(take, place.timing);
-  const isLaid = passes.length > 0 && hasTrack() && (await dispatch(layPasses(take, passes, place)));
+  const isLaid =
+    passes.length > 0 &&
+    hasTrack() &&
+    (await dispatch(layPasses(take, passes, place)));
   if (passes.length === 0 || (isLaid && hasTrack())) {
     await discardTake(take.id);
   } else if (!hasTrack()) {
-    notify({title: 'The take was kept', detail: 'Find it under “Record a sample” in any project.'});
+    notify({
+      title: 'The take was kept',
+      detail: 'Find it under “Record a sample” in any project.',
+    });
   }
 };

@@ -19,7 +19,9 @@ const inTurn = step => {
 export const holdMicrophone = () => {
   holders++;
   const stopReconnecting = AudioEngine.on('reset', () =>
-    inTurn(Recorder.startInput).catch(error => notifyFailure('The microphone stopped', error)),
+    inTurn(Recorder.startInput).catch(error =>
+      notifyFailure('The microphone stopped', error),
+    ),
   );
   return {
     opened: inTurn(Recorder.startInput),
@@ -32,4 +34,5 @@ export const holdMicrophone = () => {
 };
 
 /** Tells the microphone's linear peak 30 times a second while it is on. Gives the stop function. */
-export const onInputPeak = listener => liveEngine.onReport('inputLevel', ({peak}) => listener(peak));
+export const onInputPeak = listener =>
+  liveEngine.onReport('inputLevel', ({peak}) => listener(peak));

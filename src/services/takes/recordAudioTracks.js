@@ -1,5 +1,13 @@
-import {selectCurrentTrack, selectProject, selectSettings, selectSong} from '../../stores/selector';
-import {selectIsRecording, selectSharedTempo} from '../../stores/selectors/transport';
+import {
+  selectCurrentTrack,
+  selectProject,
+  selectSettings,
+  selectSong,
+} from '../../stores/selector';
+import {
+  selectIsRecording,
+  selectSharedTempo,
+} from '../../stores/selectors/transport';
 import {transportChanged} from '../../stores/slices/transport';
 import {stopAll} from '../../utils/stopAll';
 import {watchStore} from '../../utils/watchStore';
@@ -16,7 +24,9 @@ const selectMonitors = state => selectSettings(state).monitorInput;
 
 const heardTiming = state => {
   const tempo = selectSharedTempo(state);
-  return tempo ? {...selectProject(state), tempo, tempoChanges: []} : selectProject(state);
+  return tempo
+    ? {...selectProject(state), tempo, tempoChanges: []}
+    : selectProject(state);
 };
 
 const routeInput = (trackId, monitored) =>
@@ -41,7 +51,9 @@ const recordOnto = (store, trackId) => {
   const timing = heardTiming(store.getState());
   const microphone = holdMicrophone();
   const stops = [
-    keepEngineTold(store, selectMonitors, monitored => routeInput(trackId, monitored)),
+    keepEngineTold(store, selectMonitors, monitored =>
+      routeInput(trackId, monitored),
+    ),
     () => routeInput(null, false),
   ];
   const isStopped = () => stops.length === 0;
@@ -77,9 +89,17 @@ const recordOnto = (store, trackId) => {
 export const recordAudioTracks = store => {
   let stopRecording;
   const follow = isRecording => {
-    const track = isRecording && selectSong(store.getState()) && selectCurrentTrack(store.getState());
+    const track =
+      isRecording &&
+      selectSong(store.getState()) &&
+      selectCurrentTrack(store.getState());
     stopRecording?.();
-    stopRecording = track?.type === 'audio' && !track.frozen ? recordOnto(store, track.id) : null;
+    stopRecording =
+      track?.type === 'audio' && !track.frozen
+        ? recordOnto(store, track.id)
+        : null;
   };
-  return stopAll(watchStore(store, selectIsRecording, follow), () => follow(false));
+  return stopAll(watchStore(store, selectIsRecording, follow), () =>
+    follow(false),
+  );
 };

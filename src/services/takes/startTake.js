@@ -25,12 +25,18 @@ export const startTake = ({channels}) => {
     id,
     channels,
     once(error => {
-      notifyFailure('The recording stopped, since it could not be saved', error);
+      notifyFailure(
+        'The recording stopped, since it could not be saved',
+        error,
+      );
       stop();
     }),
   );
   const onOwn = (name, listener) =>
-    liveEngine.onReport(name, report => report.take === number && listener(report));
+    liveEngine.onReport(
+      name,
+      report => report.take === number && listener(report),
+    );
 
   const capture = new Promise(resolve => {
     const end = () => {
@@ -54,7 +60,9 @@ export const startTake = ({channels}) => {
     await writer.close();
     const take = await readTake(id);
     if (take?.seconds >= MAX_RECORDING_SECONDS) {
-      notify({title: `The recording stopped at its limit of ${MAX_RECORDING_SECONDS / 60} minutes`});
+      notify({
+        title: `The recording stopped at its limit of ${MAX_RECORDING_SECONDS / 60} minutes`,
+      });
     }
     return take;
   };

@@ -12,7 +12,8 @@ const offeredPath = takeId => `${takeFolder(takeId)}/offered`;
 export const discardTake = takeId => Files.remove(takeFolder(takeId));
 
 /** The user knows of this take, so no later launch need offer it. */
-export const markTakeOffered = takeId => Files.write(offeredPath(takeId), 'yes');
+export const markTakeOffered = takeId =>
+  Files.write(offeredPath(takeId), 'yes');
 
 /**
  * Gives `{id, path, sampleRateHz, frames, seconds, recordedMs, wasOffered}`. A take with no sound
@@ -40,13 +41,20 @@ export const readTake = async id => {
 };
 
 /** A take as the slicer takes it. */
-export const soundOfTake = ({id, path}) => ({takeId: id, path, name: 'Recording'});
+export const soundOfTake = ({id, path}) => ({
+  takeId: id,
+  path,
+  name: 'Recording',
+});
 
 const readUnlessRecording = async id =>
-  (await Files.lock(takeFolder(id))) && readTake(id).finally(() => Files.unlock(takeFolder(id)));
+  (await Files.lock(takeFolder(id))) &&
+  readTake(id).finally(() => Files.unlock(takeFolder(id)));
 
 /** The newest comes first. */
 export const listTakes = async () => {
-  const takes = await Promise.all((await Files.list(TAKES)).map(readUnlessRecording));
+  const takes = await Promise.all(
+    (await Files.list(TAKES)).map(readUnlessRecording),
+  );
   return orderBy(compact(takes), 'recordedMs', 'desc');
 };

@@ -38,7 +38,9 @@ export const createTakeWriter = (takeId, channels, onFailure) => {
     seconds: () => seconds,
     add: ({samples, sampleRateHz}) => {
       if (seconds === 0) {
-        unwritten.push(wavHeader({frames: 0, channels, sampleRateHz, bits: FLOAT_BITS}));
+        unwritten.push(
+          wavHeader({frames: 0, channels, sampleRateHz, bits: FLOAT_BITS}),
+        );
       }
       unwritten.push(samples);
       seconds += samples.length / channels / sampleRateHz;

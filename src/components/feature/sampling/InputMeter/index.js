@@ -1,7 +1,14 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
-import {AT_REST, afterPeak, meterShare} from '../../../../music/mixing/meterBallistics';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {
+  AT_REST,
+  afterPeak,
+  meterShare,
+} from '../../../../music/mixing/meterBallistics';
 import {onInputPeak} from '../../../../services/takes/microphone';
 import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
@@ -21,7 +28,10 @@ const InputMeter = () => {
     let meter = AT_REST;
     return onInputPeak(peak => {
       meter = afterPeak(meter, peak);
-      level.set({share: meterShare(meter.levelDb), color: meter.levelDb > HOT_DB ? colors.hot : colors.good});
+      level.set({
+        share: meterShare(meter.levelDb),
+        color: meter.levelDb > HOT_DB ? colors.hot : colors.good,
+      });
       if (peak >= CLIP_LEVEL) {
         setClipped(true);
       }
@@ -40,11 +50,17 @@ const InputMeter = () => {
         <Animated.View style={[styles.fill, reach]} />
       </View>
       <Touchable
-        label={hasClipped ? 'The input clipped: clear the light' : 'The input has not clipped'}
+        label={
+          hasClipped
+            ? 'The input clipped: clear the light'
+            : 'The input has not clipped'
+        }
         onPress={() => setClipped(false)}
         style={styles.target}>
         <View style={[styles.light, hasClipped && styles.lit]}>
-          <Label variant="control" color={hasClipped ? colors.onAccent : colors.secondary}>
+          <Label
+            variant="control"
+            color={hasClipped ? colors.onAccent : colors.secondary}>
             {hasClipped ? 'Clipped' : 'Clip'}
           </Label>
         </View>

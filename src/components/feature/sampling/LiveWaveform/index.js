@@ -1,6 +1,9 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import Animated, {useAnimatedProps, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import useSize from '../../../../hooks/useSize';
 import {onInputPeak} from '../../../../services/takes/microphone';
@@ -28,9 +31,17 @@ const LiveWaveform = ({color}) => {
   }, [bars, width, height]);
 
   return (
-    <View role="img" aria-label="Live waveform" style={styles.box} onLayout={onLayout}>
+    <View
+      role="img"
+      aria-label="Live waveform"
+      style={styles.box}
+      onLayout={onLayout}>
       <Svg width={width} height={height} style={styles.drawing}>
-        <AnimatedPath animatedProps={animatedProps} stroke={color} {...BAR_STROKE} />
+        <AnimatedPath
+          animatedProps={animatedProps}
+          stroke={color}
+          {...BAR_STROKE}
+        />
       </Svg>
     </View>
   );

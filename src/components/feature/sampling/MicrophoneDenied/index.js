@@ -17,7 +17,8 @@ const MicrophoneDenied = ({onRetry}) => {
       action={{
         label: 'Open settings',
         icon: Settings,
-        onPress: () => (opensSettings ? Recorder.openSettings() : setGuiding(true)),
+        onPress: () =>
+          opensSettings ? Recorder.openSettings() : setGuiding(true),
       }}>
       {isGuiding && (
         <ConfirmSheet

@@ -24,12 +24,23 @@ const InputCard = ({take}) => {
     <Card style={styles.card}>
       <View style={styles.status}>
         <View style={[styles.dot, take && styles.recordingDot]} />
-        <Label variant="control" color={take ? colors.text : colors.secondary} style={styles.half}>
+        <Label
+          variant="control"
+          color={take ? colors.text : colors.secondary}
+          style={styles.half}>
           {take ? 'Recording' : 'Listening'}
         </Label>
-        <LiveLabel watch={watchElapsed} role="timer" aria-label="Elapsed time" style={styles.elapsed} />
+        <LiveLabel
+          watch={watchElapsed}
+          role="timer"
+          aria-label="Elapsed time"
+          style={styles.elapsed}
+        />
       </View>
-      <LiveWaveform key={Boolean(take)} color={take ? colors.amber : colors.faint} />
+      <LiveWaveform
+        key={Boolean(take)}
+        color={take ? colors.amber : colors.faint}
+      />
       <InputMeter />
     </Card>
   );

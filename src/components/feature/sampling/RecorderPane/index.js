@@ -21,7 +21,8 @@ const RecorderPane = ({onSound}) => {
   const {status, input, message, retry} = useMicrophone();
   const {take, start} = useSampleRecording(onSound);
   const {isSideways} = useLayout();
-  const sliceFile = async () => (await importTakes()).slice(0, 1).forEach(sound => onSound(sound));
+  const sliceFile = async () =>
+    (await importTakes()).slice(0, 1).forEach(sound => onSound(sound));
   const half = isSideways && styles.half;
 
   return (
@@ -31,7 +32,13 @@ const RecorderPane = ({onSound}) => {
       glow="corner"
       footer={
         <View style={[styles.actions, isSideways && styles.row]}>
-          <Button label="Slice a file" icon={FileAudio} disabled={Boolean(take)} onPress={sliceFile} style={half} />
+          <Button
+            label="Slice a file"
+            icon={FileAudio}
+            disabled={Boolean(take)}
+            onPress={sliceFile}
+            style={half}
+          />
           <MainButton
             label={take ? 'Stop recording' : 'Record'}
             icon={take ? Square : Mic}
@@ -41,10 +48,21 @@ const RecorderPane = ({onSound}) => {
           />
         </View>
       }>
-      {status === 'opening' && <EmptyState busy title="Opening the microphone" message="Choose Allow if you are asked." />}
+      {status === 'opening' && (
+        <EmptyState
+          busy
+          title="Opening the microphone"
+          message="Choose Allow if you are asked."
+        />
+      )}
       {status === 'denied' && <MicrophoneDenied onRetry={retry} />}
       {status === 'failed' && (
-        <EmptyState failed title="No microphone" message={message} action={{label: 'Try again', onPress: retry}} />
+        <EmptyState
+          failed
+          title="No microphone"
+          message={message}
+          action={{label: 'Try again', onPress: retry}}
+        />
       )}
       {status === 'on' && <InputCard take={take} />}
       {!take && <UnusedTakes onSound={onSound} />}

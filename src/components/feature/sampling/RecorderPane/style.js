@@ -5,9 +5,20 @@ export default StyleSheet.create({
   actions: {gap: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center'},
   half: {flex: 1},
-  card: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.xs},
+  card: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+    gap: spacing.xs,
+  },
   status: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   dot: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.faint},
   recordingDot: {backgroundColor: colors.over},
-  elapsed: {width: 170, fontSize: 32, lineHeight: 40, textAlign: 'right', color: colors.heading},
+  elapsed: {
+    width: 170,
+    fontSize: 32,
+    lineHeight: 40,
+    textAlign: 'right',
+    color: colors.heading,
+  },
 });

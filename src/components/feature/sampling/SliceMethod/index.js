@@ -2,7 +2,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Merge from 'lucide-react-native/icons/arrow-left-to-line';
 import Scissors from 'lucide-react-native/icons/scissors';
 import {View} from 'react-native';
-import {DEFAULT_PARTS, DEFAULT_SENSITIVITY, MAX_MARKS} from '../../../../music/audio/slicing';
+import {
+  DEFAULT_PARTS,
+  DEFAULT_SENSITIVITY,
+  MAX_MARKS,
+} from '../../../../music/audio/slicing';
 import {param} from '../../../../music/params/spec';
 import Card from '../../../common/Card';
 import Chip from '../../../common/Chip';
@@ -12,8 +16,22 @@ import styles from './style';
 const METHODS = {transients: 'Transients', equal: 'Equal', manual: 'Manual'};
 
 const SLIDERS = {
-  transients: param({key: 'sensitivity', name: 'Sensitivity', min: 0, max: 100, defaultValue: DEFAULT_SENSITIVITY, curve: 'stepped'}),
-  equal: param({key: 'parts', name: 'Slices', min: 2, max: MAX_MARKS + 1, defaultValue: DEFAULT_PARTS, curve: 'stepped'}),
+  transients: param({
+    key: 'sensitivity',
+    name: 'Sensitivity',
+    min: 0,
+    max: 100,
+    defaultValue: DEFAULT_SENSITIVITY,
+    curve: 'stepped',
+  }),
+  equal: param({
+    key: 'parts',
+    name: 'Slices',
+    min: 2,
+    max: MAX_MARKS + 1,
+    defaultValue: DEFAULT_PARTS,
+    curve: 'stepped',
+  }),
 };
 
 const ManualTools = ({slicer: {marks, edges, addMark, setMarks}, slice}) => (
@@ -32,7 +50,13 @@ const ManualTools = ({slicer: {marks, edges, addMark, setMarks}, slice}) => (
       disabled={slice === 0}
       onPress={() => setMarks(marks.filter((_, at) => at !== slice - 1))}
     />
-    <Chip label="Clear" accessibilityLabel="Clear all marks" icon={Eraser} disabled={marks.length === 0} onPress={() => setMarks([])} />
+    <Chip
+      label="Clear"
+      accessibilityLabel="Clear all marks"
+      icon={Eraser}
+      disabled={marks.length === 0}
+      onPress={() => setMarks([])}
+    />
   </View>
 );
 
@@ -43,12 +67,23 @@ const SliceMethod = ({slicer, slice}) => {
     <View style={styles.method}>
       <View role="radiogroup" aria-label="Slice by" style={styles.chips}>
         {Object.entries(METHODS).map(([method, label]) => (
-          <Chip key={method} role="radio" label={label} selected={slicer.method === method} onPress={() => slicer.setMethod(method)} />
+          <Chip
+            key={method}
+            role="radio"
+            label={label}
+            selected={slicer.method === method}
+            onPress={() => slicer.setMethod(method)}
+          />
         ))}
       </View>
       <Card style={styles.card}>
         {spec ? (
-          <ValueSlider key={spec.key} spec={spec} value={slicer[spec.key]} onChange={value => slicer.change({[spec.key]: value})} />
+          <ValueSlider
+            key={spec.key}
+            spec={spec}
+            value={slicer[spec.key]}
+            onChange={value => slicer.change({[spec.key]: value})}
+          />
         ) : (
           <ManualTools slicer={slicer} slice={slice} />
         )}

@@ -22,7 +22,11 @@ const padSize = ({width, height}, count) => {
   );
   return {
     width: shareOf(width, columns),
-    height: clamp(shareOf(height, Math.ceil(count / columns)), TOUCH_SIZE, TALLEST),
+    height: clamp(
+      shareOf(height, Math.ceil(count / columns)),
+      TOUCH_SIZE,
+      TALLEST,
+    ),
   };
 };
 
@@ -31,11 +35,22 @@ const SlicePads = ({count, chosen, onPlay}) => {
   const [room, onLayout] = useSize();
   const size = padSize(room, count);
   return (
-    <ScrollView style={styles.scroller} contentContainerStyle={styles.pads} onLayout={onLayout}>
+    <ScrollView
+      style={styles.scroller}
+      contentContainerStyle={styles.pads}
+      onLayout={onLayout}>
       {range(room.width > 0 ? count : 0).map(slice => (
-        <Touchable key={slice} label={`Slice ${slice + 1}`} {...pressedState(slice === chosen)} onPress={() => onPlay(slice)}>
-          <Card variant={slice === chosen ? 'selected' : 'plain'} style={[styles.pad, size]}>
-            <Label variant="heading" color={slice === chosen ? colors.selectedText : colors.heading}>
+        <Touchable
+          key={slice}
+          label={`Slice ${slice + 1}`}
+          {...pressedState(slice === chosen)}
+          onPress={() => onPlay(slice)}>
+          <Card
+            variant={slice === chosen ? 'selected' : 'plain'}
+            style={[styles.pad, size]}>
+            <Label
+              variant="heading"
+              color={slice === chosen ? colors.selectedText : colors.heading}>
               {slice + 1}
             </Label>
           </Card>

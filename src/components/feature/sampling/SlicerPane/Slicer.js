@@ -23,7 +23,11 @@ const Slicer = ({sound, waveform, pad}) => {
 
   const playAll = () => audition.play(sound.path, {...trim, gain});
   const playSlice = index => {
-    audition.play(sound.path, {startFrac: edges[index], endFrac: edges[index + 1], gain});
+    audition.play(sound.path, {
+      startFrac: edges[index],
+      endFrac: edges[index + 1],
+      gain,
+    });
     setLastPlayed(index);
   };
   const playAt = frac => playSlice(sortedLastIndex(marks, frac));
@@ -45,9 +49,17 @@ const Slicer = ({sound, waveform, pad}) => {
         style={styles.fill}
       />
       {isManual ? (
-        <Hint key="marks" id="slicer-marks" text="Tap to add a mark, and drag to move one" />
+        <Hint
+          key="marks"
+          id="slicer-marks"
+          text="Tap to add a mark, and drag to move one"
+        />
       ) : (
-        <Hint key="trim" id="slicer-trim" text="Drag the ends to trim, and pinch to zoom" />
+        <Hint
+          key="trim"
+          id="slicer-trim"
+          text="Drag the ends to trim, and pinch to zoom"
+        />
       )}
     </View>
   );

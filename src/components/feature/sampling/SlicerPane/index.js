@@ -20,16 +20,41 @@ const SlicerPane = ({sound, pad, onBack}) => {
       fixed
       glow="corner"
       title={pad ? 'Trim' : 'Slice'}
-      subtitle={isReady ? `${name} · ${formatDuration(waveform.frames / waveform.sampleRateHz)}` : name}
-      action={<IconButton icon={Pencil} label="Name the sound" onPress={() => setNaming(true)} />}
+      subtitle={
+        isReady
+          ? `${name} · ${formatDuration(waveform.frames / waveform.sampleRateHz)}`
+          : name
+      }
+      action={
+        <IconButton
+          icon={Pencil}
+          label="Name the sound"
+          onPress={() => setNaming(true)}
+        />
+      }
       onBack={onBack}>
-      {waveform.status === 'loading' && <EmptyState busy title="Reading the sound" />}
-      {waveform.status === 'failed' && (
-        <EmptyState failed title="This sound cannot be read" message={waveform.message} action={{label: 'Go back', onPress: onBack}} />
+      {waveform.status === 'loading' && (
+        <EmptyState busy title="Reading the sound" />
       )}
-      {isReady && <Slicer sound={{...sound, name}} waveform={waveform} pad={pad} />}
+      {waveform.status === 'failed' && (
+        <EmptyState
+          failed
+          title="This sound cannot be read"
+          message={waveform.message}
+          action={{label: 'Go back', onPress: onBack}}
+        />
+      )}
+      {isReady && (
+        <Slicer sound={{...sound, name}} waveform={waveform} pad={pad} />
+      )}
       {isNaming && (
-        <NameSheet title="Name the sound" name={name} confirmLabel="Rename" onSubmit={setName} onClose={() => setNaming(false)} />
+        <NameSheet
+          title="Name the sound"
+          name={name}
+          confirmLabel="Rename"
+          onSubmit={setName}
+          onClose={() => setNaming(false)}
+        />
       )}
     </ListFrame>
   );

@@ -3,7 +3,11 @@ import {useEffect, useSyncExternalStore} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Route} from '../../../../navigator/config/routeName';
 import {createProject} from '../../../../services/projects';
-import {answerTakeOffer, onTakeOffer, takeOffer} from '../../../../services/takes/takeOffer';
+import {
+  answerTakeOffer,
+  onTakeOffer,
+  takeOffer,
+} from '../../../../services/takes/takeOffer';
 import {soundOfTake} from '../../../../services/takes/takeShelf';
 import {selectFolder} from '../../../../stores/selector';
 import ConfirmSheet from '../../../common/ConfirmSheet';

@@ -3,7 +3,12 @@ import {useCallback, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import useSheet from '../../../../hooks/useSheet';
 import {notifyFailure} from '../../../../services/notices';
-import {discardTake, listTakes, markTakeOffered, soundOfTake} from '../../../../services/takes/takeShelf';
+import {
+  discardTake,
+  listTakes,
+  markTakeOffered,
+  soundOfTake,
+} from '../../../../services/takes/takeShelf';
 import {colors} from '../../../../theme';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 import IconButton from '../../../common/IconButton';
@@ -12,7 +17,8 @@ import Section from '../../../common/Section';
 import {describeTake} from '../describeTake';
 import Waveform from '../Waveform';
 
-const tellFailure = error => notifyFailure('Could not reach the unused takes', error);
+const tellFailure = error =>
+  notifyFailure('Could not reach the unused takes', error);
 
 /** The recordings that have not gone into any song yet. */
 const UnusedTakes = ({onSound}) => {
@@ -21,7 +27,9 @@ const UnusedTakes = ({onSound}) => {
   const refresh = useCallback(async () => {
     const listed = await listTakes();
     setTakes(listed);
-    await Promise.all(listed.map(take => take.wasOffered || markTakeOffered(take.id)));
+    await Promise.all(
+      listed.map(take => take.wasOffered || markTakeOffered(take.id)),
+    );
   }, []);
   useEffect(() => {
     refresh().catch(tellFailure);
@@ -41,7 +49,12 @@ const UnusedTakes = ({onSound}) => {
             title="Recording"
             subtitle={describeTake(take)}
             onPress={() => onSound(soundOfTake(take))}>
-            <IconButton icon={Trash} label="Delete the take" color={colors.secondary} onPress={() => sheet.open('delete', take)} />
+            <IconButton
+              icon={Trash}
+              label="Delete the take"
+              color={colors.secondary}
+              onPress={() => sheet.open('delete', take)}
+            />
           </Row>
         ))}
         {sheet.name === 'delete' && (
@@ -50,7 +63,9 @@ const UnusedTakes = ({onSound}) => {
             message={`${describeTake(sheet.subject)}. This cannot be undone.`}
             confirmLabel="Delete"
             danger
-            onConfirm={() => discardTake(sheet.subject.id).then(refresh).catch(tellFailure)}
+            onConfirm={() =>
+              discardTake(sheet.subject.id).then(refresh).catch(tellFailure)
+            }
             onClose={sheet.close}
           />
         )}

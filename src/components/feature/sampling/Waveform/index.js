@@ -57,12 +57,7 @@ const Waveform = ({
       ]}>
       {bars !== null && (
         <Svg width={width} height={height} style={styles.drawing}>
-          <Path
-            d={bars}
-            stroke={color}
-            {...BAR_STROKE}
-            
-          />
+          <Path d={bars} stroke={color} {...BAR_STROKE} />
         </Svg>
       )}
       {waveform.status === 'failed' && (
