@@ -18,7 +18,7 @@ constexpr Vec4 kBandWeights[2] = {{0.1f, 0.15f, 0.3f, 0.6f}, {1.1f, 1.7f, 2.3f, 
 // bass note are no rise.
 constexpr int kWindowHops = 6, kPastWindows = 3;
 constexpr int kNearestOnsetHops = 26;
-constexpr float kFloorShare = 3e-6f, kWeakestRiseDb = 1;
+constexpr float kFloorShare = 3e-6f, kWeakestRiseDb = 0.8f;
 
 // The power of the four low bands, then of the four high ones.
 using Bands = std::array<Vec4, 2>;

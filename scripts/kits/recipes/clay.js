@@ -65,6 +65,7 @@ export default {
       [1, sweep(68, [45, 0.07]), fade(0.33, 0.03)],
       [0.4, woodenBox, swell(0.0006), lowPass(1200)],
       [0.05, crackle(4000), fade(0.12), bandPass(3800, 0.8)],
+      [0.16, strike(2600, 0.02)],
     ),
     saturate(1.4),
   ],

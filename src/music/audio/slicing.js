@@ -16,7 +16,7 @@ export const MAX_MARKS = MAX_PADS - 1;
 
 /** The rise that counts as a hit, at sensitivities of 0 and 100. */
 const STRICTEST_DB = 24;
-const KEENEST_DB = 1;
+const KEENEST_DB = 0.8;
 const SENSITIVITY_CURVE = 0.5;
 
 const NORMALISED_DB = -1;

@@ -1,4 +1,6 @@
+import fs from 'node:fs';
 import {map} from 'lodash-es';
+import {diskPath} from '../../../native/node/paths';
 import {restartDevice} from '../../../test/standIns/AudioEngine';
 import {injectFaults, revive} from '../../../test/standIns/Files';
 import {microphone, unplugMicrophone} from '../../../test/standIns/Recorder';
@@ -41,6 +43,12 @@ const until = async isSo => {
     await new Promise(setImmediate);
   } while (!isSo());
 };
+const untilWritten = bytes =>
+  until(() =>
+    filesUnder('library').some(
+      name => fs.statSync(diskPath(`library/${name}`)).size > bytes,
+    ),
+  );
 const hearing = sound => at => signal(128, frame => sound[at + frame] ?? 0);
 
 const openStudio = (
@@ -194,7 +202,7 @@ test('a full disk ends a take, and what was written is kept', async () => {
   const {render} = openLiveRig(buildSong());
   const {ended} = startTake({channels: 2});
   render(25000);
-  await until(() => filesUnder('library').some(name => name.endsWith('.wav')));
+  await untilWritten(24000 * 8);
   injectFaults(({call}) => call === 'append' && {kind: 'full', keptBytes: 5});
   const notice = new Promise(onNotice);
   render(96000);
@@ -207,7 +215,7 @@ test('a take survives a kill, and is offered at the next launch only', async () 
   const {render} = openLiveRig(buildSong());
   startTake({channels: 1});
   render(100000);
-  await until(() => filesUnder('library').some(name => name.endsWith('.wav')));
+  await untilWritten(96000 * 4);
   await revive();
 
   await offerLeftTake();

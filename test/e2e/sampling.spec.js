@@ -1,0 +1,208 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import config from '../../playwright.config';
+import {signal, soundingSpan} from '../support/signals';
+import {wavBytes} from '../support/sounds';
+import {expect, pointIn, test} from './support';
+
+/** The fake microphone plays a tone that rises steadily, so no two stretches of a recording are alike. */
+const START_HZ = 300;
+const HZ_PER_SECOND = 40;
+const MICROPHONE_FILE = path.join(
+  os.tmpdir(),
+  `kilnbeat-microphone-${process.pid}.wav`,
+);
+
+const {launchOptions} = config.use;
+test.use({
+  launchOptions: {
+    ...launchOptions,
+    args: [
+      ...launchOptions.args,
+      `--use-file-for-fake-audio-capture=${MICROPHONE_FILE}`,
+    ],
+  },
+});
+
+test.beforeAll(() => {
+  const rising = signal(120 * 48000, frame => {
+    const seconds = frame / 48000;
+    return (
+      0.5 *
+      Math.sin(
+        2 * Math.PI * seconds * (START_HZ + (HZ_PER_SECOND * seconds) / 2),
+      )
+    );
+  });
+  fs.writeFileSync(MICROPHONE_FILE, wavBytes([rising]));
+});
+test.afterAll(() => fs.rmSync(MICROPHONE_FILE));
+
+const recordSeconds = async ({page, app}, seconds) => {
+  await app.button('Record').tap();
+  const elapsed = page.getByRole('timer', {name: 'Elapsed time'});
+  await expect
+    .poll(async () => Number((await elapsed.textContent()).replace(':', '')), {
+      intervals: [100],
+    })
+    .toBeGreaterThanOrEqual(seconds);
+};
+
+/** The left side of the one float WAV file in the project. */
+const storedSample = async page =>
+  Float32Array.from(
+    await page.evaluate(async () => {
+      const resultOf = request =>
+        new Promise(
+          resolve => (request.onsuccess = () => resolve(request.result)),
+        );
+      const database = await resultOf(indexedDB.open('kilnbeat-files'));
+      const store = name => database.transaction(name).objectStore(name);
+      const paths = await resultOf(store('entries').getAllKeys());
+      const {id} = await resultOf(
+        store('entries').get(paths.find(name => /^projects.*wav$/.test(name))),
+      );
+      const parts = await resultOf(
+        store('parts').getAll(IDBKeyRange.bound([id, 0], [id, Infinity])),
+      );
+      const bytes = await new Blob(parts).arrayBuffer();
+      const channels = new Uint16Array(bytes)[11];
+      return [
+        ...new Float32Array(bytes, 44).filter((_, at) => at % channels === 0),
+      ];
+    }),
+  );
+
+/** 1 for two sounds that differ only in level. */
+const likeness = (first, second) => {
+  const dot = (a, b) =>
+    a.reduce((sum, sample, at) => sum + sample * (b[at] ?? 0), 0);
+  return (
+    dot(first, second) / Math.sqrt(dot(first, first) * dot(second, second))
+  );
+};
+
+test('Acceptance check 7: with the microphone denied, the recorder explains, offers settings and records nothing', async ({
+  page,
+  app,
+}) => {
+  await app.newProject();
+  await app.more('Record a sample');
+  await expect(page.getByText('needs your permission')).toBeVisible();
+  await expect(app.button('Record')).toBeDisabled();
+
+  await app.button('Open settings').tap();
+  await expect(app.sheet('Allow the microphone')).toContainText('address bar');
+  await page.context().grantPermissions(['microphone']);
+  await app.button('Try again').tap();
+  await expect(app.button('Record')).toBeEnabled();
+  await expect(page.getByText('Unused takes')).toBeHidden();
+});
+
+test.describe('with the microphone allowed', () => {
+  test.use({permissions: ['microphone']});
+
+  test('Acceptance check 10: a recording in 8 equal slices makes a kit whose pads each play their own eighth', async ({
+    page,
+    app,
+    sound,
+    touch,
+  }) => {
+    await app.newProject();
+    await app.more('Record a sample');
+    await recordSeconds({page, app}, 2);
+    await app.button('Stop recording').tap();
+    await page.getByRole('radio', {name: 'Equal'}).tap();
+    await expect(page.getByRole('button', {name: /^Slice \d/})).toHaveCount(8);
+    await app.button('Send to a new kit').tap();
+    await expect
+      .poll(async () => (await app.savedDocument()).samples)
+      .toHaveLength(1);
+    const eighthSeconds =
+      (await app.savedDocument()).samples[0].durationMs / 8000;
+
+    const heard = [];
+    for (let pad = 1; pad <= 8; pad++) {
+      await sound.start();
+      await touch.tap(
+        page.getByRole('button', {name: new RegExp(`^Pad ${pad}\\b`)}),
+      );
+      heard.push(await sound.stop(eighthSeconds + 0.7));
+    }
+    const recording = await storedSample(page);
+    heard.forEach(({left, rateHz}, pad) => {
+      const slice = left.subarray(...soundingSpan(left));
+      const [from, to] = [pad, pad + 1].map(part =>
+        Math.round((part * recording.length) / 8),
+      );
+      const eighth = recording.subarray(Math.max(from, 1), to);
+      expect(slice.length / rateHz).toBeLessThan(eighthSeconds + 0.001);
+      expect(
+        likeness(slice, eighth.subarray(...soundingSpan(eighth))),
+      ).toBeGreaterThan(0.98);
+    });
+  });
+
+  test('a take survives a kill, is offered at the next launch, and is cut by hand into a clip', async ({
+    page,
+    app,
+    touch,
+  }) => {
+    await app.newProject();
+    await app.more('Record a sample');
+    await recordSeconds({page, app}, 3);
+    await page.reload();
+    await app.button('Open it', app.sheet('A recording was recovered')).tap();
+
+    const waveform = page.getByRole('group', {name: 'Waveform'});
+    const slices = page.getByRole('button', {name: /^Slice \d/});
+    await page.getByRole('radio', {name: 'Equal'}).tap();
+    await page.getByRole('radio', {name: 'Manual'}).tap();
+    await app.button('Clear all marks').tap();
+    await touch.tap(await pointIn(waveform, 0.3, 0.5));
+    await expect(slices).toHaveCount(2);
+    await touch.drag(
+      await pointIn(waveform, 0.3, 0.5),
+      await pointIn(waveform, 0.8, 0.5),
+    );
+    await touch.drag(
+      await pointIn(waveform, 0.02, 0.5),
+      await pointIn(waveform, 0.52, 0.5),
+    );
+
+    const [, seconds] = (
+      await page.getByText(/^Recording · /).textContent()
+    ).split(':');
+    await app.button('Make an audio clip').tap();
+    await expect(
+      page.getByRole('button', {name: /^Recording, clip on Recording/}),
+    ).toBeVisible();
+    await expect
+      .poll(
+        async () =>
+          (await app.savedDocument()).audioFiles[0]?.durationMs /
+          1000 /
+          seconds,
+      )
+      .toBeCloseTo(0.5, 1);
+  });
+
+  test('the microphone is recorded onto an audio track, and plays back', async ({
+    page,
+    app,
+    sound,
+  }) => {
+    await app.newProject();
+    await app.addTrack('audio');
+    await app.button('Record').tap();
+    await expect(page.getByRole('timer')).toHaveText(/^[2-4]\./);
+    await app.button('Stop').tap();
+    await expect(
+      page.getByRole('button', {name: /^Take \d+, clip on Audio/}),
+    ).toBeVisible();
+    await sound.expectSilence();
+    await app.button('Play').tap();
+    await sound.expectSound();
+  });
+});
