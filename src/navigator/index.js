@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Activity} from 'react';
 import {useSelector} from 'react-redux';
+import TakeOffer from '../components/feature/sampling/TakeOffer';
 import {selectFolder} from '../stores/selector';
 import {selectIsLaunching} from '../stores/selectors/saving';
 import {colors} from '../theme';
@@ -54,6 +55,7 @@ const Navigator = () => {
           <Stack.Screen key={route.name} {...route} />
         ))}
       </Stack.Navigator>
+      <TakeOffer />
     </NavigationContainer>
   );
 };

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {COLUMN_WIDTH, spacing} from '../../../theme';
+import {HEADER_BAR} from '../ScreenTitle/style';
 
 const padded = {
   paddingHorizontal: spacing.lg,
@@ -8,12 +9,7 @@ const padded = {
 };
 
 export default StyleSheet.create({
-  header: {
-    minHeight: 56,
-    paddingHorizontal: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  header: HEADER_BAR,
   fixed: {...padded, flex: 1},
   column: {
     ...padded,

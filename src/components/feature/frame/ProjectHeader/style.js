@@ -1,13 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../theme';
+import {HEADER_BAR} from '../../../common/ScreenTitle/style';
 
 export default StyleSheet.create({
-  header: {
-    minHeight: 56,
-    paddingHorizontal: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  header: HEADER_BAR,
   tabletHeader: {minHeight: 76},
   transport: {width: 360, height: 50, marginHorizontal: spacing.sm},
   tabletTransport: {width: 390, height: 52, marginHorizontal: spacing.sm},

@@ -10,10 +10,10 @@ const [TRIPLETS, STRAIGHT] = partition(
 );
 
 /** Takes a `value` in ticks and `onChange`. */
-const RateChoice = props => (
+const RateChoice = ({label = 'Rate', ...props}) => (
   <View>
-    <Segmented label="Rate" options={STRAIGHT} {...props} />
-    <Segmented label="Triplet rate" options={TRIPLETS} {...props} />
+    <Segmented label={label} options={STRAIGHT} {...props} />
+    <Segmented label={`${label}, triplets`} options={TRIPLETS} {...props} />
   </View>
 );
 
