@@ -60,7 +60,7 @@ export const createPatternFeed = engine => {
       pattern: numbers.get(id),
     });
 
-  const send = (pattern, notes, meter) => {
+  const send = (song, pattern) => {
     const {id, swingPercent, swingTicks} = pattern;
     const strip = engine.nodes.strip(pattern.trackId);
     if (!sent.has(id)) {
@@ -68,14 +68,14 @@ export const createPatternFeed = engine => {
     } else if (sent.get(id).strip !== strip) {
       remove(id);
     }
-    sent.set(id, {pattern, notes, strip});
+    sent.set(id, {pattern, notes: song.notes[id], strip});
     engine.send('setPattern', {
       strip,
       pattern: numbers.get(id),
-      lengthTicks: patternTicks(pattern, meter),
+      lengthTicks: patternTicks(pattern, song.project),
       swingPercent,
       swingTicks,
-      ...noteColumns(notes),
+      ...noteColumns(notesOf(song, id)),
     });
   };
 
@@ -83,31 +83,28 @@ export const createPatternFeed = engine => {
     const {patterns, project} = song;
     const barsChanged =
       ticksPerBar(project) !== ticksPerBar(before.song.project);
-    if (
-      !barsChanged &&
-      patterns === before.song.patterns &&
-      song.notes === before.song.notes
-    ) {
+    const patternsChanged = patterns !== before.song.patterns;
+    if (!barsChanged && !patternsChanged && song.notes === before.song.notes) {
       return;
     }
     sent.forEach((last, id) => {
-      const notes = notesOf(song, id);
-      if (!patterns[id]) {
+      const pattern = patternsChanged ? patterns[id] : last.pattern;
+      if (!pattern) {
         remove(id);
         sent.delete(id);
         numbers.delete(id);
       } else if (
         barsChanged ||
-        patterns[id] !== last.pattern ||
-        notes !== last.notes
+        pattern !== last.pattern ||
+        song.notes[id] !== last.notes
       ) {
-        send(patterns[id], notes, project);
+        send(song, pattern);
       }
     });
-    if (patterns !== before.song.patterns) {
+    if (patternsChanged) {
       Object.values(patterns)
         .filter(({id}) => !sent.has(id))
-        .forEach(pattern => send(pattern, notesOf(song, pattern.id), project));
+        .forEach(pattern => send(song, pattern));
     }
   };
 };
