@@ -35,7 +35,7 @@ const keepFitted = (box, element) => {
 };
 
 /** Shows a loaded unit's own interface. */
-const PluginInterface = ({unit, style}) => {
+const PluginInterface = ({unit, ...viewProps}) => {
   const box = useRef(null);
   useEffect(() => {
     const boxElement = box.current;
@@ -47,7 +47,7 @@ const PluginInterface = ({unit, style}) => {
       opened.then(stops => stops.forEach(stop => stop?.()));
     };
   }, [unit]);
-  return <View ref={box} style={style} />;
+  return <View ref={box} {...viewProps} />;
 };
 
 export default PluginInterface;

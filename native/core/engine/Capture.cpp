@@ -2,7 +2,7 @@
 
 namespace kb {
 
-constexpr float kDeadTailLevel = 1.6e-5f;  // −96 dB.
+constexpr float kDeadTailLevel = 3e-6f;  // −110 dB.
 // A plug-in never says that it has finished, so a tail is over after this much quiet.
 constexpr double kQuietSecondsAtEnd = 5.0;
 // A tail that is still sounding at the limit fades out over this many frames.

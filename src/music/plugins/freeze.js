@@ -57,6 +57,14 @@ export const songToFreeze = (song, trackId) => {
   };
 };
 
+export const padKeysASideChain = (song, trackId) =>
+  Object.values(song.slots)
+    .flat()
+    .some(
+      ({sideChain}) =>
+        sideChain?.trackId === trackId && sideChain.padNote !== null,
+    );
+
 const withFrozen = (song, trackId, frozen) =>
   withoutUnusedAudio(withFields(song, 'tracks', trackId, {frozen}));
 

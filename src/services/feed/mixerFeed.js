@@ -15,6 +15,10 @@ import {
 } from '../../music/song/records';
 import {createDeviceFeed} from './deviceFeed';
 
+/** A frozen kit has no pads to listen to, so the whole track stands in. */
+const keyPadNote = (song, sideChain) =>
+  song.tracks[sideChain?.trackId]?.frozen ? -1 : (sideChain?.padNote ?? -1);
+
 const wiringOf = (nodes, song, strip, devices) => {
   const instrument = devices.find(({role}) => role === 'instrument');
   const effects = devices.filter(({role}) => role === 'effect');
@@ -30,7 +34,7 @@ const wiringOf = (nodes, song, strip, devices) => {
       ({slot}) => strip.id === MASTER_ID && slot.position === EFFECT_SLOTS - 1,
     ),
     keyStrips: effects.map(({slot}) => nodes.strip(slot.sideChain?.trackId)),
-    keyPadNotes: effects.map(({slot}) => slot.sideChain?.padNote ?? -1),
+    keyPadNotes: effects.map(({slot}) => keyPadNote(song, slot.sideChain)),
     output: nodes.strip(outputIdOf(song, strip)),
     delayReturn: returnNode(DELAY_RETURN_ID),
     reverbReturn: returnNode(REVERB_RETURN_ID),

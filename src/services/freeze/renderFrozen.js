@@ -1,5 +1,5 @@
 import {FLOAT_BITS} from '../../formats/wavHeader';
-import {songToFreeze} from '../../music/plugins/freeze';
+import {padKeysASideChain, songToFreeze} from '../../music/plugins/freeze';
 import {freezeSignature} from '../../music/plugins/freezeSignature';
 import {Refusal} from '../../music/Refusal';
 import {songEndTick} from '../../music/song/queries';
@@ -16,6 +16,11 @@ export const renderFrozen = async (
   trackId,
   {folder, signal, onProgress},
 ) => {
+  if (padKeysASideChain(song, trackId)) {
+    throw new Refusal(
+      'A compressor listens to one of its pads, and frozen audio has no pads.',
+    );
+  }
   const alone = songToFreeze(song, trackId);
   const {missingNames} = await prepareOfflinePlugins(alone);
   if (missingNames.length > 0) {

@@ -21,7 +21,15 @@ const PluginView = ({slotId, style}) => {
     };
   }, [dispatch, slotId]);
 
-  return unit ? <PluginInterface key={unit} unit={unit} style={style} /> : null;
+  return unit ? (
+    <PluginInterface
+      key={unit}
+      unit={unit}
+      role="group"
+      aria-label="Plug-in’s own interface"
+      style={style}
+    />
+  ) : null;
 };
 
 export default PluginView;

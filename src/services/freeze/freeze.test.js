@@ -1,0 +1,122 @@
+import {openLiveRig} from '../../../test/support/liveRig';
+import {renderOffline} from '../../../test/support/renderOffline';
+import {expectToReopen} from '../../../test/support/reopen';
+import {largestDifference, peakOf} from '../../../test/support/signals';
+import {buildSong, notesAt} from '../../../test/support/songs';
+import {storeInTempFolder} from '../../../test/support/storage';
+import {until} from '../../../test/support/until';
+import {padParamId} from '../../music/params/address';
+import {isFreezeStale} from '../../music/plugins/freezeSignature';
+import {withEntry} from '../../music/song/change';
+import {Component} from '../../music/song/components';
+import {makeSlot} from '../../music/song/records';
+import {paramSet} from '../../stores/edits/params';
+import {tempoSet} from '../../stores/edits/timing';
+import {trackDuplicated} from '../../stores/edits/tracks';
+import {editUndone} from '../../stores/slices/song';
+import {liveEngine} from '../AudioEngine';
+import {DEFAULT_KIT_ID, bringKit} from '../library';
+import {freezeTrack, unfreezeTrack} from './actions';
+import {renewFreezes} from './renewFreezes';
+
+storeInTempFolder();
+
+const withEffect = (song, fields) =>
+  withEntry(song, 'slots', 't0', [
+    song.slots.t0[0],
+    makeSlot({id: 'effect', trackId: 't0', position: 0, ...fields}),
+  ]);
+
+/** A pad that a kick ducks, at its own level, pan and send. */
+const openRig = async (sideChain = {trackId: 't1', padNote: null}) => {
+  const sounds = await bringKit(DEFAULT_KIT_ID, 'project');
+  const song = buildSong({
+    tracks: [
+      {
+        notes: notesAt([0], {durationTicks: 3800}),
+        volumeDb: -6,
+        pan: -0.5,
+        delaySend: 0.3,
+      },
+      {...sounds, notes: notesAt([960, 2880], {pitch: 36}), volumeDb: -9},
+    ],
+  });
+  const ducking = {
+    componentId: Component.compressor,
+    sideChain,
+  };
+  const rig = openLiveRig(withEffect(song, ducking), {jobs: [renewFreezes]});
+  rig.dispatch(
+    paramSet({
+      trackId: 't1',
+      paramId: padParamId(36, 'reverbSend'),
+      value: 0.5,
+    }),
+  );
+  return rig;
+};
+
+const expectSameSound = async (song, other) => {
+  const [{left}, {left: expected}] = [
+    await renderOffline(song),
+    await renderOffline(other),
+  ];
+  expect(peakOf(expected)).toBeGreaterThan(0.1);
+  expect(largestDifference(expected, left)).toBeLessThan(1e-4);
+};
+
+test.each([
+  ['a side-chained instrument', 't0', undefined],
+  ['a kit with a pad’s own send', 't1', null],
+])(
+  '%s sounds the same frozen, with its devices unloaded',
+  async (title, trackId, sideChain) => {
+    const {dispatch, song} = await openRig(sideChain);
+    const before = song();
+    await dispatch(freezeTrack(trackId));
+    expect(liveEngine.nodes.slot(`${trackId}-source`)).toBe(0);
+    await expectSameSound(song(), before);
+    expectToReopen(song());
+
+    dispatch(unfreezeTrack(trackId));
+    expect(song()).toEqual(before);
+  },
+);
+
+test('a fader move or a duplicate leaves a freeze current', async () => {
+  const {dispatch, song} = await openRig();
+  await dispatch(freezeTrack('t0'));
+  dispatch(paramSet({trackId: 't0', paramId: 'volumeDb', value: -12}));
+  dispatch(trackDuplicated({trackId: 't0'}));
+  expect(
+    Object.keys(song().tracks).filter(id => isFreezeStale(song(), id)),
+  ).toEqual([]);
+});
+
+test('after a change of tempo it is rendered again, which is no undo step', async () => {
+  const {dispatch, song} = await openRig();
+  const unfrozen = song();
+  await dispatch(freezeTrack('t0'));
+  dispatch(tempoSet({tempo: 90}));
+  const slower = {...unfrozen, project: song().project};
+  await expectSameSound(song(), slower);
+  await until(() => !isFreezeStale(song(), 't0'));
+  await expectSameSound(song(), slower);
+
+  dispatch(editUndone());
+  expect(isFreezeStale(song(), 't0')).toBe(false);
+  await expectSameSound(song(), unfrozen);
+});
+
+test('a kit is not frozen while a compressor listens to one of its pads', async () => {
+  const {dispatch, song} = await openRig({trackId: 't1', padNote: 36});
+  await dispatch(freezeTrack('t1'));
+  expect(song().tracks.t1.frozen).toBeNull();
+});
+
+test('a track whose plug-in is missing is not frozen without it', async () => {
+  const song = buildSong({tracks: [{notes: notesAt([0])}]});
+  const rig = openLiveRig(withEffect(song, {componentId: 'wam:gone'}));
+  await rig.dispatch(freezeTrack('t0'));
+  expect(rig.song().tracks.t0.frozen).toBeNull();
+});
