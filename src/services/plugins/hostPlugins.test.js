@@ -6,7 +6,7 @@ import {storeInTempFolder} from '../../../test/support/storage';
 import {until} from '../../../test/support/until';
 import {slotParamId} from '../../music/params/address';
 import {withEntry} from '../../music/song/change';
-import {makeSlot} from '../../music/song/records';
+import {makeLane, makeSlot} from '../../music/song/records';
 import {paramSet} from '../../stores/edits/params';
 import {tempoSet} from '../../stores/edits/timing';
 import {trackDeleted, trackDuplicated} from '../../stores/edits/tracks';
@@ -83,6 +83,18 @@ test('a knob moves a plug-in’s parameter, and undo puts it back', async () => 
   expect(rig.heardGain()).toBeCloseTo(2, 0);
   rig.dispatch(editUndone());
   expect(rig.heardGain()).toBeCloseTo(0.5, 1);
+});
+
+test('a lane waits for its plug-in, and then drives it', async () => {
+  const target = {kind: 'plugin', paramId: GAIN.paramId};
+  const lane = makeLane({
+    id: 'lane',
+    trackId: 't0',
+    target,
+    points: [{tick: 0, value: 0.125}],
+  });
+  const rig = await openReady(withEntry(trimmedSong(), 'lanes', 't0', [lane]));
+  expect(rig.heardGain()).toBeCloseTo(0.25, 1);
 });
 
 test('a move in the plug-in’s interface can be recorded, and no undo takes it back', async () => {

@@ -1,0 +1,71 @@
+import fs from 'node:fs';
+import {uniq} from 'lodash-es';
+import {filesUnder} from '../../scripts/lib/files';
+import {Files} from '../../src/services/Files';
+import {FILES_CONTRACT} from '../contracts/files';
+import {wipePhone} from './phone';
+
+const MODULES = [
+  'AudioEngine',
+  'Files',
+  'Midi',
+  'PluginHost',
+  'Recorder',
+  'Sync',
+];
+
+const sourceOf = pattern =>
+  filesUnder('native/ios', pattern)
+    .map(file => fs.readFileSync(file, 'utf8'))
+    .join('\n');
+
+const namesIn = (source, pattern) =>
+  uniq([...source.matchAll(pattern)].map(([, name]) => name)).sort();
+
+test.each(MODULES)(
+  'every call and event of %s has an iOS counterpart',
+  name => {
+    // Defining the module throws if it lacks a call.
+    const {contract} = require(`../../src/services/${name}`)[name];
+    const emitted = namesIn(
+      sourceOf(new RegExp(`js/${name}\\.js$`)),
+      /emit\(\s*'(\w+)'/g,
+    );
+    // On iOS, MIDI bytes reach the core without passing through JavaScript.
+    const expected = contract.events.filter(
+      event => `${name}.${event}` !== 'Midi.message',
+    );
+    expect(emitted).toEqual(expected.sort());
+  },
+);
+
+test.each([
+  ['calls', /\bcall\(\s*'(\w+\.\w+)'/g, /bridge\.define\(\s*"(\w+\.\w+)"/g],
+  [
+    'requests',
+    /\brequest\w*\(\s*'(\w+\.\w+)'/g,
+    /(?:\sdefine|define[A-Z]\w+)\(\s*(?:[\w>-]+,\s*)?"(\w+\.\w+)"/g,
+  ],
+  ['events', /\bon\(\s*'(\w+\.\w+)'/g, /emit\(\s*"(\w+\.\w+)"/g],
+])(
+  'JavaScript and the native side name the same %s',
+  (kind, inJavaScript, inNative) => {
+    const used = namesIn(sourceOf(/\.js$/), inJavaScript);
+    expect(used.length).toBeGreaterThan(5);
+    expect(namesIn(sourceOf(/\.(cpp|mm)$/), inNative)).toEqual(used);
+  },
+);
+
+describe('the phone’s Files module', () => {
+  afterEach(wipePhone);
+
+  test.each(FILES_CONTRACT)('$title', async ({run, expected}) => {
+    expect(await run(Files)).toEqual(expected);
+  });
+
+  test('refuses a path that leaves its folders', async () => {
+    await expect(Files.append('projects/../../outside', 'x')).rejects.toThrow(
+      'outside',
+    );
+  });
+});
