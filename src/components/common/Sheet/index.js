@@ -39,6 +39,8 @@ const Sheet = ({
 
   const slideAway = () =>
     openness.value < 0 ? onClose() : sheet.current.close();
+  // The library reports no close when a mouse drags the sheet right out of the window.
+  const closeIfOutOfSight = () => openness.value <= -1 && onClose();
   const room =
     Math.min(
       height * (isSideways || full ? 1 : TALLEST_SHARE),
@@ -48,50 +50,52 @@ const Sheet = ({
   return (
     <Overlay label={title} onDismiss={slideAway}>
       <Scrim openness={openness} onPress={slideAway} />
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={openness}
-        animationConfigs={SLIDE}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top}
-        containerStyle={{
-          marginHorizontal: full
-            ? insets.left
-            : Math.max(0, (width - COLUMN_WIDTH) / 2),
-        }}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        onClose={onClose}>
-        <BottomSheetView>
-          <View
-            style={[
-              {
-                [tall ? 'height' : 'maxHeight']: room,
-                paddingBottom: insets.bottom,
-              },
-            ]}>
-            <InSheetContext value={true}>
-              <SheetTitle
-                title={title}
-                subtitle={subtitle}
-                action={action}
-                onClose={slideAway}
-              />
-              {header && <View style={styles.header}>{header}</View>}
-              <SheetBody list={list} fixed={fixed}>
-                {children}
-              </SheetBody>
-              {footer && <View style={styles.footer}>{footer}</View>}
-            </InSheetContext>
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      <View style={styles.layer} onPointerUp={closeIfOutOfSight}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={openness}
+          animationConfigs={SLIDE}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top}
+          containerStyle={{
+            marginHorizontal: full
+              ? insets.left
+              : Math.max(0, (width - COLUMN_WIDTH) / 2),
+          }}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}>
+          <BottomSheetView>
+            <View
+              style={[
+                {
+                  [tall ? 'height' : 'maxHeight']: room,
+                  paddingBottom: insets.bottom,
+                },
+              ]}>
+              <InSheetContext value={true}>
+                <SheetTitle
+                  title={title}
+                  subtitle={subtitle}
+                  action={action}
+                  onClose={slideAway}
+                />
+                {header && <View style={styles.header}>{header}</View>}
+                <SheetBody list={list} fixed={fixed}>
+                  {children}
+                </SheetBody>
+                {footer && <View style={styles.footer}>{footer}</View>}
+              </InSheetContext>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </Overlay>
   );
 };

@@ -6,6 +6,7 @@ export const HANDLE_HEIGHT = 22;
 const block = {paddingHorizontal: spacing.lg, gap: spacing.sm};
 
 export default StyleSheet.create({
+  layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   backdrop: {
     position: 'absolute',
     inset: 0,
@@ -22,6 +23,7 @@ export default StyleSheet.create({
     justifyContent: 'center',
   },
   grip: {width: 40, height: 4, borderRadius: 2, backgroundColor: colors.faint},
+
   titleRow: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
