@@ -21,7 +21,7 @@ const SPARE_BARS = 32;
 
 /** What all parts of the Arranger share. Its `song` shows any drag that is under way. */
 const useArranger = () => {
-  const {song, dragEdit} = useDraggedEdit();
+  const {song, dragEdit, isDragging} = useDraggedEdit();
   const {project, tracks, buses} = song;
   const currentTrackId = useSelector(state => selectCurrentTrack(state)?.id);
   const [options, setOptions] = useState({
@@ -68,6 +68,7 @@ const useArranger = () => {
     currentTrackId,
     options,
     dragEdit,
+    isDragging,
     selection: useArrangerSelection(song),
     sheet: useSheet(),
     setOption: fields => setOptions(now => ({...now, ...fields})),

@@ -40,7 +40,7 @@ const useDraggedEdit = () => {
     };
   };
 
-  return {song, dragEdit};
+  return {song, dragEdit, isDragging: pending !== null};
 };
 
 export default useDraggedEdit;

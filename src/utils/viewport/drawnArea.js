@@ -5,28 +5,30 @@
 import {clamp} from 'lodash-es';
 
 /** Drawn beyond each side, as a share of the window. */
-const SPARE_ACROSS = 0.5;
+const SPARE_ACROSS = 0.65;
 const SPARE_DOWN = 0.25;
-const MAX_STRETCH = 1.35;
+/** The next drawing is asked for while this much is still to spare. */
+const LEAD_ACROSS = 0.15;
+/** How far a pinch stretches a drawing before the next is asked for, and while that is made. */
+const PINCH_STRETCH = 1.5;
+const MOST_STRETCH = 2;
+
+const serves = (span, {x, width, pxPerTick}, spare, stretch) =>
+  span.fromTick <= Math.max(x - width * spare, 0) / pxPerTick &&
+  span.toTick >= (x + width * (1 + spare)) / pxPerTick &&
+  Math.max(pxPerTick / span.pxPerTick, span.pxPerTick / pxPerTick) <= stretch;
+
+export const standsIn = (span, view) => serves(span, view, 0, MOST_STRETCH);
 
 /** `{fromTick, toTick, pxPerTick, widthPx}` */
-export const drawnSpanFor = (
-  {x, width, pxPerTick},
-  drawn,
-  {mayStretch} = {},
-) => {
-  if (drawn) {
-    const stretch = Math.max(
-      pxPerTick / drawn.pxPerTick,
-      drawn.pxPerTick / pxPerTick,
-    );
-    const coversView =
-      drawn.fromTick <= x / pxPerTick &&
-      (x + width) / pxPerTick <= drawn.toTick;
-    if (coversView && stretch <= (mayStretch ? MAX_STRETCH : 1)) {
-      return drawn;
-    }
+export const drawnSpanFor = (view, drawn, {mayStretch} = {}) => {
+  if (
+    drawn &&
+    serves(drawn, view, LEAD_ACROSS, mayStretch ? PINCH_STRETCH : 1)
+  ) {
+    return drawn;
   }
+  const {x, width, pxPerTick} = view;
   const left = Math.max(Math.floor(x - width * SPARE_ACROSS), 0);
   const right = Math.ceil(x + width * (1 + SPARE_ACROSS));
   return {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import ChipRow from '../../../common/ChipRow';
 import BarActions from './BarActions';
 import ClipActions from './ClipActions';
@@ -24,4 +25,7 @@ const ActionRow = props => {
   );
 };
 
-export default ActionRow;
+export default memo(
+  ActionRow,
+  (before, after) => before.arranger.isDragging && after.arranger.isDragging,
+);

@@ -1,6 +1,8 @@
+import {memo} from 'react';
 import {Text} from 'react-native';
 import useDrawnSpan from '../../../../hooks/useDrawnSpan';
 import {ticksPerBar, ticksPerBeat} from '../../../../music/time';
+import {MAX_FONT_SCALE} from '../../../../theme';
 import {xInSpan} from '../../../../utils/viewport/drawnArea';
 import {gridStepTicks, stepsInSpan} from '../../../../utils/viewport/gridSteps';
 import ViewportLayer from '../ViewportLayer';
@@ -15,6 +17,23 @@ const numberAt = (tick, meter) => {
   return beat === 1 ? `${bar}` : `${bar}.${beat}`;
 };
 
+const Numbers = memo(({span, meter, startTick, endTick}) =>
+  stepsInSpan(span, gridStepTicks(meter, span.pxPerTick, MIN_NUMBER_PX)).map(
+    tick => (
+      <Text
+        key={tick}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[
+          styles.number,
+          tick >= startTick && tick < endTick && styles.lit,
+          {left: xInSpan(span, tick)},
+        ]}>
+        {numberAt(tick, meter)}
+      </Text>
+    ),
+  ),
+);
+
 /**
  * Bar numbers along a viewport, and beats once there is room. Those within `litSpan`,
  * `{startTick, endTick}`, stand out. `children(span)` is drawn under them, and the other props are
@@ -22,9 +41,6 @@ const numberAt = (tick, meter) => {
  */
 const Ruler = ({viewport, meter, litSpan, style, children, ...handlers}) => {
   const span = useDrawnSpan(viewport);
-  const stepTicks = gridStepTicks(meter, span.pxPerTick, MIN_NUMBER_PX);
-  const isLit = tick => tick >= litSpan?.startTick && tick < litSpan?.endTick;
-
   return (
     <ViewportSurface
       viewport={viewport}
@@ -34,18 +50,7 @@ const Ruler = ({viewport, meter, litSpan, style, children, ...handlers}) => {
       {...handlers}>
       <ViewportLayer viewport={viewport} span={span} axis="x">
         {children?.(span)}
-        {stepsInSpan(span, stepTicks).map(tick => (
-          <Text
-            key={tick}
-            maxFontSizeMultiplier={1.2}
-            style={[
-              styles.number,
-              isLit(tick) && styles.lit,
-              {left: xInSpan(span, tick)},
-            ]}>
-            {numberAt(tick, meter)}
-          </Text>
-        ))}
+        <Numbers span={span} meter={meter} {...litSpan} />
       </ViewportLayer>
     </ViewportSurface>
   );
