@@ -1,9 +1,12 @@
+import {pick} from 'lodash-es';
 import {useState} from 'react';
-import {useSelector, useStore} from 'react-redux';
-import {meterNeedsChoice} from '../music/timing/meterEdits';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
+import {METERED_PARTS, meterNeedsChoice} from '../music/timing/meterEdits';
 import {meterSet} from '../stores/edits/timing';
 import {selectSong} from '../stores/selector';
 import {newId} from '../utils/newId';
+
+const selectMetered = state => pick(selectSong(state), METERED_PARTS);
 
 /**
  * The time signature. Changes in a row all start from the song as it was before the first, so that
@@ -11,18 +14,23 @@ import {newId} from '../utils/newId';
  */
 const useMeter = () => {
   const store = useStore();
-  const song = useSelector(selectSong);
+  const metered = useSelector(selectMetered, shallowEqual);
   const [lastRun, setLastRun] = useState(null);
-  const run = lastRun?.result === song ? lastRun : null;
-  const {timeSigNum, timeSigDen} = song.project;
+  const run = shallowEqual(lastRun?.after, metered) ? lastRun : null;
+  const {timeSigNum, timeSigDen} = metered.project;
 
   const change = ({keep: chosen = run?.keep ?? 'sound', ...fields}) => {
-    const {source, gestureId} = run ?? {source: song, gestureId: newId()};
+    const {before, gestureId} = run ?? {before: metered, gestureId: newId()};
     const meter = {timeSigNum, timeSigDen, ...fields};
-    const keep = meterNeedsChoice(source, meter) ? chosen : null;
-    if (store.dispatch(meterSet({...meter, keep, source}, gestureId))) {
-      const result = selectSong(store.getState());
-      setLastRun({source, gestureId, keep, result});
+    const song = {...selectSong(store.getState()), ...before};
+    const keep = meterNeedsChoice(song, meter) ? chosen : null;
+    if (store.dispatch(meterSet({...meter, keep, before}, gestureId))) {
+      setLastRun({
+        before,
+        gestureId,
+        keep,
+        after: selectMetered(store.getState()),
+      });
     }
   };
 

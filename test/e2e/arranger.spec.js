@@ -238,6 +238,15 @@ test.describe('on a tablet', () => {
     await expectClips('Drums', []);
     await press('Control+z', 'Control+z');
 
+    const editorHeight = async () => (await editor.boundingBox()).height;
+    const firstHeight = await editorHeight();
+    await touch.drag(app.button('Editor'), {dy: -120});
+    await expect.poll(editorHeight).toBeGreaterThan(firstHeight + 80);
+    await app.button('Editor').click();
+    await expect(editor).toBeHidden();
+    await clips('Drums').first().press('Enter');
+    await expect(editor).toBeVisible();
+
     await app.button('Tempo and time signature').tap();
     await touch.drag(page.getByRole('slider', {name: 'Tempo wheel'}), {
       dx: 140,

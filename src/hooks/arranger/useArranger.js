@@ -27,6 +27,7 @@ const useArranger = () => {
   const [options, setOptions] = useState({
     snap: 'auto',
     follows: true,
+    editorOpen: true,
   });
 
   const lanes = useShownLanes(song);

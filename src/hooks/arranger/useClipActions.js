@@ -27,6 +27,7 @@ const useClipActions = ({
   viewport,
   currentTrackId,
   snapTicks,
+  setOption,
 }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -81,6 +82,7 @@ const useClipActions = ({
     open: ({id: clipId, trackId, patternId}) => {
       if (patternId) {
         dispatch(patternChosen({trackId, patternId, clipId}));
+        setOption({editorOpen: true});
       } else {
         dispatch(trackChosen(trackId));
         sheet.open('audioClip', {clipId});

@@ -17,6 +17,9 @@ import {withProjectFields} from '../song/change';
 import {clipEndTick, notesOf, patternTicks} from '../song/queries';
 import {ticksPerBar} from '../time';
 
+/** The parts of a song that a change of meter touches. */
+export const METERED_PARTS = ['project', 'patterns', 'clips', 'lanes'];
+
 const mapLists = (table, change) => mapValues(table, list => list.map(change));
 
 const lengthTicksOf = (clip, meter) => {

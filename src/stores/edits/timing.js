@@ -21,9 +21,9 @@ export const tempoChangeRemoved = defineEdit(
   withoutTempoChange,
 );
 
-/** With `source`, the song before the last change of meter, that change is replaced by this one. */
+/** Given `before`, the metered parts ahead of the last change of meter, this one replaces it. */
 export const meterSet = defineEdit('meterSet', (song, payload) =>
-  withMeter(payload.source ?? song, payload),
+  withMeter({...song, ...payload.before}, payload),
 );
 
 export const loopToggled = defineEdit('loopToggled', withLoopToggled);

@@ -30,6 +30,8 @@ const Arrangement = () => {
       </View>
       {showsEditor && (
         <EditorDrawer
+          isOpen={arranger.options.editorOpen}
+          onOpenChange={editorOpen => arranger.setOption({editorOpen})}
           ownsKeys={editorOwnsKeys}
           onOwnsKeysChange={setEditorOwnsKeys}
         />

@@ -38,7 +38,7 @@ const AudioFace = ({song, clip, span, color}) => {
     [startTick, clip.fadeInSeconds],
     [endTick, -clip.fadeOutSeconds],
   ]
-    .filter(([, seconds]) => seconds !== 0)
+
     .map(([edgeTick, seconds]) => {
       const fullTick = secondsToTick(
         tickToSeconds(edgeTick, project) + seconds,
@@ -48,7 +48,8 @@ const AudioFace = ({song, clip, span, color}) => {
         [xOf(edgeTick), WAVE_HEIGHT],
         [xOf(fullTick), 0],
       ];
-    });
+    })
+    .filter(([[footX], [headX]]) => Math.abs(headX - footX) > INSET_PX);
   const corners = slopes.map(([foot, head]) => [foot, head, [foot[0], 0]]);
 
   return (

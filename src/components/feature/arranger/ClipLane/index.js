@@ -1,10 +1,11 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {clipsWithin} from '../../../../utils/arranger/clipHits';
+import GrowingTake from '../../sampling/GrowingTake';
 import ClipShapes from './ClipShapes';
 import ClipTitle from './ClipTitle';
 import {drawsSameClips} from './drawsSameClips';
-import styles from './style';
+import styles, {CLIP_HEIGHT} from './style';
 
 /** One track's clips, as far as they lie in `span`. */
 const ClipLane = ({song, track, top, span, restingTick, selectedIds}) => (
@@ -21,6 +22,14 @@ const ClipLane = ({song, track, top, span, restingTick, selectedIds}) => (
         isSelected={selectedIds.has(clip.id)}
       />
     ))}
+    {track.type === 'audio' && (
+      <GrowingTake
+        trackId={track.id}
+        span={span}
+        top={0}
+        height={CLIP_HEIGHT}
+      />
+    )}
   </View>
 );
 

@@ -14,10 +14,10 @@ const LEAST_SHARE = 0.35;
 const MOST_SHARE = 0.68;
 
 /** The Pattern Editor under a tablet's Arranger. Its grip resizes it, or folds it away on a tap. */
-const EditorDrawer = ({ownsKeys, onOwnsKeysChange}) => {
+const EditorDrawer = ({isOpen, onOpenChange, ownsKeys, onOwnsKeysChange}) => {
   const {height} = useLayout();
   const [share, setShare] = useState(FIRST_SHARE);
-  const [isOpen, setOpen] = useState(true);
+
   const drag = useRef(null);
 
   const pan = usePanGesture({
@@ -25,7 +25,7 @@ const EditorDrawer = ({ownsKeys, onOwnsKeysChange}) => {
     onBegin: () => (drag.current = null),
     onActivate: ({absoluteY}) => {
       drag.current = {bottomY: absoluteY + (isOpen ? share * height : 0)};
-      setOpen(true);
+      onOpenChange(true);
     },
     onUpdate: ({absoluteY}) =>
       setShare(
@@ -39,7 +39,7 @@ const EditorDrawer = ({ownsKeys, onOwnsKeysChange}) => {
 
   // A mouse clicks at the end of a drag too.
   const toggle = () => {
-    setOpen(drag.current !== null || !isOpen);
+    onOpenChange(drag.current !== null || !isOpen);
     drag.current = null;
     onOwnsKeysChange(false);
   };

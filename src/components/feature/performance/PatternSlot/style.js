@@ -35,5 +35,6 @@ export default StyleSheet.create({
     flex: 1,
     backgroundColor: colors.onAccent,
     transformOrigin: 'left',
+    willChange: 'transform',
   },
 });
