@@ -59,9 +59,12 @@ export default {
       role,
       stateBlob,
     });
-    loaded.wam.audioNode.addEventListener('processorerror', () =>
-      emit('crashed', {unit}),
-    );
+    // The standard names this event one way, and Chromium another.
+    for (const type of ['processorerror', 'error']) {
+      loaded.wam.audioNode.addEventListener(type, () =>
+        emit('crashed', {unit}),
+      );
+    }
     const stopWatching = watchForHang(loaded, () => emit('hung', {unit}));
     session?.allowFor(loaded);
     units.set(unit, {...loaded, supportsMpe, stopWatching});

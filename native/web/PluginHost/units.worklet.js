@@ -22,11 +22,7 @@ class SendProcessor extends AudioWorkletProcessor {
       .processors.get(instanceId);
     // A plug-in built on the SDK's parameter manager handles its events on the page. It also claims
     // 128 frames of delay, though none of its audio is delayed.
-    const runsOnPage =
-      !processor ||
-      instanceId in
-        (webAudioModules.getModuleScope(processor.moduleId)
-          .paramMgrProcessors ?? {});
+    const runsOnPage = !processor || 'paramsMapping' in processor;
     // Part of an instrument may render before the engine does, so its notes go a block ahead.
     const aheadFrames = isInstrument ? BLOCK_FRAMES : 0;
 
