@@ -1,3 +1,4 @@
+import {peakOf} from '../support/signals';
 import {buildSong, notesAt} from '../support/songs';
 import {expect, pointIn, test} from './support';
 import {openSong} from './support/openSong';
@@ -10,9 +11,6 @@ const part = (name, pitch) => ({
 const BAND = buildSong({
   tracks: [part('Bass', 40), part('Keys', 64), {name: 'Lead'}, {name: 'Pad'}],
 });
-
-const peakOf = samples =>
-  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
 const openMixer = async (page, app) => {
   await openSong({page, app}, BAND);

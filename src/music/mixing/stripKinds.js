@@ -1,3 +1,5 @@
+import {filter} from 'lodash-es';
+import {counted} from '../../utils/counted';
 import {returnIdsOf} from '../routing';
 import {DELAY_RETURN_ID, REVERB_RETURN_ID} from '../song/records';
 
@@ -16,6 +18,17 @@ const SENDS_BY_RETURN = {
 export const isBus = ({type}) => type in BUS_KINDS;
 
 export const kindName = ({type}) => TRACK_KINDS[type] ?? BUS_KINDS[type];
+
+/** What stands under a strip's name: a group's size, or the group that a track feeds. */
+export const stripNote = (song, strip) => {
+  if (strip.type === 'group') {
+    return counted(filter(song.tracks, {groupId: strip.id}).length, 'track');
+  }
+  const group = song.buses[strip.groupId];
+  return strip.type === 'return'
+    ? kindName(strip)
+    : group && `to ${group.name}`;
+};
 
 /** The sends that a strip has, as `{paramId, label}`. */
 export const sendsOf = strip =>

@@ -1,4 +1,5 @@
 import {range} from 'lodash-es';
+import {CHORUS_SWING} from '../devices/chorus';
 import {
   chorusDelayMs,
   compressorOutputDb,
@@ -7,6 +8,7 @@ import {
   limiterOutputDb,
   reverbLevelDb,
 } from '../devices/curves';
+import {seededRandom} from '../random';
 import {trace} from './trace';
 
 const UNCHANGED = [
@@ -14,12 +16,11 @@ const UNCHANGED = [
   {x: 1, y: 1},
 ];
 
-/** Marks at round numbers below `span`, five at most. */
-const marksUpTo = (span, unit) => {
-  const step = [0.5, 1, 2, 5, 10, 20].find(size => span / size <= 6);
-  return range(step, span * 0.95, step).map(value => ({
-    at: value / span,
-    label: `${value} ${unit}`,
+const secondMarks = span => {
+  const step = [0.5, 1, 2, 5].find(size => span / size <= 5);
+  return range(step, span * 0.92, step).map(seconds => ({
+    at: seconds / span,
+    label: `${seconds} s`,
   }));
 };
 
@@ -59,20 +60,17 @@ export const drivePicture = values => {
 
 export const chorusPicture = values => {
   const seconds = 3;
-  const spanMs = 2.2 * values.delayMs;
+  const swingMs = (x, index) =>
+    chorusDelayMs(values, x * seconds * values.rateHz, index) - values.delayMs;
   const side = index =>
-    trace(
-      x => chorusDelayMs(values, x * seconds * values.rateHz, index) / spanMs,
-    );
+    trace(x => 0.5 + (0.45 * swingMs(x, index)) / CHORUS_SWING.ms);
   return {
     title: 'The delay of each side over time',
     curve: side(0),
     ghosts: [side(1)],
-    columns: [1, 2].map(second => ({
-      at: second / seconds,
-      label: `${second} s`,
-    })),
-    rows: marksUpTo(spanMs, 'ms'),
+    baseline: 0.5,
+    columns: secondMarks(seconds),
+    rows: [{at: 0.5}],
   };
 };
 
@@ -96,16 +94,24 @@ export const delayPicture = values => {
   };
 };
 
+/** The tail's length and its wait are to scale. Its grain only suggests the room's size and width. */
 export const reverbPicture = values => {
-  const seconds = 2 + values.decaySeconds * 0.9;
+  const seconds = 1 + values.decaySeconds * 0.8;
+  const count = Math.round(90 - 45 * values.size);
+  const random = seededRandom(1);
+  const stemAt = x => {
+    const reach =
+      0.46 * Math.max(0, 1 + reverbLevelDb(values, x * seconds) / 66) ** 1.5;
+    const left = 0.6 + 0.4 * random();
+    const right = left + values.width * (0.6 + 0.4 * random() - left);
+    return reach > 0
+      ? {x, top: 0.5 + reach * left, bottom: 0.5 - reach * right}
+      : [];
+  };
   return {
     title: 'The tail over time',
-    curve: trace(
-      x => 1 + reverbLevelDb(values, x * seconds) / 72,
-      [values.preDelayMs / 1000 / seconds],
-    ),
-    baseline: 0,
-    columns: marksUpTo(seconds, 's'),
-    rows: [{at: 2 / 3}, {at: 1 / 3}],
+    stems: range(1, count).flatMap(index => stemAt(index / count)),
+    columns: secondMarks(seconds),
+    rows: [{at: 0.5}],
   };
 };

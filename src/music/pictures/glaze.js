@@ -4,6 +4,8 @@ import {filterPicture} from './spectra';
 import {trace} from './trace';
 
 const CYCLES = 3;
+/** Keeps a wave's jumps off the edges of the picture. */
+const START_PHASE = 0.25;
 
 const within = phase => phase - Math.floor(phase);
 const sine = phase => Math.sin(2 * Math.PI * phase);
@@ -27,13 +29,13 @@ const wavePicture = (title, levelAt, fields) => ({
 
 const second = ({osc2Wave, osc2Semis, osc2Cents, pulseWidth}, phase) =>
   WAVE_SHAPES[osc2Wave](
-    phase * 2 ** ((osc2Semis + osc2Cents / 100) / 12),
+    START_PHASE + phase * 2 ** ((osc2Semis + osc2Cents / 100) / 12),
     pulseWidth,
   );
 
 const first = (values, phase) =>
   WAVE_SHAPES[values.osc1Wave](
-    phase + values.fm * second(values, phase),
+    START_PHASE + phase + values.fm * second(values, phase),
     values.pulseWidth,
   );
 

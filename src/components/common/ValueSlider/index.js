@@ -6,6 +6,7 @@ import Label from '../Label';
 import Touchable from '../Touchable';
 import ValueSheet from '../ValueSheet';
 import styles from './style';
+import useSliderTouch from './useSliderTouch';
 
 /** A row of name, slider and value, which takes the props of `useValueControl`. */
 const ValueSlider = ({
@@ -15,20 +16,20 @@ const ValueSlider = ({
   ...props
 }) => {
   const control = useValueControl(props);
+  const {frameProps, sliderProps} = useSliderTouch(control);
   return (
     <View style={[styles.row, style]}>
       <Label lines={2} style={{width: nameWidth}}>
         {control.label}
       </Label>
-      <View style={styles.track} {...control.accessibility}>
+      <View style={styles.track} {...control.accessibility} {...frameProps}>
         <Slider
           aria-hidden
-          tapToSeek
           value={control.travel}
-          onSlidingStart={control.hold}
-          onValueChange={control.moveTo}
-          onSlidingComplete={() => control.release()}
-          minimumTrackTintColor={color}
+          {...sliderProps}
+          minimumTrackTintColor={
+            props.spec.unit === 'pan' ? colors.outline : color
+          }
           maximumTrackTintColor={colors.outline}
           thumbTintColor={control.isHeld ? color : colors.heading}
           style={styles.slider}

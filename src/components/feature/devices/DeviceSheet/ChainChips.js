@@ -3,7 +3,6 @@ import {slotName} from '../../../../music/mixing/deviceCatalogue';
 import {nextPosition} from '../../../../music/mixing/effectSlots';
 import Chip from '../../../common/Chip';
 import ChipRow from '../../../common/ChipRow';
-import {deviceLook} from '../deviceLook';
 import styles from './style';
 
 /** A strip's devices in the order that its sound meets them. */
@@ -12,7 +11,6 @@ const ChainChips = ({strip: {id: stripId, frozen}, slots, slot, sheet}) => (
     {slots.map(other => (
       <Chip
         key={other.id}
-        icon={deviceLook(other.componentId).icon}
         label={slotName(other)}
         selected={other === slot}
         onPress={() => sheet.open('device', {stripId, slotId: other.id})}

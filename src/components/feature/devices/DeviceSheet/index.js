@@ -1,69 +1,81 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useLayout from '../../../../hooks/useLayout';
 import useSlotState from '../../../../hooks/useSlotState';
 import {isEffect, placeName} from '../../../../music/mixing/effectSlots';
-import {slotBypassed} from '../../../../stores/edits/slots';
+import {isBus} from '../../../../music/mixing/stripKinds';
+import {Component} from '../../../../music/song/components';
+import {trackChosen} from '../../../../stores/slices/workspace';
 import Sheet from '../../../common/Sheet';
-import Toggle from '../../../common/Toggle';
 import TransportBar from '../../frame/TransportBar';
 import AuditionKeys from '../AuditionKeys';
+import BypassToggle from '../BypassToggle';
 import SlotMenu from '../SlotMenu';
 import ChainChips from './ChainChips';
 import DeviceBody from './DeviceBody';
+import DeviceTools from './DeviceTools';
 import SlotTrouble from './SlotTrouble';
 import styles from './style';
+
+/** On a lower screen than this, a device needs all of it. */
+const ROOMY_HEIGHT = 740;
 
 /** One device of a strip, with the transport in reach and keys under an instrument. */
 const DeviceSheet = ({strip, slots, slot, sheet}) => {
   const dispatch = useDispatch();
-  const {isSideways} = useLayout();
+  const {height, isSideways} = useLayout();
   const {status, name, detail} = useSlotState(slot);
-  const [isFull, setFull] = useState(false);
-  const place = {stripId: strip.id, slotId: slot.id};
+  const [view, setView] = useState({isFull: false, showsParams: false});
+  const isFull = view.isFull || height < ROOMY_HEIGHT;
   const isReady = status === 'ready';
-  const isReturnsOwn = !isEffect(slot) && strip.type === 'return';
-  const isInstrument = !isEffect(slot) && !isReturnsOwn;
-  const replace = () => sheet.open('browser', place);
+  const isInstrument = !isEffect(slot) && !isBus(strip);
+  const hasKeys =
+    isInstrument && isReady && slot.componentId !== Component.drum;
+  const hasMenu = (isInstrument || isEffect(slot)) && status !== 'frozen';
+  const replace = () => sheet.open('browser', sheet.subject);
+
+  // A MIDI keyboard plays the chosen track, which should be the instrument on show.
+  useEffect(() => {
+    if (isInstrument) {
+      dispatch(trackChosen(strip.id));
+    }
+  }, [dispatch, isInstrument, strip.id]);
+
+  const tools = isReady && (
+    <DeviceTools
+      key={slot.id}
+      slot={slot}
+      view={view}
+      canGrow={height >= ROOMY_HEIGHT}
+      onViewChange={setView}
+      style={isSideways && styles.toolsInTitle}
+    />
+  );
 
   return (
     <Sheet
-      tall
       fixed
-      full={isFull || isSideways}
+      full={isFull}
       title={name}
       subtitle={placeName(strip, slot.position)}
       action={
         <>
-          {isReady && (
-            <Toggle
-              label={`${name} on`}
-              value={!slot.bypass}
-              onChange={isOn =>
-                dispatch(slotBypassed({...place, bypass: !isOn}))
-              }
-            />
-          )}
-          {status !== 'frozen' && !isReturnsOwn && (
-            <SlotMenu
-              slot={slot}
-              slots={slots}
-              onReplace={replace}
-              onRemoved={sheet.close}
-            />
+          {isSideways && tools}
+          {isReady && <BypassToggle slot={slot} />}
+          {hasMenu && (
+            <SlotMenu slot={slot} slots={slots} onReplace={replace} />
           )}
         </>
       }
       header={
-        !isFull &&
-        !isSideways && (
+        !isFull && (
           <ChainChips strip={strip} slots={slots} slot={slot} sheet={sheet} />
         )
       }
       footer={
         <View style={[styles.footer, isSideways && styles.sideBySide]}>
-          {isInstrument && isReady && (
+          {hasKeys && (
             <AuditionKeys
               track={strip}
               style={isSideways ? styles.fill : styles.keys}
@@ -73,13 +85,12 @@ const DeviceSheet = ({strip, slots, slot, sheet}) => {
         </View>
       }
       onClose={sheet.close}>
+      {!isSideways && tools}
       {isReady ? (
         <DeviceBody
-          key={slot.id}
           slot={slot}
           color={strip.color}
-          isFull={isFull}
-          onFullChange={setFull}
+          showsParams={view.showsParams}
           onLeave={sheet.close}
         />
       ) : (

@@ -13,9 +13,10 @@ export default StyleSheet.create({
   footer: {
     gap: spacing.sm,
     marginHorizontal: -spacing.sm,
-    marginBottom: -spacing.sm,
+    marginVertical: -spacing.sm,
   },
   sideBySide: {flexDirection: 'row', justifyContent: 'center'},
+  toolsInTitle: {width: '50%', marginRight: spacing.sm},
   fill: {flex: 1},
   keys: {height: 88},
   transport: {width: 370},

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import useStrip from '../../../../hooks/useStrip';
 import {nextPosition, placeName} from '../../../../music/mixing/effectSlots';
@@ -17,6 +18,13 @@ const DeviceSheets = ({sheet}) => {
   const strip = useStrip(stripId);
   const slots = useSelector(state => selectSlots(state, stripId));
   const slot = slots.find(({id}) => id === slotId);
+
+  const isGone = sheet.name === 'device' && !slot;
+  useEffect(() => {
+    if (isGone) {
+      sheet.close();
+    }
+  }, [isGone, sheet]);
 
   if (sheet.name === 'device' && slot) {
     return (

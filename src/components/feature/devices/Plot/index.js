@@ -3,6 +3,8 @@ import {View} from 'react-native';
 import Svg, {G, LinearGradient, Path, Stop, Text} from 'react-native-svg';
 import {colors, fonts} from '../../../../theme';
 
+const FEW_STEMS = 16;
+
 /** Draws a device's picture, as `pictureOf` describes it. */
 const Plot = ({picture, width, height, color}) => {
   const washId = useId();
@@ -69,7 +71,7 @@ const Plot = ({picture, width, height, color}) => {
               )
               .join('')}
             stroke={color}
-            strokeWidth={4}
+            strokeWidth={stems.length > FEW_STEMS ? 2.5 : 5}
           />
         )}
         <G fill={colors.secondary} fontFamily={fonts.regular} fontSize={10}>

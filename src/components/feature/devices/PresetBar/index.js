@@ -11,12 +11,12 @@ import PresetSheet from '../PresetSheet';
 import styles from './style';
 
 /** Names a slot's preset, steps through the others and opens their list. `children` end the row. */
-const PresetBar = ({slot, children}) => {
+const PresetBar = ({slot, style, children}) => {
   const presets = usePresets(slot);
   const [isListOpen, setListOpen] = useState(false);
   const hasNone = presets.all.length === 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Card style={styles.bar}>
         <IconButton
           icon={ChevronLeft}

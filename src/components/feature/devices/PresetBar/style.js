@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 import {TOUCH_SIZE, spacing} from '../../../../theme';
 
 export default StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  bar: {flex: 1, flexDirection: 'row', padding: 0},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  bar: {flex: 1, flexDirection: 'row', padding: 0, marginRight: spacing.xs},
   name: {
     flex: 1,
     height: TOUCH_SIZE,

@@ -1,10 +1,12 @@
-import {groupBy} from 'lodash-es';
+import {chunk, groupBy} from 'lodash-es';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
+import {View} from 'react-native';
 import useSheet from '../../../../hooks/useSheet';
 import {slotName} from '../../../../music/mixing/deviceCatalogue';
 import {colors} from '../../../../theme';
 import Button from '../../../common/Button';
+import Chip from '../../../common/Chip';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 import EmptyState from '../../../common/EmptyState';
 import IconButton from '../../../common/IconButton';
@@ -12,6 +14,7 @@ import NameSheet from '../../../common/NameSheet';
 import Row from '../../../common/Row';
 import Section from '../../../common/Section';
 import Sheet from '../../../common/Sheet';
+import styles from './style';
 
 const headingOf = ({path, category = 'Factory'}) => (path ? 'Yours' : category);
 
@@ -19,27 +22,47 @@ const headingOf = ({path, category = 'Factory'}) => (path ? 'Yours' : category);
 const PresetSheet = ({slot, presets, onClose}) => {
   const sheet = useSheet();
   const data = Object.entries(groupBy(presets.all, headingOf)).flatMap(
-    ([heading, group]) => [{heading}, ...group.map(preset => ({preset}))],
+    ([heading, group]) => [
+      {heading},
+      ...(group[0].path
+        ? group.map(own => ({own}))
+        : chunk(group, 2).map(pair => ({pair}))),
+    ],
   );
 
-  const renderItem = ({item: {heading, preset}}) =>
-    heading ? (
-      <Section title={heading} />
+  const renderOwn = preset => (
+    <Row
+      title={preset.name}
+      checked={preset === presets.current}
+      onPress={() => presets.choose(preset)}>
+      <IconButton
+        icon={Trash}
+        label={`Delete ${preset.name}`}
+        color={colors.secondary}
+        onPress={() => sheet.open('delete', preset)}
+      />
+    </Row>
+  );
+  const renderFactory = (preset, side) => (
+    <Chip
+      key={side}
+      role="radio"
+      label={preset.name}
+      selected={preset === presets.current}
+      onPress={() => presets.choose(preset)}
+      style={styles.half}
+    />
+  );
+  const renderItem = ({item: {heading, own, pair}}) => {
+    if (heading) {
+      return <Section title={heading} />;
+    }
+    return own ? (
+      renderOwn(own)
     ) : (
-      <Row
-        title={preset.name}
-        checked={preset === presets.current}
-        onPress={() => presets.choose(preset)}>
-        {preset.path && (
-          <IconButton
-            icon={Trash}
-            label={`Delete ${preset.name}`}
-            color={colors.secondary}
-            onPress={() => sheet.open('delete', preset)}
-          />
-        )}
-      </Row>
+      <View style={styles.pair}>{pair.map(renderFactory)}</View>
     );
+  };
 
   return (
     <>

@@ -14,7 +14,7 @@ import MenuSheet from '../../../common/MenuSheet';
 import CopySheet from './CopySheet';
 
 /** A button that opens what can be done with one of a strip's `slots`. */
-const SlotMenu = ({slot, slots, onReplace, onRemoved}) => {
+const SlotMenu = ({slot, slots, onReplace}) => {
   const dispatch = useDispatch();
   const sheet = useSheet();
   const name = slotName(slot);
@@ -23,10 +23,7 @@ const SlotMenu = ({slot, slots, onReplace, onRemoved}) => {
   const index = effects.indexOf(slot);
   const moveBy = step => () =>
     dispatch(effectMoved({...place, index: index + step}));
-  const remove = () => {
-    onRemoved();
-    dispatch(effectRemoved(place));
-  };
+  const remove = () => dispatch(effectRemoved(place));
   const effectItems = [
     index > 0 && {label: 'Move earlier', icon: ArrowUp, onPress: moveBy(-1)},
     index < effects.length - 1 && {

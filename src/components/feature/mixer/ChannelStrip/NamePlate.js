@@ -1,23 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
-import useStrip from '../../../../hooks/useStrip';
-import {isBus, kindName} from '../../../../music/mixing/stripKinds';
+import {useDispatch, useSelector} from 'react-redux';
+import {isBus, stripNote} from '../../../../music/mixing/stripKinds';
+import {sourceSlotOf} from '../../../../music/song/queries';
 import {Route} from '../../../../navigator/config/routeName';
+import {selectSong} from '../../../../stores/selector';
 import {trackChosen} from '../../../../stores/slices/workspace';
 import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
 import Touchable from '../../../common/Touchable';
+import SourceMark from './SourceMark';
 import styles from './style';
 
-/** A strip's name, which opens its settings. A second line tells a bus's kind or a track's group. */
+/** A strip's name, which opens its settings. */
 const NamePlate = ({strip}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const group = useStrip(strip.groupId);
-  const note = isBus(strip)
-    ? strip.type !== 'master' && kindName(strip)
-    : group && `to ${group.name}`;
+  const note = useSelector(state => stripNote(selectSong(state), strip));
+  const source = useSelector(state =>
+    sourceSlotOf(selectSong(state), strip.id),
+  );
 
   const openSettings = () => {
     if (!isBus(strip)) {
@@ -32,13 +34,16 @@ const NamePlate = ({strip}) => {
       onPress={openSettings}
       style={styles.head}>
       <View style={[styles.plate, {backgroundColor: strip.color}]}>
-        <Label
-          variant="control"
-          color={colors.onAccent}
-          lines={1}
-          style={styles.name}>
-          {strip.name}
-        </Label>
+        <View style={styles.title}>
+          {source && <SourceMark slot={source} />}
+          <Label
+            variant="control"
+            color={colors.onAccent}
+            lines={1}
+            style={styles.name}>
+            {strip.name}
+          </Label>
+        </View>
         {Boolean(note) && (
           <Label
             variant="micro"

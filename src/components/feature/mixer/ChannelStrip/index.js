@@ -10,6 +10,7 @@ import MasterReadout from '../MasterReadout';
 import MuteSolo from '../MuteSolo';
 import SlotRack from '../SlotRack';
 import NamePlate from './NamePlate';
+import ReturnButton from './ReturnButton';
 import styles, {EFFECTS_HEIGHT, FRAME_HEIGHT} from './style';
 
 /** `part` is 'all', or where there is no room for that, 'levels' or 'effects'. */
@@ -40,12 +41,15 @@ const ChannelStrip = ({stripId, height, part, openSheet}) => {
       {showsEffects && <SlotRack strip={strip} openSheet={openSheet} />}
       {showsEffects && !isMaster && (
         <View style={styles.sends}>
+          {type === 'return' && (
+            <ReturnButton strip={strip} openSheet={openSheet} />
+          )}
           {sendsOf(strip).map(({paramId, label}) => (
             <ParamKnob
               key={paramId}
               {...control(paramId, `${label} send`)}
               label={label}
-              size={32}
+              size={30}
               caption="brief"
               style={styles.send}
             />

@@ -24,7 +24,8 @@ export default StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 6,
   },
-  name: {fontSize: 12, lineHeight: 15, maxWidth: '100%'},
+  title: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3},
+  name: {fontSize: 12, lineHeight: 15, flexShrink: 1},
   note: {fontSize: 10, lineHeight: 12, maxWidth: '100%'},
   sends: {
     height: SENDS_HEIGHT,
@@ -33,5 +34,12 @@ export default StyleSheet.create({
     justifyContent: 'center',
   },
   send: {width: TOUCH_SIZE},
+  ownEffect: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   readout: {height: SENDS_HEIGHT + TOUCH_SIZE},
 });

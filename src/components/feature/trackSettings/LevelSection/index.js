@@ -25,8 +25,8 @@ const LevelSection = ({strip}) => {
       )}
       <Section title="Level" style={styles.section}>
         <ParamSlider trackId={id} paramId="volumeDb" color={color} />
-        <ParamSlider trackId={id} paramId="pan" color={color} />
         <LevelBar stripId={id} color={color} style={styles.meter} />
+        <ParamSlider trackId={id} paramId="pan" color={color} />
         <MuteSolo strip={strip} inWords style={styles.switches} />
       </Section>
     </>

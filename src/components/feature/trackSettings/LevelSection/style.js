@@ -3,6 +3,6 @@ import {colors, spacing} from '../../../../theme';
 
 export default StyleSheet.create({
   section: {gap: 0},
-  meter: {marginVertical: spacing.sm, backgroundColor: colors.card},
+  meter: {marginLeft: 80, marginRight: 72, backgroundColor: colors.card},
   switches: {marginHorizontal: -spacing.xs},
 });

@@ -3,11 +3,10 @@ import {useDispatch} from 'react-redux';
 import useSlotState from '../../../../hooks/useSlotState';
 import {isEffect} from '../../../../music/mixing/effectSlots';
 import {reloadPlugin} from '../../../../services/plugins/actions';
-import {slotBypassed} from '../../../../stores/edits/slots';
 import {colors} from '../../../../theme';
 import Chip from '../../../common/Chip';
 import Row from '../../../common/Row';
-import Toggle from '../../../common/Toggle';
+import BypassToggle from '../../devices/BypassToggle';
 import {deviceLook} from '../../devices/deviceLook';
 import {STATUS_LOOKS} from '../../devices/statusLook';
 
@@ -31,15 +30,7 @@ const SlotRow = ({slot, color, openSheet, children}) => {
     ),
     missing: chip('Replace', () => openSheet('browser', place)),
     stopped: chip('Reload', () => dispatch(reloadPlugin(slot.id))),
-    ready: isEffect(slot) ? (
-      <Toggle
-        label={`${name} on`}
-        value={!slot.bypass}
-        onChange={isOn => dispatch(slotBypassed({...place, bypass: !isOn}))}
-      />
-    ) : (
-      chip('Open', open)
-    ),
+    ready: isEffect(slot) ? <BypassToggle slot={slot} /> : chip('Open', open),
   };
 
   return (
