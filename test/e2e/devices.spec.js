@@ -93,6 +93,13 @@ test('Track Settings keeps a sound as a preset, groups a track and changes its i
   await touch.drag(page.getByRole('slider', {name: 'Reverb'}), {dx: 140});
   await expectReading('Reverb', '0.0 dB');
 
+  await touch.drag(page.getByRole('slider', {name: 'Delay'}), {
+    dx: 10,
+    dy: -150,
+  });
+  await expect(app.button('Mute Keys')).toBeInViewport();
+  await expectReading('Delay', '−∞ dB');
+
   await app.button('Open Glaze').tap();
   await page.getByRole('radio', {name: 'Triangle'}).tap();
   await touch.down(

@@ -8,6 +8,14 @@ import ValueSheet from '../ValueSheet';
 import styles from './style';
 import useSliderTouch from './useSliderTouch';
 
+/** More steps than this are too close to be felt. */
+const MOST_STEPS = 64;
+
+const stepOf = ({curve, min, max}) =>
+  curve === 'stepped' && max > min && max - min <= MOST_STEPS
+    ? 1 / (max - min)
+    : 0;
+
 /** A row of name, slider and value, which takes the props of `useValueControl`. */
 const ValueSlider = ({
   color = colors.amber,
@@ -26,6 +34,7 @@ const ValueSlider = ({
         <Slider
           aria-hidden
           value={control.travel}
+          step={stepOf(props.spec)}
           {...sliderProps}
           minimumTrackTintColor={
             props.spec.unit === 'pan' ? colors.outline : color

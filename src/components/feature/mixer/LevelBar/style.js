@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors} from '../../../../theme';
+import {MOVES_OFTEN} from '../paintHints';
 
 export default StyleSheet.create({
   well: {
@@ -8,5 +9,5 @@ export default StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.screen,
   },
-  fill: {flex: 1, transformOrigin: 'left'},
+  fill: {...MOVES_OFTEN, flex: 1, transformOrigin: 'left'},
 });

@@ -1,8 +1,12 @@
 import {useCallback, useRef} from 'react';
 import {FlatList, View} from 'react-native';
+import useLayout from '../../../../hooks/useLayout';
 import useWheel from '../../../../hooks/useWheel';
 import ChannelStrip from '../ChannelStrip';
 import styles, {STRIP_PITCH} from './style';
+
+const SPARE_STRIPS = 3;
+const FRAME_MS = 16;
 
 const getItemLayout = (ids, index) => ({
   index,
@@ -10,8 +14,9 @@ const getItemLayout = (ids, index) => ({
   offset: index * STRIP_PITCH,
 });
 
-/** Strips side by side. Only those in view, and a screenful to each side, exist. */
+/** Strips side by side. Only those in view and a few to each side exist, and they are made one a frame. */
 const StripList = ({stripIds, height, part, openSheet}) => {
+  const {width} = useLayout();
   const frame = useRef(null);
   const list = useRef(null);
   const offset = useRef(0);
@@ -23,7 +28,7 @@ const StripList = ({stripIds, height, part, openSheet}) => {
   );
   const renderItem = useCallback(
     ({item}) => (
-      <View style={styles.cell}>
+      <View style={[styles.cell, {height}]}>
         <ChannelStrip
           stripId={item}
           height={height}
@@ -44,8 +49,9 @@ const StripList = ({stripIds, height, part, openSheet}) => {
         renderItem={renderItem}
         getItemLayout={getItemLayout}
         initialNumToRender={4}
-        maxToRenderPerBatch={2}
-        windowSize={3}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={FRAME_MS}
+        windowSize={1 + (2 * SPARE_STRIPS * STRIP_PITCH) / width}
         showsHorizontalScrollIndicator={false}
         onScroll={({nativeEvent}) =>
           (offset.current = nativeEvent.contentOffset.x)

@@ -38,7 +38,12 @@ const DeviceSections = ({
     <>
       {source && (
         <Section title={type === 'return' ? 'Return' : 'Instrument'}>
-          <SlotRow slot={source} color={color} openSheet={openSheet} />
+          <SlotRow
+            slot={source}
+            isSwappable={type !== 'return' && !frozen}
+            color={color}
+            openSheet={openSheet}
+          />
         </Section>
       )}
       <Section title="Effects">

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import {ActivityIndicator} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useSlotState from '../../../../hooks/useSlotState';
@@ -5,17 +6,20 @@ import {isEffect} from '../../../../music/mixing/effectSlots';
 import {reloadPlugin} from '../../../../services/plugins/actions';
 import {colors} from '../../../../theme';
 import Chip from '../../../common/Chip';
+import IconButton from '../../../common/IconButton';
 import Row from '../../../common/Row';
 import BypassToggle from '../../devices/BypassToggle';
 import {deviceLook} from '../../devices/deviceLook';
 import {STATUS_LOOKS} from '../../devices/statusLook';
+import styles from './style';
 
 /** A slot with the one control that its state calls for. `children` come after that. */
-const SlotRow = ({slot, color, openSheet, children}) => {
+const SlotRow = ({slot, color, isSwappable, openSheet, children}) => {
   const dispatch = useDispatch();
   const {status, name, title, detail} = useSlotState(slot);
   const place = {stripId: slot.trackId, slotId: slot.id};
   const open = () => openSheet('device', place);
+  const replace = () => openSheet('browser', place);
   const chip = (label, onPress) => (
     <Chip
       label={label}
@@ -28,7 +32,7 @@ const SlotRow = ({slot, color, openSheet, children}) => {
     loading: (
       <ActivityIndicator color={colors.amber} aria-label={`Loading ${name}`} />
     ),
-    missing: chip('Replace', () => openSheet('browser', place)),
+    missing: chip('Replace', replace),
     stopped: chip('Reload', () => dispatch(reloadPlugin(slot.id))),
     ready: isEffect(slot) ? <BypassToggle slot={slot} /> : chip('Open', open),
   };
@@ -43,6 +47,16 @@ const SlotRow = ({slot, color, openSheet, children}) => {
       variant={status === 'missing' ? 'warning' : 'plain'}
       onPress={open}>
       {controls[status]}
+      {isSwappable && status !== 'missing' && (
+        <IconButton
+          icon={ArrowLeftRight}
+          label="Change instrument"
+          size={18}
+          color={colors.secondary}
+          onPress={replace}
+          style={styles.swap}
+        />
+      )}
       {children}
     </Row>
   );
