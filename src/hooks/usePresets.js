@@ -3,10 +3,10 @@ import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {presetsOf} from '../music/devices/presets';
 import {
-  choosePreset,
   deleteOwnPreset,
   listOwnPresets,
   saveOwnPreset,
+  tryPreset,
 } from '../services/mixing/presets';
 import {notifyFailure} from '../services/notices';
 import {selectPluginStatus} from '../stores/selectors/plugins';
@@ -19,6 +19,7 @@ const usePresets = slot => {
     state => selectPluginStatus(state, id)?.presets,
   );
   const [own, setOwn] = useState([]);
+  const [lastIndex, setLastIndex] = useState(0);
 
   const refresh = useCallback(
     () =>
@@ -38,8 +39,14 @@ const usePresets = slot => {
     ...(pluginNames?.map((name, index) => ({name, index})) ??
       presetsOf(componentId)),
   ];
-  const current = all.find(({name}) => name === presetName);
-  const choose = preset => dispatch(choosePreset(slot, preset));
+  // Two presets may share a name, so the one chosen last is looked at first.
+  const current = [all[lastIndex], ...all].find(
+    preset => preset?.name === presetName,
+  );
+  const choose = preset => {
+    setLastIndex(all.indexOf(preset));
+    dispatch(tryPreset(slot, preset));
+  };
 
   return {
     all,

@@ -100,7 +100,8 @@ test('Track Settings keeps a sound as a preset, groups a track and changes its i
   await expect(app.button('Mute Keys')).toBeInViewport();
   await expectReading('Delay', '−∞ dB');
 
-  await app.button('Open Glaze').tap();
+  // A tap would only stop the scroll.
+  await app.button('Open Glaze').click();
   await page.getByRole('radio', {name: 'Triangle'}).tap();
   await touch.down(
     await pointIn(page.getByRole('group', {name: 'Piano'}), 0.55, 0.8),

@@ -18,10 +18,10 @@ import {hostPlugins} from '../plugins/hostPlugins';
 import {play} from '../transport';
 import {loadDevice} from './loadDevice';
 import {
-  choosePreset,
   deleteOwnPreset,
   listOwnPresets,
   saveOwnPreset,
+  tryPreset,
 } from './presets';
 
 storeInTempFolder();
@@ -119,8 +119,9 @@ describe('own presets', () => {
     expect(await listOwnPresets(Component.eq)).toEqual([]);
 
     const second = openLiveRig(buildSong({tracks: [{params: {fm: 1}}]}));
-    second.dispatch(choosePreset(slotOf(second), presets[0]));
+    await second.dispatch(tryPreset(slotOf(second), presets[0]));
     expect(slotOf(second).params).toEqual({cutoffHz: 300});
+    expect(peakOf(second.render(4800).left)).toBeGreaterThan(0.01);
 
     await deleteOwnPreset(presets[0]);
     await Files.write(`${presets[1].path}-damaged`, '{"name": "Half a fi');
@@ -131,11 +132,11 @@ describe('own presets', () => {
     const rig = await openWithTrim();
     Object.assign(pluginWorld.lastUnit(), {gain: 0.3, memory: [7, 8, 9]});
     await rig.dispatch(saveOwnPreset(rig.slot(), 'Mine'));
-    await rig.dispatch(choosePreset(rig.slot(), {name: 'Double', index: 1}));
+    await rig.dispatch(tryPreset(rig.slot(), {name: 'Double', index: 1}));
     expect(pluginWorld.lastUnit().gain).toBe(2);
 
     const [mine] = await listOwnPresets(TRIM.componentId);
-    await rig.dispatch(choosePreset(rig.slot(), mine));
+    await rig.dispatch(tryPreset(rig.slot(), mine));
     expect(rig.slot()).toMatchObject({
       presetName: 'Mine',
       stateBlob: trimState(0.3, [7, 8, 9]),

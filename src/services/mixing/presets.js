@@ -5,16 +5,23 @@
 import {compact, sortBy} from 'lodash-es';
 import uuid from 'react-native-uuid';
 import {z} from 'zod';
+import {isEffect} from '../../music/mixing/effectSlots';
 import {isBuiltIn} from '../../music/song/components';
 import {typedName, unusedName} from '../../music/song/naming';
 import {presetChosen} from '../../stores/edits/slots';
+import {selectSong} from '../../stores/selector';
+import {selectIsPlaying} from '../../stores/selectors/transport';
 import {newId} from '../../utils/newId';
 import {Files} from '../Files';
+import {triggerPad} from '../livePlay';
 import {
   applyPluginState,
   choosePluginPreset,
   readPluginState,
 } from '../plugins/actions';
+
+const LOW_C = 36;
+const MIDDLE_C = 60;
 
 const DEVICE_PRESET = z.object({
   name: z.string(),
@@ -43,7 +50,7 @@ export const listOwnPresets = async componentId => {
   );
 };
 
-export const choosePreset = (slot, preset) => {
+const choosePreset = (slot, preset) => {
   if (preset.params) {
     return presetChosen({stripId: slot.trackId, slotId: slot.id, preset});
   }
@@ -53,6 +60,16 @@ export const choosePreset = (slot, preset) => {
         presetName: preset.name,
       })
     : choosePluginPreset(slot.id, preset.index);
+};
+
+/** A thunk that loads a preset. While the song is stopped, an instrument plays a note of it. */
+export const tryPreset = (slot, preset) => async (dispatch, getState) => {
+  await dispatch(choosePreset(slot, preset));
+  const isInstrument =
+    !isEffect(slot) && selectSong(getState())?.tracks[slot.trackId];
+  if (isInstrument && !selectIsPlaying(getState())) {
+    triggerPad(slot.trackId, preset.category === 'Bass' ? LOW_C : MIDDLE_C);
+  }
 };
 
 /** A thunk that keeps a slot's sound for every project. A name in use gets a number. */

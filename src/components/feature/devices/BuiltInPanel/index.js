@@ -42,6 +42,7 @@ const BuiltInPanel = ({slot, color}) => {
             slotId={id}
             componentId={componentId}
             group={groups[section]}
+            mostInARow={isSideways ? 7 : 5}
             color={color}
           />
           {componentId === Component.compressor && <SideChainRow slot={slot} />}

@@ -6,5 +6,5 @@ export default StyleSheet.create({
   sideBySide: {flexDirection: 'row'},
   picture: {flex: 1, minHeight: 96},
   controls: {gap: 6},
-  half: {flex: 1.2},
+  half: {flex: 1.4},
 });

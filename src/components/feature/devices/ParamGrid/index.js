@@ -8,17 +8,22 @@ import ParamChoice from '../../params/ParamChoice';
 import ParamKnob from '../../params/ParamKnob';
 import styles from './style';
 
-const MOST_IN_A_ROW = 5;
+const MOST_CHOICES_IN_A_BAR = 5;
 
-/** The controls of one group of a built-in device: chips for short lists, and knobs in even rows. */
-const ParamGrid = ({stripId, slotId, componentId, group, color}) => {
+/** The controls of one group of a built-in device: a bar for each short list, and knobs in even rows. */
+const ParamGrid = ({
+  stripId,
+  slotId,
+  componentId,
+  group,
+  color,
+  mostInARow,
+}) => {
   const [lists, knobs] = partition(
     DEVICES[componentId].params.filter(spec => spec.group === group),
-    ({choices}) => choices?.length <= MOST_IN_A_ROW,
+    ({choices}) => choices?.length <= MOST_CHOICES_IN_A_BAR,
   );
-  const perRow = Math.ceil(
-    knobs.length / Math.ceil(knobs.length / MOST_IN_A_ROW),
-  );
+  const perRow = Math.ceil(knobs.length / Math.ceil(knobs.length / mostInARow));
   const addressOf = key => ({
     trackId: stripId,
     paramId: slotParamId(slotId, key),

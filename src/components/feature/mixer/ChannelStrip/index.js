@@ -30,6 +30,16 @@ const ChannelStrip = ({stripId, height, part, openSheet}) => {
     color,
     accessibilityLabel: `${name} ${role.toLowerCase()}`,
   });
+  const renderSend = ({paramId, label}) => (
+    <ParamKnob
+      key={paramId}
+      {...control(paramId, `${label} send`)}
+      label={label}
+      size={30}
+      caption="brief"
+      style={styles.send}
+    />
+  );
 
   return (
     <Card
@@ -39,27 +49,20 @@ const ChannelStrip = ({stripId, height, part, openSheet}) => {
       style={[styles.strip, {height}]}>
       <NamePlate strip={strip} />
       {showsEffects && <SlotRack strip={strip} openSheet={openSheet} />}
-      {showsEffects && !isMaster && (
-        <View style={styles.sends}>
-          {type === 'return' && (
-            <ReturnButton strip={strip} openSheet={openSheet} />
-          )}
-          {sendsOf(strip).map(({paramId, label}) => (
-            <ParamKnob
-              key={paramId}
-              {...control(paramId, `${label} send`)}
-              label={label}
-              size={30}
-              caption="brief"
-              style={styles.send}
-            />
-          ))}
-        </View>
-      )}
       {showsEffects && isMaster ? (
         <MasterReadout style={styles.readout} />
       ) : (
-        <ParamKnob {...control('pan', 'pan')} size={34} caption="beside" />
+        <View>
+          {showsEffects && (
+            <View style={styles.sends}>
+              {type === 'return' && (
+                <ReturnButton strip={strip} openSheet={openSheet} />
+              )}
+              {sendsOf(strip).map(renderSend)}
+            </View>
+          )}
+          <ParamKnob {...control('pan', 'pan')} size={34} caption="beside" />
+        </View>
       )}
       {part !== 'effects' && (
         <ParamFader {...control('volumeDb', 'volume')} height={faderHeight}>

@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {colors} from '../../../../theme';
-import {MOVES_OFTEN} from '../paintHints';
 
 export default StyleSheet.create({
   well: {
@@ -9,5 +8,5 @@ export default StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.screen,
   },
-  fill: {...MOVES_OFTEN, flex: 1, transformOrigin: 'left'},
+  fill: {willChange: 'transform', flex: 1, transformOrigin: 'left'},
 });

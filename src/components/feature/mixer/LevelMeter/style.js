@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {colors} from '../../../../theme';
-import {MOVES_OFTEN} from '../paintHints';
 
 export const BAR_WIDTH = 6;
 export const BAR_GAP = 2;
@@ -10,7 +9,6 @@ export default StyleSheet.create({
   light: {height: 6, borderRadius: 3},
   bars: {flex: 1, overflow: 'hidden'},
   riser: {
-    ...MOVES_OFTEN,
     position: 'absolute',
     width: BAR_WIDTH,
     height: '100%',

@@ -6,23 +6,26 @@ import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
 import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
+import LearnSwitch from '../../midi/LearnSwitch';
 import styles from './style';
 
-const Latch = ({text, isOn, isImplied, color, ...press}) => (
-  <Touchable style={styles.target} {...pressedState(isOn)} {...press}>
-    <View
-      style={[
-        styles.key,
-        isImplied && [styles.implied, {borderColor: color}],
-        isOn && {backgroundColor: color},
-      ]}>
-      <Label
-        variant="control"
-        color={isOn ? colors.onAccent : colors.secondary}>
-        {text}
-      </Label>
-    </View>
-  </Touchable>
+const Latch = ({id, stripId, text, isOn, isImplied, color, ...press}) => (
+  <LearnSwitch id={id} trackId={stripId} style={styles.half}>
+    <Touchable style={styles.target} {...pressedState(isOn)} {...press}>
+      <View
+        style={[
+          styles.key,
+          isImplied && [styles.implied, {borderColor: color}],
+          isOn && {backgroundColor: color},
+        ]}>
+        <Label
+          variant="control"
+          color={isOn ? colors.onAccent : colors.secondary}>
+          {text}
+        </Label>
+      </View>
+    </Touchable>
+  </LearnSwitch>
 );
 
 /** A strip's two switches. Mute gets a dashed edge while another strip's solo silences this one. */
@@ -36,6 +39,8 @@ const MuteSolo = ({
   return (
     <View style={[styles.pair, style]}>
       <Latch
+        id="mute"
+        stripId={stripId}
         label={`Mute ${name}`}
         text={inWords ? 'Mute' : 'M'}
         color={colors.hot}
@@ -45,6 +50,8 @@ const MuteSolo = ({
       />
       {type !== 'master' && (
         <Latch
+          id="solo"
+          stripId={stripId}
           label={`Solo ${name}`}
           text={inWords ? 'Solo' : 'S'}
           color={colors.sky}

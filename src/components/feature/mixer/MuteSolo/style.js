@@ -3,8 +3,8 @@ import {TOUCH_SIZE, colors, radii} from '../../../../theme';
 
 export default StyleSheet.create({
   pair: {flexDirection: 'row'},
+  half: {flex: 1},
   target: {
-    flex: 1,
     height: TOUCH_SIZE,
     paddingVertical: 6,
     paddingHorizontal: 4,

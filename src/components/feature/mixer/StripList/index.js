@@ -28,7 +28,7 @@ const StripList = ({stripIds, height, part, openSheet}) => {
   );
   const renderItem = useCallback(
     ({item}) => (
-      <View style={[styles.cell, {height}]}>
+      <View style={styles.cell}>
         <ChannelStrip
           stripId={item}
           height={height}
