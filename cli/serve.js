@@ -13,7 +13,7 @@ const HEADERS = {
   'Cross-Origin-Embedder-Policy': 'require-corp',
   // Plug-ins make code and styles as they run, but neither they nor the app may reach another host.
   'Content-Security-Policy':
-    "default-src 'self' blob: data:; script-src 'self' blob: data: 'unsafe-eval'; " +
+    "default-src 'self' blob: data:; script-src 'self' blob: data: 'unsafe-eval' 'unsafe-inline'; " +
     "style-src 'self' blob: data: 'unsafe-inline'; form-action 'none'; frame-ancestors 'none'",
   'X-Content-Type-Options': 'nosniff',
 };

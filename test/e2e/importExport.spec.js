@@ -31,7 +31,6 @@ test('a dropped MIDI file becomes a song, which exports with the chosen options'
   );
   await page.dispatchEvent('body', 'drop', {dataTransfer});
   await expect(page.getByRole('alert')).toContainText('2 tracks, 6 notes');
-  await app.button('Dismiss').tap();
 
   await app.more('Sync & Export');
   await page.getByRole('button', {name: /^Whole song/}).tap();

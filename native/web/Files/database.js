@@ -12,7 +12,8 @@ const STORES = ['entries', 'parts'];
 
 export const database = once(() =>
   openDB('kilnbeat-files', 1, {
-    upgrade: made => STORES.forEach(name => made.createObjectStore(name)),
+    upgrade: made =>
+      [...STORES, 'memos'].forEach(name => made.createObjectStore(name)),
   }),
 );
 
@@ -39,7 +40,20 @@ export const change = async (work, durability = 'relaxed') => {
   }
 };
 
-export const entryAt = async path => (await database()).get('entries', path);
+let lookups = null;
+
+/** Lookups that are asked for together, as when listing projects, share a transaction. */
+export const entryAt = async path => {
+  const opened = await database();
+  if (!lookups) {
+    lookups = opened.transaction('entries').store;
+    queueMicrotask(() => (lookups = null));
+  }
+  return lookups.get(path);
+};
+
+/** Joining a long file's parts is slow, and a file is mostly read many times in a row. */
+let lastJoined = null;
 
 export const storedBlob = async path => {
   const transaction = (await database()).transaction(STORES);
@@ -47,6 +61,14 @@ export const storedBlob = async path => {
   if (!entry) {
     return null;
   }
+  const key = `${entry.id} ${entry.size}`;
+  const known = lastJoined?.key === key && lastJoined.blob.deref();
+  if (known) {
+    return known;
+  }
   const parts = await transaction.objectStore('parts').getAll(partsOf(entry));
-  return new Blob([entry.head, ...parts]);
+  const blob = new Blob([entry.head, ...parts]);
+  // A Blob that is held keeps its space on disk, even after its file is removed.
+  lastJoined = {key, blob: new WeakRef(blob)};
+  return blob;
 };

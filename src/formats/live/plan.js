@@ -4,6 +4,7 @@
  */
 import {mapValues, sortBy} from 'lodash-es';
 import {stripAutomation} from '../../music/automation/stripAutomation';
+import {isUnusedReturn} from '../../music/mixing/usedReturns';
 import {gainToDb} from '../../music/params/decibels';
 import {NEUTRAL_STRIP} from '../../music/plugins/freeze';
 import {isRenderedLane} from '../../music/plugins/freezeSignature';
@@ -33,7 +34,10 @@ export const tracksToRender = song =>
 /** Unlike tracks, these are rendered after their faders, since they feed one another from there. */
 export const busesToRender = song =>
   inOrder(song.buses).filter(
-    bus => bus.id !== MASTER_ID && hasDevices(song, bus),
+    bus =>
+      bus.id !== MASTER_ID &&
+      hasDevices(song, bus) &&
+      !isUnusedReturn(song, bus),
   );
 
 /** The song in which every track's output is its sound as it reaches its fader. */

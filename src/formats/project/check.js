@@ -1,4 +1,4 @@
-import {get, truncate} from 'lodash-es';
+import {get, groupBy, truncate, without} from 'lodash-es';
 import {Refusal} from '../../music/Refusal';
 import {bareSong} from '../../music/song/newSong';
 import {FORMAT_VERSION, LIST_NAMES, documentSchema} from './schema';
@@ -54,15 +54,13 @@ const checkFields = content => {
   }
 };
 
-/** The ids in a list. A note's id need only differ from the others in its pattern. */
 const idsOf = (records, listName) => {
   const ids = new Set();
-  for (const {id, patternId} of records) {
-    const key = listName === 'notes' ? `${patternId}\n${id}` : id;
-    if (ids.has(key)) {
+  for (const {id} of records) {
+    if (ids.has(id)) {
       throw new DamagedDocument(`two ${listName} have the id ${quoted(id)}`);
     }
-    ids.add(key);
+    ids.add(id);
   }
   return ids;
 };
@@ -78,8 +76,15 @@ const LINKS = {
 };
 
 const checkLinks = content => {
+  // A note's id need only differ from the others in its pattern.
+  Object.values(groupBy(content.notes, 'patternId')).forEach(notes =>
+    idsOf(notes, 'notes'),
+  );
   const ids = Object.fromEntries(
-    LIST_NAMES.map(name => [name, idsOf(content[name], name)]),
+    without(LIST_NAMES, 'notes').map(name => [
+      name,
+      idsOf(content[name], name),
+    ]),
   );
   const unlistedBuses = Object.values(bareSong().buses).filter(
     bus => !ids.buses.has(bus.id),

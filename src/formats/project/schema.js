@@ -1,4 +1,5 @@
 /** What project.json may hold. A field that has a default is optional, and unknown ones pass. */
+import {attempt, isError} from 'lodash-es';
 import {z} from 'zod';
 import {
   EFFECT_SLOTS,
@@ -9,6 +10,7 @@ import {
   MIN_FOLLOWED_TEMPO,
   TIME_SIG_DENS,
 } from '../../music/limits';
+import {parseParamId} from '../../music/params/address';
 import {STRIP_PARAMS} from '../../music/params/stripParams';
 import {SOURCE_POSITION} from '../../music/song/records';
 import {isInsideFolder} from './fileUri';
@@ -38,6 +40,11 @@ const gainDb = between(-200, 48);
 const fileUri = text.refine(
   isInsideFolder,
   'must be a path inside the project’s folder',
+);
+
+const paramId = text.refine(
+  address => !isError(attempt(parseParamId, address)),
+  'must be the address of a parameter',
 );
 
 const strip = {
@@ -128,15 +135,18 @@ const RECORDS = {
       swingTicks: count.min(1),
     },
   ),
-  notes: record(
-    {id: text, patternId: text, startTick: count, pitch: sevenBit},
-    {
-      durationTicks: count,
-      velocity: sevenBit.min(1),
-      mpe: mpe.nullable(),
-      chance: fraction,
-      ratchet: wholeBetween(1, 64),
-    },
+  // Compiled, since there may be half a million of them.
+  notes: z.compile(
+    record(
+      {id: text, patternId: text, startTick: count, pitch: sevenBit},
+      {
+        durationTicks: count,
+        velocity: sevenBit.min(1),
+        mpe: mpe.nullable(),
+        chance: fraction,
+        ratchet: wholeBetween(1, 64),
+      },
+    ),
   ),
   clips: record(
     {id, trackId: id, startBar: amount, lengthBars: positive},
@@ -159,7 +169,7 @@ const RECORDS = {
     {
       id,
       trackId: id,
-      target: record({kind: z.enum(['internal', 'plugin']), paramId: text}),
+      target: record({kind: z.enum(['internal', 'plugin']), paramId}),
     },
     {patternId: link, points: z.array(record({tick: amount, value: fraction}))},
   ),
@@ -202,7 +212,7 @@ const RECORDS = {
       portId: text,
       channel: wholeBetween(0, 15),
       cc: sevenBit,
-      target: text,
+      target: paramId,
     },
     {trackId: id, portName: text.nullable(), pickUp: flag},
   ),

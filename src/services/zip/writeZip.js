@@ -8,7 +8,7 @@ import {stopIfCancelled} from '../tasks';
 /** A zip counts in 32 bits. This leaves room for its own records. */
 export const MAX_ZIPPED_BYTES = 4e9;
 
-const PIECE_BYTES = 1 << 18;
+const PIECE_BYTES = 1 << 20;
 const WRITTEN_BYTES = 1 << 22;
 
 /** Streams files, each `{name, path, isText}`, into a new zip. Only text is worth compressing. */
