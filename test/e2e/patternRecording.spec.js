@@ -18,8 +18,9 @@ test('the pad column is recorded after a count-in, quantized, and undone in one 
   await touch.tap(editor.key('Kick'));
   await touch.down(editor.key('Snare'), editor.key('Clap'));
   await touch.up();
-  await editor.expectSaved([{pitch: 36}, {}, {}]);
+  await sound.expectSilence();
   await app.button('Stop').tap();
+  await editor.expectSaved([{pitch: 36}, {}, {}]);
 
   const {notes} = await app.savedDocument();
   expect(notes.map(note => [note.pitch, note.startTick % 240]).sort()).toEqual([
@@ -27,7 +28,6 @@ test('the pad column is recorded after a count-in, quantized, and undone in one 
     [38, 0],
     [39, 0],
   ]);
-  await sound.expectSilence();
   await app.button('Undo').tap();
   await editor.expectSaved([]);
   await expect(app.button('Length 1 bar')).toBeAttached();

@@ -4,8 +4,13 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Layers from 'lucide-react-native/icons/layers';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {useDispatch, useSelector} from 'react-redux';
+import {
+  loopEditedClip,
+  selectEditedClip,
+} from '../../services/editing/patternPosition';
 import {selectCurrentPattern} from '../../stores/selector';
 import {
   selectEditor,
@@ -21,6 +26,7 @@ const useEditorMenu = openSheet => {
   const dispatch = useDispatch();
   const commands = useNoteCommands();
   const hasPattern = useSelector(state => Boolean(selectCurrentPattern(state)));
+  const hasClip = useSelector(state => Boolean(selectEditedClip(state)));
   const hasNotes = useSelector(state => selectNotes(state).length > 0);
   const canPaste = useSelector(
     state => selectEditor(state).clipboard.length > 0,
@@ -29,6 +35,11 @@ const useEditorMenu = openSheet => {
   const showsSteps = useSelector(selectShowsSteps);
 
   const items = [
+    hasClip && {
+      label: 'Loop this clip',
+      icon: Repeat,
+      onPress: () => dispatch(loopEditedClip()),
+    },
     {
       label: 'Switch pattern',
       icon: Layers,

@@ -8,7 +8,7 @@ export const pullToGrid = (tick, {gridTicks, strengthPercent = 100}) =>
   Math.round(((snapTick(tick, gridTicks) - tick) * strengthPercent) / 100);
 
 /** A start that is pulled to the pattern's end wraps to its first tick. */
-export const quantizeStart = (startTick, endTick, quantize) => {
+const quantizeStart = (startTick, endTick, quantize) => {
   const pulledTick = pullToGrid(startTick, quantize);
   if (startTick >= endTick) {
     // A note past the end is silent, and must stay so.

@@ -1,22 +1,13 @@
 /** A strip's parameters by name, for choosing among them. */
-import {DEVICES} from '../devices';
+import {slotName} from '../mixing/deviceCatalogue';
+import {sendsOf} from '../mixing/stripKinds';
 import {padName} from '../notes/rows';
 import {kitOf, slotsOf, sourceSlotOf, stripOf} from '../song/queries';
-import {returnIdsOf} from '../routing';
-import {DELAY_RETURN_ID, REVERB_RETURN_ID} from '../song/records';
 import {controllerParamId, padParamId, slotParamId} from './address';
 import {CONTROLLER_PARAMS} from './controllerParams';
 import {PAD_PARAMS} from './padParams';
 import {paramsOfSlot, resolveParam} from './resolve';
-import {STRIP_PARAMS} from './stripParams';
-
-const RETURN_OF_SEND = {
-  delaySend: DELAY_RETURN_ID,
-  reverbSend: REVERB_RETURN_ID,
-};
-
-const deviceName = slot =>
-  DEVICES[slot.componentId]?.name ?? slot.name ?? 'Plug-in';
+import {SENDS, STRIP_PARAMS} from './stripParams';
 
 /** `{title, params: [{paramId, spec}]}` for the strip, each device, each pad, and MIDI. */
 export const paramGroups = (song, trackId, pluginParams) => {
@@ -24,16 +15,15 @@ export const paramGroups = (song, trackId, pluginParams) => {
     title,
     params: specs.map(spec => ({paramId: idOf(spec.key), spec})),
   });
-  const returnIds = returnIdsOf(stripOf(song, trackId));
+  const sendIds = sendsOf(stripOf(song, trackId)).map(send => send.paramId);
   const stripParams = STRIP_PARAMS.filter(
-    ({key}) =>
-      !(key in RETURN_OF_SEND) || returnIds.includes(RETURN_OF_SEND[key]),
+    spec => !SENDS.includes(spec) || sendIds.includes(spec.key),
   );
   const hasInstrument = trackId in song.tracks && sourceSlotOf(song, trackId);
   return [
     group('Mixer', stripParams, key => key),
     ...slotsOf(song, trackId).map(slot =>
-      group(deviceName(slot), paramsOfSlot(slot, pluginParams), key =>
+      group(slotName(slot), paramsOfSlot(slot, pluginParams), key =>
         slotParamId(slot.id, key),
       ),
     ),
@@ -57,7 +47,6 @@ export const paramName = (song, address, pluginParams) => {
     return null;
   }
   const {spec, pad, slot} = found;
-  const owner =
-    (pad && padName(pad, song.samples)) ?? (slot && deviceName(slot));
+  const owner = (pad && padName(pad, song.samples)) ?? (slot && slotName(slot));
   return owner ? `${owner} ${spec.name}` : spec.name;
 };

@@ -27,7 +27,7 @@ test('a track lists its strip, its devices, its pads and its controllers', () =>
   ).toEqual([
     ['Mixer', 'Glaze', 'MIDI controllers'],
     ['Mixer', 'Pad 1', 'MIDI controllers'],
-    ['Mixer', 'Plug-in', 'MIDI controllers'],
+    ['Mixer', 'acme.piano', 'MIDI controllers'],
     ['Mixer'],
   ]);
 });

@@ -11,7 +11,7 @@ import {valueToTravel} from '../params/spec';
 import {appendPattern} from '../patterns/appendPattern';
 import {placeAt} from '../patterns/placeAt';
 import {idsFrom} from '../song/ids';
-import {ticksPerBar} from '../time';
+import {barsToTicks, ticksPerBar} from '../time';
 import {noteOfPress, pushSample, recordStroke} from './gestures';
 import {EARLY_TICKS} from './landing';
 import {roomAround, startClipAt, ticksToFit} from './takes';
@@ -20,13 +20,18 @@ import {roomAround, startClipAt, ticksToFit} from './takes';
  * The song's tick at which the pattern would have begun. Played to the song, a phrase keeps its place
  * in the bar, or in the clip that it will fill; played alone, it starts with its first note.
  */
-const originOf = (song, first, patternId) => {
+const originOf = (song, presses, patternId) => {
+  const first = presses[0].on;
   if (!first.playing) {
     return first.tick;
   }
   const tick = first.tick + EARLY_TICKS;
   const place = placeAt(song, {...first, tick});
-  return place?.patternId === patternId
+  const lastTick = first.tick + presses.at(-1).on.steadyTick - first.steadyTick;
+  const fillsClip =
+    place?.patternId === patternId &&
+    lastTick - place.originTick < barsToTicks(MAX_PATTERN_BARS, song.project);
+  return fillsClip
     ? place.originTick
     : floorTick(tick, ticksPerBar(song.project));
 };
@@ -81,7 +86,7 @@ export const capturePhrase = (
   const {trackId} = first;
   const nextId = idsFrom(idSeed);
   const barTicks = ticksPerBar(song.project);
-  const originTick = originOf(song, first, patternId);
+  const originTick = originOf(song, presses, patternId);
   const tickOf = event =>
     Math.max(
       Math.round(event.steadyTick - first.steadyTick + first.tick - originTick),

@@ -3,6 +3,8 @@ import {wrapTick} from '../../music/grid';
 import {patternEndTick} from '../../music/notes/noteList';
 import {placeAt, placeOfClip} from '../../music/patterns/placeAt';
 import {clipsOf} from '../../music/song/queries';
+import {barsToTicks} from '../../music/time';
+import {loopSet} from '../../stores/edits/timing';
 import {selectCurrentPattern, selectSong} from '../../stores/selector';
 import {selectLaunches} from '../../stores/selectors/transport';
 import {heardPosition, seek} from '../transport';
@@ -48,4 +50,16 @@ export const seekInPattern = patternTick => (dispatch, getState) => {
     );
     dispatch(seek(Math.min(startTick + intoClip, endTick - 1)));
   }
+};
+
+/** Loops the edited clip and goes there, so that edits are heard. */
+export const loopEditedClip = () => (dispatch, getState) => {
+  const {startBar, lengthBars} = selectEditedClip(getState());
+  dispatch(
+    loopSet({
+      startBar: Math.floor(startBar),
+      endBar: Math.ceil(startBar + lengthBars),
+    }),
+  );
+  dispatch(seek(barsToTicks(startBar, selectSong(getState()).project)));
 };

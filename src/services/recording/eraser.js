@@ -20,7 +20,13 @@ export const createEraser = ({song, edit}) => {
       sweep.toTick,
     );
 
-    const doomed = notesOf(song(), patternId).filter(
+    const notes = notesOf(song(), patternId);
+    // With what was played undone, the old notes are wanted after all.
+    if (notes.every(sweep.isOld)) {
+      sweeps.delete(patternId);
+      return;
+    }
+    const doomed = notes.filter(
       note =>
         note.startTick >= sweptTick &&
         note.startTick < untilTick &&

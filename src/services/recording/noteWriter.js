@@ -67,11 +67,12 @@ export const createNoteWriter = store => {
       id: newId(),
       startTick: landing.tick - lap.originTick,
     };
+
+    steadyTicksById.set(note.id, landing.steadyTick);
+    pass.edit(notesRecorded, {patternId, notes: [note]});
     if (selectSettings(store.getState()).recordMode === 'replace') {
       replaceLap(pass, lap, landing);
     }
-    steadyTicksById.set(note.id, landing.steadyTick);
-    pass.edit(notesRecorded, {patternId, notes: [note]});
     pass.firstTakes.cover(patternId, ticksToFit(note));
     growing.push({press, patternId, note, shownSteadyTick: steadyTick});
     show(landing.trackId, lap);

@@ -171,6 +171,15 @@ describe('replacing', () => {
     expect(notes('startTick')).toEqual([0, 960, 1920, 2880]);
   });
 
+  test('an undo brings the old notes back to stay', () => {
+    const {dispatch, hit, waitUntil, notes} = recordOver(BEATS, REPLACE);
+    hit(480);
+    waitUntil(1200);
+    dispatch(editUndone());
+    waitUntil(BAR_TICKS);
+    expect(notes('startTick')).toEqual([0, 960, 1920, 2880]);
+  });
+
   test('a rushed downbeat is kept with the pass that it opens', () => {
     const {hit, waitUntil, notes} = recordOver(BEATS, REPLACE);
     [BAR_TICKS - 30, BAR_TICKS + 480].forEach(time => hit(time));

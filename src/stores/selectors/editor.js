@@ -26,7 +26,7 @@ const keptWhile = resultEqualityCheck => ({
 
 export const selectEditor = state => state.editor;
 
-export const selectMeter = createSelector(
+const selectMeter = createSelector(
   [
     state => selectProject(state).timeSigNum,
     state => selectProject(state).timeSigDen,

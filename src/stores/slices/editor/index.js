@@ -1,4 +1,5 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {meterSet} from '../../edits/timing';
 import {songOpened} from '../song';
 import {patternChosen, trackChosen} from '../workspace';
 
@@ -14,6 +15,8 @@ const FRESH = {
   /** The length of the next note drawn; null is one step. */
   drawnTicks: null,
   clipboard: [],
+  /** Where each pattern was scrolled to, and which of its lanes was open. */
+  views: {},
   /** Whether something was played that Capture could keep. */
   canCapture: false,
 };
@@ -28,6 +31,9 @@ const editor = createSlice({
       state.gridTicks = gridTicks;
       state.drawnTicks = null;
     },
+    viewRemembered: (state, {payload: {key, fields}}) => {
+      state.views[key] = {...state.views[key], ...fields};
+    },
     notesSelected: {
       prepare: notes => ({payload: notes.map(note => note.id)}),
       reducer: (state, {payload: noteIds}) => {
@@ -39,10 +45,12 @@ const editor = createSlice({
   extraReducers: builder =>
     builder
       .addCase(songOpened, ({clipboard}) => ({...FRESH, clipboard}))
+      .addCase(meterSet, state => ({...state, gridTicks: null}))
       .addMatcher(isAnyOf(patternChosen, trackChosen), state => {
         state.tool = FRESH.tool;
       }),
 });
 
-export const {editorChanged, gridChosen, notesSelected} = editor.actions;
+export const {editorChanged, gridChosen, notesSelected, viewRemembered} =
+  editor.actions;
 export default editor.reducer;

@@ -1,14 +1,14 @@
 import {Path} from 'react-native-svg';
 import {ticksPerBar, ticksPerBeat} from '../../../../music/time';
-import {colors, withAlpha} from '../../../../theme';
+import {colors, shade, withAlpha} from '../../../../theme';
 import {rectPath, uprightPath} from '../../../../utils/svgPath';
 import {xInSpan} from '../../../../utils/viewport/drawnArea';
 import {stepsInSpan} from '../../../../utils/viewport/gridSteps';
 
 const MIN_GAP_PX = 9;
-const STEP_LINE = withAlpha(colors.heading, 0.05);
-const BEAT_LINE = withAlpha(colors.heading, 0.1);
-const BAR_LINE = withAlpha(colors.heading, 0.18);
+const STEP_LINE = shade(colors.heading, 0.07);
+const BEAT_LINE = shade(colors.heading, 0.15);
+const BAR_LINE = shade(colors.heading, 0.25);
 const PAST_THE_END = withAlpha(colors.black, 0.55);
 
 /** Lines where the grid snaps, stronger on beats and bars, and a veil past the pattern's end. */

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import useRemembered from '../../../../hooks/editor/useRemembered';
 import useLaneParam from '../../../../hooks/useLaneParam';
 import useLayout from '../../../../hooks/useLayout';
 import {NOTE_FIELDS, VELOCITY} from '../../../../music/notes/noteFields';
@@ -12,6 +13,7 @@ import {
   laneDeleted,
 } from '../../../../stores/edits/lanes';
 import {
+  selectGrid,
   selectPatternLanes,
   selectRows,
 } from '../../../../stores/selectors/editor';
@@ -51,18 +53,21 @@ const LaneEraser = ({lane}) => {
 /** The lanes under a grid, one open at a time. A tap on the open one's name folds it away. */
 const LaneStrip = ({
   viewport,
-  track,
   pattern,
-  grid,
+  color,
   insetLeft,
   startsOpen,
   ...stems
 }) => {
   const dispatch = useDispatch();
   const {isSideways} = useLayout();
+  const grid = useSelector(selectGrid);
   const lanes = useSelector(selectPatternLanes);
   const row = useSelector(selectRows).find(({pitch}) => pitch === stems.pitch);
-  const [openKey, setOpenKey] = useState(startsOpen ? VELOCITY.key : null);
+  const [{openKey = startsOpen && VELOCITY.key}, remember] = useRemembered(
+    pattern.id,
+    'lanes',
+  );
   const [isPicking, setPicking] = useState(false);
 
   const paramIds = lanes.map(({target}) => target.paramId);
@@ -70,14 +75,16 @@ const LaneStrip = ({
   const lane = lanes[paramIds.indexOf(openKey)];
   const tabFor = key => ({
     isOpen: key === openKey,
-    onPress: () => setOpenKey(key === openKey ? null : key),
+    onPress: () => remember({openKey: key === openKey ? null : key}),
   });
   const [velocityTab, ...otherTabs] = NOTE_FIELDS.map(({key, name}) => (
     <LaneTab key={key} name={name} {...tabFor(key)} />
   ));
   const add = paramId => {
-    dispatch(laneAdded({trackId: track.id, patternId: pattern.id, paramId}));
-    setOpenKey(paramId);
+    dispatch(
+      laneAdded({trackId: pattern.trackId, patternId: pattern.id, paramId}),
+    );
+    remember({openKey: paramId});
   };
 
   return (
@@ -117,7 +124,7 @@ const LaneStrip = ({
               <AutomationLane
                 viewport={viewport}
                 lane={lane}
-                color={track.color}
+                color={color}
                 height={isSideways ? VALUES_HEIGHT : AUTOMATION_HEIGHT}
                 grid={grid}
               />
@@ -126,7 +133,7 @@ const LaneStrip = ({
                 viewport={viewport}
                 patternId={pattern.id}
                 spec={spec}
-                color={track.color}
+                color={color}
                 height={VALUES_HEIGHT}
                 {...stems}
               />
@@ -136,7 +143,7 @@ const LaneStrip = ({
       )}
       {isPicking && (
         <ParamPicker
-          trackId={track.id}
+          trackId={pattern.trackId}
           title="Automate"
           chosenIds={paramIds}
           onPick={add}

@@ -8,10 +8,12 @@ import Field from '../../../common/Field';
 import Segmented from '../../../common/Segmented';
 import Sheet from '../../../common/Sheet';
 import Stepper from '../../../common/Stepper';
+import styles from './style';
 
-const USUAL_LENGTHS = [1, 2, 4, 8, 16, 32, 64].map(value => ({
+const USUAL_LENGTHS = [1, 2, 3, 4, 8, 16, 32, 64].map(value => ({
   value,
   label: String(value),
+  style: styles.length,
   accessibilityLabel: counted(value, 'bar'),
 }));
 

@@ -7,26 +7,25 @@ import {
   selectGrid,
   selectShowsSteps,
 } from '../../../../stores/selectors/editor';
-import {
-  selectIsPlaying,
-  selectIsRecording,
-} from '../../../../stores/selectors/transport';
 import PianoRoll from '../PianoRoll';
 import StepGrid from '../StepGrid';
 import styles from './style';
+import useFollowing from './useFollowing';
 
 /** The current pattern, as steps or as a roll, with its lanes. */
 const PatternEditor = props => {
   const [{width}, onLayout] = useSize();
   const grid = useSelector(selectGrid);
   const showsSteps = useSelector(selectShowsSteps);
-  // Pages that turned by themselves would move steps from under a finger.
-  const follows = useSelector(showsSteps ? selectIsRecording : selectIsPlaying);
+  const {follows, onTouch} = useFollowing(showsSteps);
   const playhead = usePatternPlayhead(grid.endTick);
   useNoteShortcuts(props.ownsKeys);
   const Grid = showsSteps ? StepGrid : PianoRoll;
   return (
-    <View style={styles.fill} onLayout={onLayout}>
+    <View
+      style={styles.fill}
+      onLayout={onLayout}
+      onStartShouldSetResponderCapture={onTouch}>
       {width > 0 && (
         <Grid
           key={props.pattern.id}

@@ -14,8 +14,9 @@ const fillOf = (color, level) =>
       ((LOUDEST_SHARE - SOFTEST_SHARE) * level) / (LOUDNESS_LEVELS - 1),
   );
 
-const RollNotes = ({notes, color, areSelected, ...area}) => {
-  const {levels, chancy, silent, marks, bends} = notePaths(notes, area);
+const RollNotes = ({notes, color, ...area}) => {
+  const {areSelected} = area;
+  const {levels, chancy, silent, slim, marks, bends} = notePaths(notes, area);
   const outline = areSelected ? colors.heading : undefined;
   return (
     <SpanCanvas span={area.span} {...area.band}>
@@ -36,6 +37,7 @@ const RollNotes = ({notes, color, areSelected, ...area}) => {
         strokeWidth={1.5}
         strokeDasharray="4 3"
       />
+      <Path d={slim} fill={colors.heading} />
       <Path d={marks} fill="none" stroke={colors.well} strokeWidth={1.5} />
       <Path
         d={bends}

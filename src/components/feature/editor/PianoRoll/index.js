@@ -58,6 +58,7 @@ const RollSurface = ({viewport, layout, patternId, color, grid}) => {
     patternId,
     ...grid,
   });
+  const lit = draggedNotes ?? selected;
   const area = {layout, span, band, color, endTick: grid.endTick};
   return (
     <ViewportSurface
@@ -68,9 +69,7 @@ const RollSurface = ({viewport, layout, patternId, color, grid}) => {
       <ViewportLayer viewport={viewport} span={span}>
         <RollGround {...area} meter={grid.meter} gridTicks={grid.gridTicks} />
         <RollNotes {...area} notes={unselected} />
-        {selected.length > 0 && (
-          <RollNotes {...area} areSelected notes={draggedNotes ?? selected} />
-        )}
+        {lit.length > 0 && <RollNotes {...area} areSelected notes={lit} />}
         {box && <SelectionBox box={box} span={span} />}
       </ViewportLayer>
     </ViewportSurface>
@@ -99,6 +98,7 @@ const PianoRoll = ({
   const layout = useMemo(() => layOutRows(rows, rowPx), [rows, rowPx]);
   const rowsKey = [rowPx, isFolded && [scaleRoot, scaleName]].join();
   const viewport = useRollViewport({
+    patternId: pattern.id,
     layout,
     rowsKey,
     startsAtTop: playsKit,
@@ -147,9 +147,8 @@ const PianoRoll = ({
       <SelectionBar openSheet={openSheet} />
       <LaneStrip
         viewport={viewport}
-        track={track}
         pattern={pattern}
-        grid={grid}
+        color={track.color}
         insetLeft={width}
         startsOpen={!isSideways}
       />

@@ -45,11 +45,22 @@ const expressionPaths = (
 
 /**
  * The notes in a drawn area, as a few paths: `levels` by loudness, `chancy` for those that may not
- * play, `silent` for those past the end, and the marks of ratchets and expression.
+ * play, `silent` for those past the end, `slim` for selected ones with no room for an outline, and
+ * the marks of ratchets and expression.
  */
-export const notePaths = (notes, {layout, span, band, endTick}) => {
+export const notePaths = (
+  notes,
+  {layout, span, band, endTick, areSelected},
+) => {
   const levels = Array(LOUDNESS_LEVELS).fill('');
-  const paths = {levels, chancy: '', silent: '', marks: '', bends: ''};
+  const paths = {
+    levels,
+    chancy: '',
+    slim: '',
+    silent: '',
+    marks: '',
+    bends: '',
+  };
   for (const note of notesInBox(notes, layout, {...span, ...band})) {
     const x = xInSpan(span, note.startTick) + GAP_PX;
     const y = layout.topOf(note.pitch) - band.top + GAP_PX;
@@ -59,7 +70,9 @@ export const notePaths = (notes, {layout, span, band, endTick}) => {
     );
     const height = layout.rowPx - GAP_PX * 2;
     const shape = roundedRectPath(x, y, width, height, CORNER_PX);
-    if (note.startTick >= endTick) {
+    if (areSelected && width < DETAILED_PX) {
+      paths.slim += shape;
+    } else if (note.startTick >= endTick) {
       paths.silent += shape;
     } else if (note.chance < 1) {
       paths.chancy += shape;

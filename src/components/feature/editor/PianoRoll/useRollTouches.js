@@ -18,8 +18,8 @@ import {editorChanged, notesSelected} from '../../../../stores/slices/editor';
 import {boxOf, gripAt, noteAt, notesInBox} from './rollGeometry';
 
 /**
- * What one finger does in the roll. While notes are dragged they are shown as `draggedNotes`, and
- * the song changes once, when they are dropped, so that they disturb nothing on their way.
+ * What one finger does in the roll. Notes that it drags or boxes are shown as `draggedNotes`, and
+ * the store changes once, when it lifts, so that they disturb nothing on their way.
  */
 const useRollTouches = ({layout, patternId, gridTicks, endTick}) => {
   const dispatch = useDispatch();
@@ -87,15 +87,23 @@ const useRollTouches = ({layout, patternId, gridTicks, endTick}) => {
       }),
     });
 
-  const selectByBox = from => ({
-    move: to => {
-      const area = boxOf(from, to);
-      const boxed = notesInBox(selectNotes(getState()), layout, area);
-      setBox(area);
-      dispatch(notesSelected(boxed));
-    },
-    end: () => setBox(null),
-  });
+  const selectByBox = from => {
+    let boxed = [];
+    commands.deselect();
+    return {
+      move: to => {
+        const area = boxOf(from, to);
+        boxed = notesInBox(selectNotes(getState()), layout, area);
+        setBox(area);
+        setDraggedNotes(boxed);
+      },
+      end: () => {
+        dispatch(notesSelected(boxed));
+        setBox(null);
+        setDraggedNotes(null);
+      },
+    };
+  };
 
   const handlers = {
     onTap: point => {

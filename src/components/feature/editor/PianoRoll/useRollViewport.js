@@ -1,6 +1,7 @@
-import {clamp, max, mean, min} from 'lodash-es';
+import {clamp, differenceBy, max, mean, min, pick} from 'lodash-es';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
+import useRemembered from '../../../../hooks/editor/useRemembered';
 import useViewport from '../../../../hooks/useViewport';
 import {floorTick} from '../../../../music/grid';
 import {ticksPerBar} from '../../../../music/time';
@@ -16,6 +17,7 @@ const MAX_PX_PER_TICK = 0.8;
 /** Zoomed all the way out, the pattern is this wide. */
 const SMALLEST_PX = 260;
 const OPENING_PITCH = 60;
+const ALL_TIME = {fromTick: 0, toTick: Infinity};
 
 /** Midway between the outermost if all fit in the room, and otherwise where most are. */
 const middleOf = (tops, roomPx) => {
@@ -25,8 +27,9 @@ const middleOf = (tops, roomPx) => {
   return mean(max(tops) - min(tops) <= roomPx ? [min(tops), max(tops)] : tops);
 };
 
-/** The roll's viewport. It opens on the first notes, again whenever `rowsKey` changes. */
+/** The roll's viewport. It opens where it was left, or on the first notes; `rowsKey` names its layout. */
 const useRollViewport = ({
+  patternId,
   layout,
   rowsKey,
   startsAtTop,
@@ -36,6 +39,7 @@ const useRollViewport = ({
 }) => {
   const notes = useSelector(selectNotes);
   const selected = useSelector(selectSelectedNotes);
+  const [left, remember] = useRemembered(patternId, 'roll');
   const viewport = useViewport({
     pxPerTick: OPENING_PX_PER_TICK,
     lengthTicks: shownTicks,
@@ -89,6 +93,16 @@ const useRollViewport = ({
     if (viewport.getView().width > 0 && openedFor.current !== rowsKey) {
       const isFirst = openedFor.current === null;
       openedFor.current = rowsKey;
+      if (isFirst && left.rowsKey === rowsKey) {
+        viewport.moveTo(left.view);
+        // Its notes may have been recorded or moved since.
+        if (
+          notes.length === 0 ||
+          notesInBox(notes, layout, boxInView()).length > 0
+        ) {
+          return;
+        }
+      }
       if (isFirst) {
         fitFirstBars();
       }
@@ -100,18 +114,37 @@ const useRollViewport = ({
     return viewport.subscribe(() => open());
   }, [viewport, rowsKey]);
 
-  // Notes that are pasted or moved by a command must not end up out of sight.
-  const reveal = useEffectEvent(() => {
+  useEffect(
+    () => () => {
+      const view = pick(viewport.getView(), ['x', 'y', 'pxPerTick']);
+      remember({view, rowsKey: openedFor.current});
+    },
+    [remember, viewport],
+  );
+
+  // Notes that are pasted, moved by a command or recorded must not all end up out of sight.
+  const reveal = useEffectEvent((wanted, box) => {
     if (
-      selected.length > 0 &&
-      notesInBox(selected, layout, boxInView()).length === 0
+      wanted.length > 0 &&
+      notesInBox(wanted, layout, {...boxInView(), ...box}).length === 0
     ) {
-      const top = layout.topOf(selected[0].pitch);
-      viewport.revealTick(selected[0].startTick);
+      const top = layout.topOf(wanted[0].pitch);
       viewport.revealRow(top - layout.rowPx * 2, top + layout.rowPx * 3);
+      if (!box) {
+        viewport.revealTick(wanted[0].startTick);
+      }
     }
   });
-  useEffect(() => reveal(), [selected]);
+  const known = useRef({notes, selected});
+  useEffect(() => {
+    const before = known.current;
+    known.current = {notes, selected};
+    if (selected !== before.selected) {
+      reveal(selected);
+    } else if (notes.length > before.notes.length) {
+      reveal(differenceBy(notes, before.notes, 'id'), ALL_TIME);
+    }
+  }, [notes, selected]);
 
   return viewport;
 };

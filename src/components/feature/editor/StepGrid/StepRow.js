@@ -1,27 +1,28 @@
 import {isEqual} from 'lodash-es';
 import {memo} from 'react';
 import {View} from 'react-native';
-import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
+import {activation} from '../../timeline/Spot/activation';
 import StepFace from './StepFace';
 import styles from './style';
 
 const labelOf = (name, {step, hit}) =>
   `${name}, step ${step + 1}${hit?.lateTicks ? ', off the grid' : ''}`;
 
+/** The page takes the touches. A step is a button only to a keyboard or a screen reader. */
 const Step = memo(
-  ({row: {pitch, name}, cell, width, color, touches, cursorRef}) => {
+  ({row: {pitch, name}, cell, width, color, cursorRef, onFocus, onTap}) => {
     const spot = {pitch, step: cell.step};
     return (
-      <Touchable
+      <View
         ref={cursorRef}
-        label={labelOf(name, cell)}
+        accessible
+        role="button"
+        aria-label={labelOf(name, cell)}
         tabIndex={cursorRef ? 0 : -1}
         style={[styles.target, {width}]}
-        onFocus={() => touches.onFocus(spot)}
-        onPressIn={touches.onPressIn}
-        onPress={() => touches.onPress(spot)}
-        onLongPress={cell.hit && (() => touches.onLongPress(spot))}
+        onFocus={() => onFocus(spot)}
+        {...activation(() => onTap(spot))}
         {...pressedState(Boolean(cell.hit))}>
         <View
           style={[
@@ -30,8 +31,9 @@ const Step = memo(
             cell.isSilent && styles.silent,
           ]}>
           {cell.hit && <StepFace hit={cell.hit} color={color} />}
+          {cell.isPressed && <View style={[styles.cover, styles.pressed]} />}
         </View>
-      </Touchable>
+      </View>
     );
   },
   isEqual,

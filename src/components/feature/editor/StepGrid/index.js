@@ -1,3 +1,4 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import {ScrollView, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useAnimatedReaction} from 'react-native-reanimated';
@@ -10,6 +11,7 @@ import {
 } from '../../../../stores/selectors/editor';
 import {selectIsPlaying} from '../../../../stores/selectors/transport';
 import {TOUCH_SIZE, spacing} from '../../../../theme';
+import EmptyState from '../../../common/EmptyState';
 import Hint from '../../../common/Hint';
 import LaneStrip from '../LaneStrip';
 import PageOverview from '../PageOverview';
@@ -54,6 +56,7 @@ const StepGrid = ({
     pagePx,
   );
   const {cursor, cursorRef, setCursor, showStep, showRow} = useStepCursor({
+    patternId: pattern.id,
     rows,
     stepCount,
     takesArrows: ownsKeys && selected.length === 0,
@@ -61,16 +64,8 @@ const StepGrid = ({
   const pageIndex = pageIndexOf(pages, cursor.step);
   const page = pages[pageIndex];
   const stepPx = pagePx / columns;
-  const cells = stepCells({
-    rows,
-    page,
-    notes: notesByPage[pageIndex],
-    selected,
-    grid,
-    isAccented,
-  });
 
-  const {touches, swipe} = useStepTouches({
+  const {gesture, pressed, onTap} = useStepTouches({
     patternId: pattern.id,
     grid,
     rows,
@@ -79,6 +74,15 @@ const StepGrid = ({
     rowPx,
     onFocus: setCursor,
     openSheet,
+  });
+  const cells = stepCells({
+    rows,
+    page,
+    notes: notesByPage[pageIndex],
+    selected,
+    pressed,
+    grid,
+    isAccented,
   });
   const viewport = usePageViewport({
     fromTick: page.fromStep * gridTicks,
@@ -119,7 +123,7 @@ const StepGrid = ({
             cursorPitch={cursor.pitch}
             onPress={showRow}
           />
-          <GestureDetector gesture={swipe} touchAction="pan-y">
+          <GestureDetector gesture={gesture} touchAction="pan-y">
             <View
               role="group"
               aria-label="Steps"
@@ -133,7 +137,8 @@ const StepGrid = ({
                   width={stepPx}
                   height={rowPx}
                   color={track.color}
-                  touches={touches}
+                  onFocus={setCursor}
+                  onTap={onTap}
                   cursorStep={row.pitch === cursor.pitch ? cursor.step : null}
                   cursorRef={cursorRef}
                 />
@@ -151,6 +156,14 @@ const StepGrid = ({
             </View>
           </GestureDetector>
         </ScrollView>
+        {rows.length === 0 && (
+          <EmptyState
+            icon={Grid3x3}
+            title="This kit has no pads"
+            message="Add sounds to it from the Play screen, and each gets a row of steps here."
+            style={styles.cover}
+          />
+        )}
         <Hint
           id="step-grid"
           text="Swipe along a row to paint steps. Hold a step to shape it."
@@ -159,9 +172,8 @@ const StepGrid = ({
       <SelectionBar openSheet={openSheet} />
       <LaneStrip
         viewport={viewport}
-        track={track}
         pattern={pattern}
-        grid={grid}
+        color={track.color}
         insetLeft={namesPx}
         stemInsetPx={stepPx / 2}
         pitch={cursor.pitch}

@@ -1,4 +1,4 @@
-import {groupBy, maxBy, range} from 'lodash-es';
+import {groupBy, maxBy, range, some} from 'lodash-es';
 import {stepCount, stepOf} from '../../../../music/notes/steps';
 
 /** A step with several notes shows the loudest. */
@@ -14,8 +14,16 @@ const hitOf = (notes, stepTick, selected) => {
   };
 };
 
-/** For each row, the page's cells: `{step, isAccented, isSilent, hit}`. */
-export const stepCells = ({rows, page, notes, selected, grid, isAccented}) => {
+/** For each row, the page's cells: `{step, isAccented, isPressed, isSilent, hit}`. */
+export const stepCells = ({
+  rows,
+  page,
+  notes,
+  selected,
+  pressed,
+  grid,
+  isAccented,
+}) => {
   const notesByCell = groupBy(notes, note => [note.pitch, stepOf(note, grid)]);
   const selectedSet = new Set(selected);
   return rows.map(({pitch}) =>
@@ -24,6 +32,7 @@ export const stepCells = ({rows, page, notes, selected, grid, isAccented}) => {
       return {
         step,
         isAccented: isAccented(step),
+        isPressed: some(pressed, {pitch, step}),
         isSilent: step >= stepCount(grid),
         hit: inCell && hitOf(inCell, step * grid.gridTicks, selectedSet),
       };

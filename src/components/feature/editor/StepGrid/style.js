@@ -13,7 +13,7 @@ export default StyleSheet.create({
   fill: {flex: 1},
   rows: {flexDirection: 'row'},
   row: {flexDirection: 'row'},
-  target: {padding: STEP_INSET},
+  target: {padding: STEP_INSET, cursor: 'pointer'},
   step: {
     flex: 1,
     overflow: 'hidden',
@@ -22,6 +22,7 @@ export default StyleSheet.create({
     pointerEvents: 'none',
   },
   accented: {backgroundColor: colors.raised},
+  pressed: {backgroundColor: withAlpha(colors.heading, 0.3)},
   silent: {opacity: 0.35},
   cover: {position: 'absolute', inset: 0, alignItems: 'center'},
   level: {position: 'absolute', left: 0, right: 0, bottom: 0},

@@ -1,13 +1,14 @@
 import {clamp} from 'lodash-es';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useRef} from 'react';
+import useRemembered from '../../../../hooks/editor/useRemembered';
 import useShortcuts from '../../../../hooks/useShortcuts';
 
 /**
  * The step last worked on, which decides the page on show. The arrow keys move it, and the
  * keyboard's focus goes with it to the step that takes `cursorRef`.
  */
-const useStepCursor = ({rows, stepCount, takesArrows}) => {
-  const [wanted, setCursor] = useState({pitch: null, step: 0});
+const useStepCursor = ({patternId, rows, stepCount, takesArrows}) => {
+  const [wanted, setCursor] = useRemembered(patternId, 'cursor');
   const wantsFocus = useRef(false);
   const row = Math.max(
     rows.findIndex(({pitch}) => pitch === wanted.pitch),
@@ -15,7 +16,7 @@ const useStepCursor = ({rows, stepCount, takesArrows}) => {
   );
   const cursor = {
     pitch: rows[row]?.pitch,
-    step: Math.min(wanted.step, stepCount - 1),
+    step: Math.min(wanted.step ?? 0, stepCount - 1),
   };
 
   const mover = (deltaRows, deltaSteps) => () => {
@@ -41,14 +42,8 @@ const useStepCursor = ({rows, stepCount, takesArrows}) => {
       view.focus();
     }
   }, []);
-  const showStep = useCallback(
-    step => setCursor(before => ({...before, step})),
-    [],
-  );
-  const showRow = useCallback(
-    pitch => setCursor(before => ({...before, pitch})),
-    [],
-  );
+  const showStep = useCallback(step => setCursor({step}), [setCursor]);
+  const showRow = useCallback(pitch => setCursor({pitch}), [setCursor]);
   return {cursor, cursorRef, setCursor, showStep, showRow};
 };
 

@@ -1,6 +1,9 @@
 import {clamp, range} from 'lodash-es';
-import {useMemo, useRef} from 'react';
-import {usePanGesture} from 'react-native-gesture-handler';
+import {useCallback, useRef} from 'react';
+import {
+  usePanGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
 import {useDispatch, useStore} from 'react-redux';
 import {
   audition,
@@ -11,6 +14,7 @@ import {stepsPainted} from '../../../../stores/edits/notes';
 import {selectEditor, selectNotes} from '../../../../stores/selectors/editor';
 import {notesSelected} from '../../../../stores/slices/editor';
 import {newId} from '../../../../utils/newId';
+import useFingerTaps from './useFingerTaps';
 
 const SWIPE_PX = 10;
 
@@ -24,8 +28,8 @@ const notesIn = (state, grid, pitches, steps) =>
   );
 
 /**
- * Gives `touches`, the handlers of every step, and `swipe`, a gesture for the whole page. A swipe
- * fills its row, or empties it if it began on a filled step; with the Select tool it draws a box.
+ * The gesture of a page of steps. A swipe fills its row, or empties it if it began on a filled step;
+ * with the Select tool it draws a box.
  */
 const useStepTouches = ({
   patternId,
@@ -40,53 +44,45 @@ const useStepTouches = ({
   const dispatch = useDispatch();
   const {getState} = useStore();
   const start = useRef(null);
-  // Outlasts its swipe, because a mouse then clicks the step that it went down on.
   const sweep = useRef(null);
   const {gridTicks} = grid;
 
-  const touches = useMemo(
-    () => ({
-      onFocus,
-      onPressIn: () => {
-        sweep.current = null;
-      },
-      onPress: ({pitch, step}) => {
-        if (sweep.current) {
-          return;
-        }
-        const notes = notesIn(getState(), grid, [pitch], [step]);
-        const isOn = notes.length === 0;
-        if (isSelecting(getState())) {
-          dispatch(isOn ? notesSelected([]) : toggleSelected(notes));
-        } else {
-          dispatch(audition(isOn ? [{pitch}] : []));
-          dispatch(
-            stepsPainted({patternId, pitch, steps: [step], gridTicks, isOn}),
-          );
-        }
-        onFocus({pitch, step});
-      },
-      onLongPress: ({pitch, step}) => {
-        if (!sweep.current) {
-          const notes = notesIn(getState(), grid, [pitch], [step]);
-          openSheet(
-            'note',
-            notes.map(note => note.id),
-          );
-        }
-      },
-    }),
-    [dispatch, getState, grid, gridTicks, onFocus, openSheet, patternId],
+  const onTap = useCallback(
+    ({pitch, step}) => {
+      const notes = notesIn(getState(), grid, [pitch], [step]);
+      const isOn = notes.length === 0;
+      if (isSelecting(getState())) {
+        dispatch(isOn ? notesSelected([]) : toggleSelected(notes));
+      } else {
+        dispatch(audition(isOn ? [{pitch}] : []));
+        dispatch(
+          stepsPainted({patternId, pitch, steps: [step], gridTicks, isOn}),
+        );
+      }
+      onFocus({pitch, step});
+    },
+    [dispatch, getState, grid, gridTicks, onFocus, patternId],
   );
 
-  const cellAt = ({x, y}) => ({
-    row: clamp(Math.floor(y / rowPx), 0, rows.length - 1),
-    step: clamp(
-      page.fromStep + Math.floor(x / stepPx),
-      page.fromStep,
-      page.toStep - 1,
-    ),
-  });
+  const onHold = ({pitch, step}) => {
+    const noteIds = notesIn(getState(), grid, [pitch], [step]).map(
+      ({id}) => id,
+    );
+    if (noteIds.length > 0) {
+      openSheet('note', noteIds);
+    }
+    return noteIds.length > 0;
+  };
+
+  const cellAt = ({x, y}) => {
+    const row = clamp(Math.floor(y / rowPx), 0, rows.length - 1);
+    const step = page.fromStep + Math.floor(x / stepPx);
+    return {
+      row,
+      pitch: rows[row].pitch,
+      step: clamp(step, page.fromStep, page.toStep - 1),
+    };
+  };
 
   const selectFrom = from => to => {
     const pitches = through(from.row, to.row).map(row => rows[row].pitch);
@@ -98,9 +94,10 @@ const useStepTouches = ({
   };
 
   const paintFrom = from => {
-    const {pitch} = rows[from.row];
+    const {pitch} = from;
     const isOn = notesIn(getState(), grid, [pitch], [from.step]).length === 0;
     const gestureId = newId();
+    onFocus({pitch});
     return to => {
       const before = selectNotes(getState());
       const steps = through(from.step, to.step);
@@ -130,7 +127,18 @@ const useStepTouches = ({
     onUpdate: finger => sweep.current?.(cellAt(finger)),
   });
 
-  return {touches, swipe};
+  const taps = useFingerTaps({
+    targetAt: cellAt,
+    slopPx: SWIPE_PX,
+    onTap,
+    onHold,
+  });
+
+  return {
+    gesture: useSimultaneousGestures(swipe, taps.gesture),
+    pressed: taps.pressed,
+    onTap,
+  };
 };
 
 export default useStepTouches;

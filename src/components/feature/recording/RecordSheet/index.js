@@ -1,3 +1,4 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import History from 'lucide-react-native/icons/history';
 import Layers from 'lucide-react-native/icons/layers';
 import Magnet from 'lucide-react-native/icons/magnet';
@@ -34,20 +35,20 @@ const MODES = [
     mode: 'replace',
     icon: Replace,
     title: 'Replace',
-    subtitle: 'Clears the old notes as you play new ones.',
+    subtitle: 'Clears old notes as you play.',
   },
 ];
 
 const RecordSheet = ({onClose}) => {
   const dispatch = useDispatch();
-  const {countInBars, recordMode, quantizeOnInput} =
+  const {countInBars, recordMode, quantizeOnInput, monitorInput} =
     useSelector(selectSettings);
   const canCapture = useSelector(state => selectEditor(state).canCapture);
   const setter = name => value => dispatch(settingsChanged({[name]: value}));
   return (
     <Sheet
       title="Recording options"
-      subtitle="Record takes the notes that you play and the controls that you move."
+      subtitle="Notes and moving controls are both recorded."
       onClose={onClose}>
       <Field label="Count-in">
         <Segmented
@@ -71,7 +72,7 @@ const RecordSheet = ({onClose}) => {
         icon={Magnet}
         color={colors.teal}
         title="Quantize on input"
-        subtitle="Pulls each note to the grid as you play it."
+        subtitle="Pulls notes to the grid as you play."
         value={quantizeOnInput}
         onChange={setter('quantizeOnInput')}
       />
@@ -93,6 +94,14 @@ const RecordSheet = ({onClose}) => {
               }
             : undefined
         }
+      />
+      <ToggleRow
+        icon={Headphones}
+        color={colors.lime}
+        title="Monitor the microphone"
+        subtitle="Hear it while an audio track records. Use headphones."
+        value={monitorInput}
+        onChange={setter('monitorInput')}
       />
     </Sheet>
   );

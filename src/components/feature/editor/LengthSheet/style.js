@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
 
 export default StyleSheet.create({
-  option: {flexBasis: '17%', flexGrow: 1},
+  length: {flexBasis: '22%', flexGrow: 1},
 });

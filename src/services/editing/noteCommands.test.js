@@ -1,0 +1,67 @@
+import {openLiveRig} from '../../../test/support/liveRig';
+import {fieldsIn} from '../../../test/support/patterns';
+import {BAR_TICKS, buildSong} from '../../../test/support/songs';
+import {meterSet} from '../../stores/edits/timing';
+import {describeNotes, selectGridTicks, selectSelectedNotes} from '../../stores/selectors/editor';
+import {gridChosen} from '../../stores/slices/editor';
+import {heardPosition} from '../transport';
+import {startTransportJobs} from '../transport/jobs';
+import * as commands from './noteCommands';
+import {loopEditedClip, seekInPattern} from './patternPosition';
+import {startPattern} from './startPattern';
+
+const NOTES = [
+  {startTick: 0, pitch: 60},
+  {startTick: 240, pitch: 120},
+];
+
+const openEditor = () => {
+  const clips = [{startBar: 2, lengthBars: 2, offsetTicks: 960}];
+  const {dispatch, song, store} = openLiveRig(buildSong({tracks: [{notes: NOTES, clips}]}), {jobs: [startTransportJobs]});
+  return {
+    song,
+    run: (...actions) => actions.forEach(action => dispatch(action)),
+    read: select => select(store.getState()),
+    selection: () => describeNotes(store.getState(), selectSelectedNotes(store.getState())),
+  };
+};
+
+test('a paste goes to the playhead, and the next one follows it', () => {
+  const {run, song, selection} = openEditor();
+  run(commands.selectAll(), commands.cut(), seekInPattern(1920), commands.paste(), commands.paste());
+  expect(heardPosition().tick).toBe(2 * BAR_TICKS + 960);
+  expect(fieldsIn(song(), 'startTick')).toEqual([1920, 2160, 2400, 2640]);
+  expect(selection()).toBe('2 notes');
+});
+
+test('notes can be walked through, added and moved with no pointing', () => {
+  const {run, selection} = openEditor();
+  run(commands.selectNeighbour(1));
+  expect(selection()).toBe('C4 at 1.1.1');
+  run(commands.addNote(), commands.shiftRows(2), commands.nudge(3));
+  expect(selection()).toBe('D4 at 1.2.1');
+  run(commands.selectNeighbour(-1));
+  expect(selection()).toBe('C9 at 1.1.2');
+});
+
+test('nothing happens with no selection, or with an octave that does not fit', () => {
+  const {run, song} = openEditor();
+  const before = song();
+  run(commands.remove(), commands.nudge(1), commands.duplicate(), commands.paste());
+  run(commands.selectAll(), commands.transpose(12));
+  expect(song()).toBe(before);
+});
+
+test('a duplicated pattern gets a clip after the last, which can be looped', () => {
+  const {run, song} = openEditor();
+  run(startPattern({trackId: 't0', originalId: 't0-p0'}), loopEditedClip());
+  expect(song().notes[song().clips.t0[1].patternId]).toMatchObject(NOTES);
+  expect(song().project).toMatchObject({loopStartBar: 4, loopEndBar: 5});
+  expect(heardPosition().tick).toBe(4 * BAR_TICKS);
+});
+
+test('a new meter brings back its own grid', () => {
+  const {run, read} = openEditor();
+  run(gridChosen(240), meterSet({timeSigNum: 7, timeSigDen: 8}));
+  expect(read(selectGridTicks)).toBe(480);
+});
