@@ -2,7 +2,11 @@ import {openLiveRig} from '../../../test/support/liveRig';
 import {fieldsIn} from '../../../test/support/patterns';
 import {BAR_TICKS, buildSong} from '../../../test/support/songs';
 import {meterSet} from '../../stores/edits/timing';
-import {describeNotes, selectGridTicks, selectSelectedNotes} from '../../stores/selectors/editor';
+import {
+  describeNotes,
+  selectGridTicks,
+  selectSelectedNotes,
+} from '../../stores/selectors/editor';
 import {gridChosen} from '../../stores/slices/editor';
 import {heardPosition} from '../transport';
 import {startTransportJobs} from '../transport/jobs';
@@ -17,18 +21,28 @@ const NOTES = [
 
 const openEditor = () => {
   const clips = [{startBar: 2, lengthBars: 2, offsetTicks: 960}];
-  const {dispatch, song, store} = openLiveRig(buildSong({tracks: [{notes: NOTES, clips}]}), {jobs: [startTransportJobs]});
+  const {dispatch, song, store} = openLiveRig(
+    buildSong({tracks: [{notes: NOTES, clips}]}),
+    {jobs: [startTransportJobs]},
+  );
   return {
     song,
     run: (...actions) => actions.forEach(action => dispatch(action)),
     read: select => select(store.getState()),
-    selection: () => describeNotes(store.getState(), selectSelectedNotes(store.getState())),
+    selection: () =>
+      describeNotes(store.getState(), selectSelectedNotes(store.getState())),
   };
 };
 
 test('a paste goes to the playhead, and the next one follows it', () => {
   const {run, song, selection} = openEditor();
-  run(commands.selectAll(), commands.cut(), seekInPattern(1920), commands.paste(), commands.paste());
+  run(
+    commands.selectAll(),
+    commands.cut(),
+    seekInPattern(1920),
+    commands.paste(),
+    commands.paste(),
+  );
   expect(heardPosition().tick).toBe(2 * BAR_TICKS + 960);
   expect(fieldsIn(song(), 'startTick')).toEqual([1920, 2160, 2400, 2640]);
   expect(selection()).toBe('2 notes');
@@ -47,7 +61,12 @@ test('notes can be walked through, added and moved with no pointing', () => {
 test('nothing happens with no selection, or with an octave that does not fit', () => {
   const {run, song} = openEditor();
   const before = song();
-  run(commands.remove(), commands.nudge(1), commands.duplicate(), commands.paste());
+  run(
+    commands.remove(),
+    commands.nudge(1),
+    commands.duplicate(),
+    commands.paste(),
+  );
   run(commands.selectAll(), commands.transpose(12));
   expect(song()).toBe(before);
 });

@@ -4,7 +4,7 @@ import {patternEndTick} from '../../music/notes/noteList';
 import {loopEndAfter} from '../../music/recording/landing';
 import {isSilent, roomAround} from '../../music/recording/takes';
 import {Component} from '../../music/song/components';
-import {notesOf} from '../../music/song/queries';
+import {clipsOf, notesOf} from '../../music/song/queries';
 import {TICKS_PER_QUARTER, barsToTicks, ticksPerBar} from '../../music/time';
 import {takeResized} from '../../stores/edits/recording';
 
@@ -18,10 +18,14 @@ const LEAD_TICKS = TICKS_PER_QUARTER;
 export const createFirstTakes = ({song, edit}) => {
   const takes = new Map();
 
-  /** An undo, or any other change to its length, ends a take. */
-  const isIntact = ({patternId, lengthTicks}) =>
-    patternId in song().patterns &&
-    patternEndTick(song(), patternId) === lengthTicks;
+  const clipOf = ({trackId, clipId}) =>
+    clipsOf(song(), trackId).find(({id}) => id === clipId);
+
+  /** An undo, or any other change to its length or its clip, ends a take. */
+  const isIntact = take =>
+    take.patternId in song().patterns &&
+    patternEndTick(song(), take.patternId) === take.lengthTicks &&
+    clipOf(take) === take.clip;
 
   const limitOf = take => {
     const {project} = song();
@@ -56,6 +60,7 @@ export const createFirstTakes = ({song, edit}) => {
       const span = {startTick, endTick: Math.max(take.endTick, grownEndTick)};
       take.lengthTicks = lengthTicks;
       edit(takeResized, {patternId, clipId, lengthTicks, span});
+      take.clip = clipOf(take);
     }
   };
 
@@ -80,6 +85,7 @@ export const createFirstTakes = ({song, edit}) => {
     takes.set(place.patternId, {
       ...place,
       trackId,
+      clip: clipOf({...place, trackId}),
       firstTick: tick,
       originSteadyTick: steadyTick - (tick - place.originTick),
       firstLengthTicks: lengthTicks,
