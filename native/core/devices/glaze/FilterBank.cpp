@@ -13,6 +13,10 @@ inline void addAcross(float* to, const Quad& frames) noexcept {
   store(to, load(to) + ((voices[0] + voices[1]) + (voices[2] + voices[3])));
 }
 
+inline Vec4 warpAt(Vec4 octaves) noexcept {
+  return tanPi(vmin(exp2Of(clamped(octaves, -13, 0)), splat(wire::kHighestCutoffShare)));
+}
+
 }  // namespace
 
 FilterBank::Shapes FilterBank::shapesAt(float resonance) const noexcept {
@@ -37,10 +41,12 @@ void FilterBank::run() noexcept {
   const Vec4 pans = gather([](auto& lane) { return lane.pan; });
   const bool isSpread = largestOf(vabs(pans)) > 0;
 
-  const Quad warps = gatherFours([](auto& lane) { return lane.warps; });
+  Quad warps = gatherFours([](auto& lane) { return lane.cutoffs; });
+  for (Vec4& warp : warps) warp = warpAt(warp);
   const Quad gains = gatherFours([](auto& lane) { return lane.gains / 2; });
   const Quad held = gatherFours([](auto& lane) { return lane.memory->integrators; });
-  const Vec4 firstWarp = gather([](auto& lane) { return lane.memory->warp; });
+  const Vec4 lastWarp = gather([](auto& lane) { return lane.memory->warp; });
+  const Vec4 firstWarp = lastWarp > 0.0f ? lastWarp : warps[0];
   Vec4 gain = gather([](auto& lane) { return lane.memory->gain / 2; });
   Svf first{held[0], held[1]}, second{held[2], held[3]};
   auto tuning = Svf::Tuning::of(firstWarp, before.damping);
@@ -48,21 +54,22 @@ void FilterBank::run() noexcept {
 
   for (int step = 0; step < kSteps; ++step) {
     const auto retune =
-        tuning.stepToward(Svf::Tuning::of(warps[step], shapes.damping), kStepFrames);
-    const auto secondRetune =
-        secondTuning.stepToward(Svf::Tuning::of(warps[step], splat(kSteepDamping)), kStepFrames);
+        tuning.stepToward(Svf::Tuning::of(warps[step], shapes.damping), kStepFrames / 4);
+    const auto secondRetune = secondTuning.stepToward(
+        Svf::Tuning::of(warps[step], splat(kSteepDamping)), kStepFrames / 4);
     const Vec4 gainStep = (gains[step] - gain) * (1.0f / kStepFrames);
     const auto runFrame = [&](Vec4 input) __attribute__((always_inline)) {
-      tuning += retune;
       gain += gainStep;
       const Svf::Doubled out = first.run(input, tuning);
       if constexpr (!kAnyType) return out.low * gain;
-      secondTuning += secondRetune;
+
       bandWeight += bandStep;
       return gain * (shapes.dry * input + bandWeight * out.band + firstWeight * out.low +
                      secondWeight * second.run(out.low, secondTuning).low);
     };
     for (int at = step * kStepFrames; at < (step + 1) * kStepFrames; at += 4) {
+      tuning += retune;
+      secondTuning += secondRetune;
       const Quad in = gatherFours([at](auto& lane) { return load(&lane.canvas[at]); });
       const Quad out{runFrame(in[0]), runFrame(in[1]), runFrame(in[2]), runFrame(in[3])};
       addAcross(output_.channels[0] + at, out);
@@ -76,7 +83,7 @@ void FilterBank::run() noexcept {
   const Quad left = transposed({first.band, first.low, second.band, second.low});
   for (size_t index = 0; index < count_; ++index) {
     const FilterLane& lane = lanes_[index];
-    *lane.memory = {flushed(left[index]), lane.warps[kSteps - 1], lane.gains[kSteps - 1]};
+    *lane.memory = {flushed(left[index]), warps[kSteps - 1][index], lane.gains[kSteps - 1]};
   }
 }
 

@@ -8,13 +8,15 @@ namespace kb::devices {
 // What a voice's filter and amplifier keep from one block to the next.
 struct FilterMemory {
   Vec4 integrators{};  // Band and low of the first stage, then of the second.
-  float warp = 0.0f, gain = 0.0f;
+  float warp = 0.0f;   // 0 before its first block.
+  float gain = 0.0f;
 };
 
 // One voice's block, on its way to the filter.
 struct FilterLane {
   alignas(16) Waves::Canvas canvas;
-  Vec4 warps, gains;  // At the end of each step.
+  // At the end of each step. A cutoff is in octaves from the sample rate.
+  Vec4 cutoffs, gains;
   float pan;
   wire::FilterType type;
   FilterMemory* memory;

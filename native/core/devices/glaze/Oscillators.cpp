@@ -57,16 +57,18 @@ void Oscillators::render(const Waves& waves, const Patch& patch, const Circuit& 
       patch.osc2Ratio != osc2Ratio_) {
     tune(patch, aim);
   }
-  std::fill(std::ranges::copy(spill_, canvas.begin()).out, canvas.end(), 0.0f);
+  for (size_t four = 0; four < spill_.size(); ++four) store(&canvas[4 * four], spill_[four]);
+  std::fill_n(&canvas[4 * spill_.size()], kBlockFrames, 0.0f);
 
   Phase carrier = first_;
   uint32_t bends[kBlockFrames + 1];
   const Ramp fm{fmCycles_, fmWithoutAliases(aim.fmCycles)};
   if (!fm.is(0)) {
     bends[0] = lastBend_;
-    second_.forEach(fm * secondHeard_, [&](int at, Vec4 places, Vec4 depths) {
+    second_.forEach(fm * secondHeard_, [&](int at, Vec4 phases, Vec4 depths) {
       // Scaled up in two steps, since a bend of more than half a cycle has to wrap.
-      const UintVec4 four = (UintVec4)truncated(sinPi(places) * depths * 0x1p27f) << 5;
+      const UintVec4 four = (UintVec4)truncated(sinPi(Phase::kToPlace * phases) * depths * 0x1p27f)
+                            << 5;
       std::memcpy(bends + 1 + at, &four, sizeof four);
     });
     lastBend_ = bends[kBlockFrames];
@@ -85,7 +87,9 @@ void Oscillators::render(const Waves& waves, const Patch& patch, const Circuit& 
     addNoise(canvas, level * Ramp{density, density});
   }
 
-  std::copy_n(&canvas[kBlockFrames], spill_.size(), spill_.begin());
+  for (size_t four = 0; four < spill_.size(); ++four) {
+    spill_[four] = load(&canvas[kBlockFrames + 4 * four]);
+  }
   for (Phase* phase : {&first_, &second_, &sub_}) phase->before = phase->after(kBlockFrames);
   firstHeard_.from = firstHeard_.to;
   secondHeard_.from = secondHeard_.to;

@@ -37,7 +37,7 @@ class Oscillators {
   float fmCycles_ = 0.0f;
   uint32_t lastBend_ = 0;
   UintVec4 noise_{};
-  std::array<float, 2 * Waves::kReach> spill_{};
+  std::array<Vec4, 2 * Waves::kReach / 4> spill_{};
 };
 
 }  // namespace kb::devices

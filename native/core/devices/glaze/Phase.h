@@ -9,6 +9,8 @@ namespace kb::devices {
 // by itself, and the frames at which it does are known exactly.
 struct Phase {
   static constexpr double kCycle = 0x1p32;
+  // Turns a phase into a place, which rises from −1 to 1 and wraps.
+  static constexpr float kToPlace = 0x1p-31f;
 
   uint32_t before = 0;  // At the frame before the block.
   int32_t step = 0;
@@ -28,14 +30,14 @@ struct Phase {
     return {before + ofCycles(cycles.from), static_cast<int32_t>(step + drift), bends};
   }
 
-  // Calls `take(frame, places, levels)` for every four frames. Places rise from −1 to 1, and wrap.
+  // Calls `take(frame, phases, levels)` for every four frames.
   template <class Take>
   void forEach(Ramp level, Take take) const noexcept {
     UintVec4 phases{after(1), after(2), after(3), after(4)};
     const uint32_t stride = 4 * static_cast<uint32_t>(step);
     const auto run = [&](auto bendsAt) {
       level.forEach([&](int frame, Vec4 levels) {
-        take(frame, toFloats((IntVec4)(phases + bendsAt(frame))) * 0x1p-31f, levels);
+        take(frame, toFloats((IntVec4)(phases + bendsAt(frame))), levels);
         phases += stride;
       });
     };
@@ -53,16 +55,17 @@ struct Phase {
   void forEachWrap(Take take) const noexcept {
     const auto tell = [&](int frame, uint32_t past, int32_t moved) {
       const auto distance = static_cast<float>(moved);
-      take(frame, static_cast<float>(static_cast<int32_t>(past)) / distance, distance * 0x1p-31f);
+      take(frame, static_cast<float>(static_cast<int32_t>(past)) / distance, distance * kToPlace);
     };
     constexpr uint32_t kWrapsAt = 1u << 31;
     if (!bends && step > 0) {
-      for (int frames = 0;;) {
-        const uint32_t wait = ~(after(frames) - kWrapsAt) / static_cast<uint32_t>(step);
-        if (wait >= static_cast<uint32_t>(kBlockFrames - frames)) return;
-        frames += static_cast<int>(wait) + 1;
-        tell(frames - 1, after(frames) - kWrapsAt, step);
+      const auto pace = static_cast<uint64_t>(step);
+      const uint32_t untilFirst = ~(before - kWrapsAt);
+      for (uint64_t until = untilFirst; until < pace * kBlockFrames; until += uint64_t{1} << 32) {
+        const auto frame = static_cast<int>(until / pace);
+        tell(frame, after(frame + 1) - kWrapsAt, step);
       }
+      return;
     }
     const auto pastAt = [&](int frames) {
       return after(frames) + (bends ? bends[frames] : 0) - kWrapsAt;

@@ -131,10 +131,9 @@ void Voice::aimFilter(const Patch& patch, const Movement& movement, FilterLane& 
   const auto& knobs = patch.knobs;
   const float semis = movement.brightSemis + movement.lfo * knobs[Patch::kLfoFilterSemis] +
                       (pitch() + bend_.value() - kMiddleC) * knobs[Patch::kKeyTracking];
-  const Vec4 octaves =
+  lane.cutoffs =
       steps(cutoffOctaves_, patch.cutoffOctaves + semis * (1.0f / 12)) +
       steps(sweepOctaves_, knobs[Patch::kEnvelopeSemis] * (1.0f / 12)) * load(sweepLevels_);
-  lane.warps = tanPi(clamped(exp2Of(clamped(octaves, -20, 0)), 1e-4f, wire::kHighestCutoffShare));
 
   // Every second key spreads its copies the other way, so that neither side is always the flat one.
   lane.pan = (seed_ & 1) ? position_ : -position_;
@@ -155,7 +154,6 @@ void Voice::render(const Waves& waves, const Patch& patch, FilterLane& lane) noe
   if (age_ <= 0) {
     // Copies start up to a third of a cycle apart: enough to spare a spike, too little to cancel.
     oscillators_.start(waves, patch, circuit_, aim, -age_, share_ == 1 ? 0 : seed_ / 3, seed_);
-    filter_.warp = lane.warps[0];
   }
   oscillators_.render(waves, patch, circuit_, aim, lane.canvas);
   if (age_ >= kStepFrames) return;

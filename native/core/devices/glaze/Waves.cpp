@@ -13,8 +13,8 @@ constexpr float kPulseLevel = 0.6f;
 
 template <class Shape>
 void addPlain(Waves::Canvas& canvas, const Phase& phase, Ramp level, Shape shape) noexcept {
-  phase.forEach(level, [=, to = &canvas[Waves::kReach]](int at, Vec4 places, Vec4 levels) {
-    store(to + at, load(to + at) + shape(places) * levels);
+  phase.forEach(level, [=, to = &canvas[Waves::kReach]](int at, Vec4 phases, Vec4 levels) {
+    store(to + at, load(to + at) + shape(phases) * levels);
   });
 }
 
@@ -59,12 +59,14 @@ void Waves::correctWraps(Canvas& canvas, const Corrections& table, const Phase& 
 }
 
 void Waves::addSaw(Canvas& canvas, const Phase& phase, Ramp level) const noexcept {
-  addPlain(canvas, phase, level, [](Vec4 places) { return places; });
+  addPlain(canvas, phase, level * Ramp{Phase::kToPlace, Phase::kToPlace},
+           [](Vec4 phases) { return phases; });
   correctWraps(canvas, jumps_, phase, level, [](float speed) { return speed > 0 ? -2.0f : 2.0f; });
 }
 
 void Waves::addTriangle(Canvas& canvas, const Phase& phase, Ramp level) const noexcept {
-  addPlain(canvas, phase, level, [](Vec4 places) { return 2.0f * vabs(places) - 1.0f; });
+  addPlain(canvas, phase, level,
+           [](Vec4 phases) { return 2 * Phase::kToPlace * vabs(phases) - 1.0f; });
   correctWraps(canvas, corners_, phase, level, [](float speed) { return -4 * std::abs(speed); });
   correctWraps(canvas, corners_, phase.shifted({0.5f, 0.5f}), level,
                [](float speed) { return 4 * std::abs(speed); });
@@ -86,7 +88,8 @@ void Waves::add(Canvas& canvas, wire::Wave wave, const Phase& phase, Ramp level,
     case wire::Wave::kTriangle:
       return addTriangle(canvas, phase.shifted({0.25f, 0.25f}), level);
     case wire::Wave::kSine:
-      return addPlain(canvas, phase, level, [](Vec4 places) { return sinPi(places); });
+      return addPlain(canvas, phase, level,
+                      [](Vec4 phases) { return sinPi(Phase::kToPlace * phases); });
   }
 }
 

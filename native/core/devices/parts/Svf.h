@@ -16,8 +16,8 @@ struct Svf {
       return {scale - 1.0f, scale * warp, scale * warp * warp};
     }
 
-    Tuning stepToward(const Tuning& goal, int frames) const noexcept {
-      const float share = 1.0f / static_cast<float>(frames);
+    Tuning stepToward(const Tuning& goal, int steps) const noexcept {
+      const float share = 1.0f / static_cast<float>(steps);
       return {(goal.keep - keep) * share, (goal.cross - cross) * share, (goal.feed - feed) * share};
     }
 
