@@ -9,8 +9,10 @@ namespace {
 
 // Adds the sum of each frame's lanes to four frames of a channel.
 inline void addAcross(float* to, const Quad& frames) noexcept {
-  const Quad voices = transposed(frames);
-  store(to, load(to) + ((voices[0] + voices[1]) + (voices[2] + voices[3])));
+  const auto halved = [](Vec4 a, Vec4 b) {
+    return __builtin_shufflevector(a, b, 0, 2, 4, 6) + __builtin_shufflevector(a, b, 1, 3, 5, 7);
+  };
+  store(to, load(to) + halved(halved(frames[0], frames[1]), halved(frames[2], frames[3])));
 }
 
 inline Vec4 warpAt(Vec4 octaves) noexcept {
@@ -70,7 +72,7 @@ void FilterBank::run() noexcept {
     for (int at = step * kStepFrames; at < (step + 1) * kStepFrames; at += 4) {
       tuning += retune;
       secondTuning += secondRetune;
-      const Quad in = gatherFours([at](auto& lane) { return load(&lane.canvas[at]); });
+      const Quad in = gatherFours([at](auto& lane) { return lane.canvas.fourAt(at); });
       const Quad out{runFrame(in[0]), runFrame(in[1]), runFrame(in[2]), runFrame(in[3])};
       addAcross(output_.channels[0] + at, out);
       if (isSpread) {

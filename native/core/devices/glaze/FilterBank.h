@@ -1,7 +1,8 @@
 #pragma once
 
-#include "devices/glaze/Waves.h"
+#include "devices/glaze/Canvas.h"
 #include "devices/parts/FilterShape.h"
+#include "devices/parts/VecMath.h"
 
 namespace kb::devices {
 
@@ -14,7 +15,7 @@ struct FilterMemory {
 
 // One voice's block, on its way to the filter.
 struct FilterLane {
-  alignas(16) Waves::Canvas canvas;
+  Canvas canvas;
   // At the end of each step. A cutoff is in octaves from the sample rate.
   Vec4 cutoffs, gains;
   float pan;

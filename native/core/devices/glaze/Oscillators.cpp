@@ -26,9 +26,9 @@ void Oscillators::start(const Waves& waves, const Patch& patch, const Circuit& c
   noise_ = (noiseSeed | 1) * UintVec4{0x2545f491, 0x9e3779b9, 0x85ebca6b, 0xc2b2ae35};
   for (Phase* oscillator : {&first_, &second_, &sub_}) {
     oscillator->before = oscillator == &sub_ ? 0 : phase;
-    oscillator->before = oscillator->after(Waves::kReach - frame - kBlockFrames);
+    oscillator->before = oscillator->after(Canvas::kReach - frame - kBlockFrames);
   }
-  Waves::Canvas unheard;
+  Canvas unheard;
   render(waves, patch, circuit, aim, unheard);
 }
 
@@ -40,25 +40,26 @@ float Oscillators::fmWithoutAliases(float cycles) const noexcept {
   return std::min(cycles, 0.14f * sidebands * sidebands / (sidebands + 12));
 }
 
-void Oscillators::addNoise(Waves::Canvas& canvas, Ramp level) noexcept {
+void Oscillators::addNoise(Canvas& canvas, Ramp level) noexcept {
   UintVec4 noise = noise_;
-  level.forEach([&](int at, Vec4 levels) {
-    noise ^= noise << 13;
-    noise ^= noise >> 17;
-    noise ^= noise << 5;
-    store(&canvas[at], load(&canvas[at]) + toFloats((IntVec4)noise) * 0x1p-31f * levels);
+  canvas.draw([&](auto put) {
+    level.forEach([&](int at, Vec4 levels) {
+      noise ^= noise << 13;
+      noise ^= noise >> 17;
+      noise ^= noise << 5;
+      put(at, toFloats((IntVec4)noise) * 0x1p-31f * levels);
+    });
   });
   noise_ = noise;
 }
 
 void Oscillators::render(const Waves& waves, const Patch& patch, const Circuit& circuit,
-                         const Aim& aim, Waves::Canvas& canvas) noexcept {
+                         const Aim& aim, Canvas& canvas) noexcept {
   if (aim.pitch != last_.pitch || aim.detuneSemis != last_.detuneSemis ||
       patch.osc2Ratio != osc2Ratio_) {
     tune(patch, aim);
   }
-  for (size_t four = 0; four < spill_.size(); ++four) store(&canvas[4 * four], spill_[four]);
-  std::fill_n(&canvas[4 * spill_.size()], kBlockFrames, 0.0f);
+  canvas.begin();
 
   Phase carrier = first_;
   uint32_t bends[kBlockFrames + 1];
@@ -79,17 +80,17 @@ void Oscillators::render(const Waves& waves, const Patch& patch, const Circuit& 
   const Ramp width{last_.pulseWidth, aim.pulseWidth};
   waves.add(canvas, circuit.wave1, carrier, knobs.ramp(Patch::kOsc1Level) * firstHeard_, width);
   waves.add(canvas, circuit.wave2, second_, knobs.ramp(Patch::kOsc2Level) * secondHeard_, width);
-  waves.add(canvas, wire::Wave::kSine, sub_,
-            knobs.ramp(Patch::kSubLevel) * Ramp{aim.subShare, aim.subShare} * firstHeard_);
+  if (const Ramp level = knobs.ramp(Patch::kSubLevel); !level.is(0)) {
+    waves.add(canvas, wire::Wave::kSine, sub_,
+              level * Ramp{aim.subShare, aim.subShare} * firstHeard_);
+  }
   if (const Ramp level = knobs.ramp(Patch::kNoiseLevel); !level.is(0)) {
     // As loud within hearing at any sample rate.
     const auto density = static_cast<float>(std::sqrt(patch.rateHz / 48'000));
     addNoise(canvas, level * Ramp{density, density});
   }
 
-  for (size_t four = 0; four < spill_.size(); ++four) {
-    spill_[four] = load(&canvas[kBlockFrames + 4 * four]);
-  }
+  canvas.finish(spill_);
   for (Phase* phase : {&first_, &second_, &sub_}) phase->before = phase->after(kBlockFrames);
   firstHeard_.from = firstHeard_.to;
   secondHeard_.from = secondHeard_.to;

@@ -22,12 +22,12 @@ class Oscillators {
              int frame, uint32_t phase, uint32_t noiseSeed) noexcept;
 
   void render(const Waves& waves, const Patch& patch, const Circuit& circuit, const Aim& aim,
-              Waves::Canvas& canvas) noexcept;
+              Canvas& canvas) noexcept;
 
  private:
   void tune(const Patch& patch, const Aim& aim) noexcept;
   float fmWithoutAliases(float cycles) const noexcept;
-  void addNoise(Waves::Canvas& canvas, Ramp level) noexcept;
+  void addNoise(Canvas& canvas, Ramp level) noexcept;
 
   Aim last_;
   double osc2Ratio_ = 0;
@@ -37,7 +37,7 @@ class Oscillators {
   float fmCycles_ = 0.0f;
   uint32_t lastBend_ = 0;
   UintVec4 noise_{};
-  std::array<Vec4, 2 * Waves::kReach / 4> spill_{};
+  Canvas::Spill spill_{};
 };
 
 }  // namespace kb::devices

@@ -26,10 +26,12 @@ Voice::Voice(const Patch& patch, const Event& noteOn, int copy, int copies) noex
       velocity_(noteOn.value),
       position_(copies == 1 ? 0
                             : static_cast<float>(2 * copy) / static_cast<float>(copies - 1) - 1),
+      // Every second key spreads its copies the other way, so that neither side is always flat.
+      pan_(noteOn.pitch % 2 == 0 ? position_ : -position_),
       share_(1 / std::sqrt(static_cast<float>(copies))),
       circuit_(patch.circuit),
       age_(-noteOn.frame),
-      fadePerStep_(patch.blockSeconds / (kSteps * kFadeSeconds)),
+      fadePerBlock_(patch.blockSeconds / kFadeSeconds),
       bend_(patch.rateHz),
       bright_(patch.rateHz),
       pressure_(patch.rateHz),
@@ -135,14 +137,14 @@ void Voice::aimFilter(const Patch& patch, const Movement& movement, FilterLane& 
       steps(cutoffOctaves_, patch.cutoffOctaves + semis * (1.0f / 12)) +
       steps(sweepOctaves_, knobs[Patch::kEnvelopeSemis] * (1.0f / 12)) * load(sweepLevels_);
 
-  // Every second key spreads its copies the other way, so that neither side is always the flat one.
-  lane.pan = (seed_ & 1) ? position_ : -position_;
-  const float spread = position_ * knobs[Patch::kUnisonWidth], force = force_.value();
-  const float gain = patch.gain * share_ * (1 + kPressureGain * movement.pressure) *
+  const float spread = pan_ * knobs[Patch::kUnisonWidth], force = force_.value();
+  fade_ = std::clamp(fade_ + (hold_ == Hold::kFading ? -fadePerBlock_ : fadePerBlock_), 0.0f, 1.0f);
+  const float gain = patch.gain * share_ * fade_ * (1 + kPressureGain * movement.pressure) *
                      (1 + knobs[Patch::kVelocityToLevel] * (force * force - 1)) *
                      (1 + knobs[Patch::kLfoToLevel] * (movement.lfo - 1) / 2) *
                      (1 - patch.resonance.to / 2) / std::sqrt(1 + spread * spread);
   lane.gains = steps(gain_, gain) * load(ampLevels_);
+  lane.pan = pan_;
   lane.type = circuit_.filterType;
   lane.memory = &filter_;
 }

@@ -34,8 +34,7 @@ class Voice {
   // For each block: every step in turn, then `render`.
   void step(int index, const Patch& patch) noexcept {
     const int frames = std::min(age_ + (index + 1) * kStepFrames, kStepFrames);
-    fade_ = std::clamp(fade_ + (hold_ == Hold::kFading ? -fadePerStep_ : fadePerStep_), 0.0f, 1.0f);
-    ampLevels_[index] = amp_.step(patch.ampShape, frames) * fade_;
+    ampLevels_[index] = amp_.step(patch.ampShape, frames);
     sweepLevels_[index] = sweep_.step(patch.filterShape, frames);
   }
   void render(const Waves& waves, const Patch& patch, FilterLane& lane) noexcept;
@@ -53,14 +52,14 @@ class Voice {
   uint32_t noteId_, seed_;
   int key_;
   float velocity_;
-  float position_;  // Among its note's copies, from −1 to 1.
-  float share_;     // Of its note's level.
+  float position_, pan_;  // Among its note's copies, from −1 to 1.
+  float share_;           // Of its note's level.
   Circuit circuit_;
   Hold hold_ = Hold::kKey;
   // In frames at the start of the block: negative if the note starts inside it. It soon stops.
   int age_;
 
-  float fade_ = 1.0f, fadePerStep_;
+  float fade_ = 1.0f, fadePerBlock_;
   float glideSemis_ = 0.0f, glidePerBlock_ = 0.0f;
   float noteBendSemis_ = 0.0f, notePressure_ = 0.0f, noteSlide_ = 0.5f;
   Glide bend_, bright_, pressure_, force_;

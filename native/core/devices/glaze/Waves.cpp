@@ -12,9 +12,10 @@ namespace {
 constexpr float kPulseLevel = 0.6f;
 
 template <class Shape>
-void addPlain(Waves::Canvas& canvas, const Phase& phase, Ramp level, Shape shape) noexcept {
-  phase.forEach(level, [=, to = &canvas[Waves::kReach]](int at, Vec4 phases, Vec4 levels) {
-    store(to + at, load(to + at) + shape(phases) * levels);
+void addPlain(Canvas& canvas, const Phase& phase, Ramp level, Shape shape) noexcept {
+  canvas.draw([&](auto put) {
+    phase.forEach(level,
+                  [=](int at, Vec4 phases, Vec4 levels) { put(at, shape(phases) * levels); });
   });
 }
 

@@ -1,5 +1,6 @@
 #pragma once
 
+#include "devices/glaze/Canvas.h"
 #include "devices/glaze/Phase.h"
 #include "messages/devices.h"
 
@@ -9,11 +10,6 @@ namespace kb::devices {
 // which a perfectly filtered one differs. So the cost of having no aliases is paid once a cycle.
 class Waves {
  public:
-  // A correction reaches this far each way. To leave it room, waves are drawn as many frames late.
-  static constexpr int kReach = 8;
-  // One block, then what spills into the next.
-  using Canvas = std::array<float, kBlockFrames + 2 * kReach>;
-
   // Control thread.
   static const Waves& shared();
 
@@ -22,6 +18,7 @@ class Waves {
            Ramp width = {}) const noexcept;
 
  private:
+  static constexpr int kReach = Canvas::kReach;
   // Rows are for edges from 0 to 1 frame before the first frame after them.
   static constexpr int kRows = 64;
   using Corrections = std::array<std::array<float, 2 * kReach>, kRows + 1>;
