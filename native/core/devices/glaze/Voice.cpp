@@ -76,7 +76,7 @@ void Voice::release() noexcept {
 Voice Voice::handOver(const Patch& patch) noexcept {
   Voice heir = *this;
   heir.circuit_ = patch.circuit;
-  heir.fade_ = heir.filter_.gain = 0.0f;
+  heir.fade_ = heir.gain_ = heir.filter_.gain = 0.0f;
   fadeOut();
   return heir;
 }
