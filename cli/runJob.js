@@ -3,6 +3,16 @@ import os from 'node:os';
 import path from 'node:path';
 import {setRoots} from '../native/node/paths';
 
+/** Only while they are empty, since another command may have begun to use them. */
+const removeEmptyFolders = (folder, topmost) => {
+  if (fs.readdirSync(folder).length === 0) {
+    fs.rmdirSync(folder);
+    if (folder !== topmost) {
+      removeEmptyFolders(path.dirname(folder), topmost);
+    }
+  }
+};
+
 /**
  * Runs `work({signal})`, which writes into `folder`. It gets scratch space behind the Files module,
  * and Ctrl-C cancels it. If it fails, any folders that were made for it go again.
@@ -19,7 +29,7 @@ export const runJob = async (folder, work) => {
     return await work({signal: controller.signal});
   } catch (error) {
     if (firstMade) {
-      fs.rmSync(firstMade, {recursive: true, force: true});
+      removeEmptyFolders(folder, firstMade);
     }
     throw error;
   } finally {

@@ -1,4 +1,4 @@
-import {get, groupBy, truncate, without} from 'lodash-es';
+import {get, groupBy, truncate, uniqBy, without} from 'lodash-es';
 import {Refusal} from '../../music/Refusal';
 import {bareSong} from '../../music/song/newSong';
 import {FORMAT_VERSION, LIST_NAMES, documentSchema} from './schema';
@@ -67,7 +67,7 @@ const idsOf = (records, listName) => {
 
 /** For each list, the fields that point into another. */
 const LINKS = {
-  tracks: {kitId: 'kits'},
+  tracks: {kitId: 'kits', groupId: 'groups'},
   patterns: {trackId: 'tracks'},
   notes: {patternId: 'patterns'},
   clips: {trackId: 'tracks', patternId: 'patterns', audioFileId: 'audioFiles'},
@@ -93,6 +93,7 @@ const checkLinks = content => {
     [...content.tracks, ...content.buses, ...unlistedBuses],
     'tracks or buses',
   );
+  ids.groups = idsOf(content.buses.filter(({type}) => type === 'group'));
   const check = (records, place, links) =>
     Object.entries(links).forEach(([field, target]) =>
       records.forEach(({[field]: id}, index) => {
@@ -106,9 +107,12 @@ const checkLinks = content => {
   Object.entries(LINKS).forEach(([name, links]) =>
     check(content[name], name, links),
   );
-  content.kits.forEach(({pads = []}, index) =>
-    check(pads, `kits[${index}].pads`, {sampleId: 'samples'}),
-  );
+  content.kits.forEach(({pads = []}, index) => {
+    check(pads, `kits[${index}].pads`, {sampleId: 'samples'});
+    if (uniqBy(pads, 'index').length < pads.length) {
+      throw new DamagedDocument(`two of kits[${index}].pads have one index`);
+    }
+  });
   const emptyClip = content.clips.findIndex(
     clip => !clip.patternId && !clip.audioFileId,
   );
@@ -118,6 +122,17 @@ const checkLinks = content => {
     );
   }
 };
+
+/** The master and the two returns have fixed ids. Every other bus is a group. */
+const checkBuses = ({buses}) =>
+  buses.forEach(({id, type}, index) => {
+    const fitting = bareSong().buses[id]?.type ?? 'group';
+    if (type !== fitting) {
+      throw new DamagedDocument(
+        `buses[${index}].type is ${quoted(type)}, but must be ${quoted(fitting)}`,
+      );
+    }
+  });
 
 /** Gives the parsed document with all its lists, or throws a refusal that names the cause. */
 export const checkDocument = parsed => {
@@ -131,6 +146,7 @@ export const checkDocument = parsed => {
     ...Object.fromEntries(LIST_NAMES.map(name => [name, []])),
     ...parsed,
   };
+  checkBuses(content);
   checkLinks(content);
   return content;
 };

@@ -32,12 +32,15 @@ const sorted = (records, field) =>
 const sortedGroups = (records, ownerField, orderField) =>
   mapValues(groupBy(records, ownerField), group => sorted(group, orderField));
 
+const readDate = text => (isNaN(Date.parse(text)) ? NO_DATE : text);
+
 const readProject = ({tempoChanges = [], markers = [], ...fields}) => ({
-  createdAt: NO_DATE,
-  modifiedAt: NO_DATE,
-  // A range that the document gives is kept until it says that the loop follows the song.
-  loopFollowsSong: !(fields.loopEndBar > (fields.loopStartBar ?? 0)),
   ...fields,
+  createdAt: readDate(fields.createdAt),
+  modifiedAt: readDate(fields.modifiedAt),
+  // A range that the document gives is kept, unless it says that the loop follows the song.
+  loopFollowsSong:
+    fields.loopFollowsSong || !(fields.loopEndBar > (fields.loopStartBar ?? 0)),
   tempoChanges: sorted(tempoChanges, 'tick'),
   markers: sorted(markers, 'bar'),
 });
