@@ -2,9 +2,11 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import config from '../../playwright.config';
+import {WAV_HEADER_BYTES} from '../../src/formats/wavHeader';
 import {signal, soundingSpan} from '../support/signals';
 import {wavBytes} from '../support/sounds';
 import {expect, pointIn, test} from './support';
+import {readStoredAudio} from './support/storedAudio';
 
 /** The fake microphone plays a tone that rises steadily, so no two stretches of a recording are alike. */
 const START_HZ = 300;
@@ -49,30 +51,12 @@ const recordSeconds = async ({page, app}, seconds) => {
     .toBeGreaterThanOrEqual(seconds);
 };
 
-/** The left side of the one float WAV file in the project. */
-const storedSample = async page =>
-  Float32Array.from(
-    await page.evaluate(async () => {
-      const resultOf = request =>
-        new Promise(
-          resolve => (request.onsuccess = () => resolve(request.result)),
-        );
-      const database = await resultOf(indexedDB.open('kilnbeat-files'));
-      const store = name => database.transaction(name).objectStore(name);
-      const paths = await resultOf(store('entries').getAllKeys());
-      const {id} = await resultOf(
-        store('entries').get(paths.find(name => /^projects.*wav$/.test(name))),
-      );
-      const parts = await resultOf(
-        store('parts').getAll(IDBKeyRange.bound([id, 0], [id, Infinity])),
-      );
-      const bytes = await new Blob(parts).arrayBuffer();
-      const channels = new Uint16Array(bytes)[11];
-      return [
-        ...new Float32Array(bytes, 44).filter((_, at) => at % channels === 0),
-      ];
-    }),
+const storedLeft = async (page, {fileUri, channels}) => {
+  const {buffer} = new Uint8Array(await readStoredAudio(page, fileUri));
+  return new Float32Array(buffer, WAV_HEADER_BYTES).filter(
+    (_, at) => at % channels === 0,
   );
+};
 
 /** 1 for two sounds that differ only in level. */
 const likeness = (first, second) => {
@@ -119,8 +103,8 @@ test.describe('with the microphone allowed', () => {
     await expect
       .poll(async () => (await app.savedDocument()).samples)
       .toHaveLength(1);
-    const eighthSeconds =
-      (await app.savedDocument()).samples[0].durationMs / 8000;
+    const [sample] = (await app.savedDocument()).samples;
+    const eighthSeconds = sample.durationMs / 8000;
 
     const heard = [];
     for (let pad = 1; pad <= 8; pad++) {
@@ -130,7 +114,7 @@ test.describe('with the microphone allowed', () => {
       );
       heard.push(await sound.stop(eighthSeconds + 0.7));
     }
-    const recording = await storedSample(page);
+    const recording = await storedLeft(page, sample);
     heard.forEach(({left, rateHz}, pad) => {
       const slice = left.subarray(...soundingSpan(left));
       const [from, to] = [pad, pad + 1].map(part =>

@@ -46,6 +46,7 @@ template <class Channels, class Gains>
 void mixInto(Channels& to, int startFrame, Sides from, int frames, Gains gainsAt) noexcept {
   float *left = to[0] + startFrame, *right = to[1] + startFrame;
   int at = 0;
+#pragma GCC unroll 4
   for (; at + 4 <= frames; at += 4) {
     const Vec4 gains = gainsAt(startFrame + at);
     store(left + at, load(left + at) + load(from[0] + at) * gains);

@@ -17,6 +17,7 @@ import {
 import {buildSong, notesAt} from '../../../test/support/songs';
 import {kitWith, writeSound} from '../../../test/support/sounds';
 import {filesUnder, storeInTempFolder} from '../../../test/support/storage';
+import {until} from '../../../test/support/until';
 import {withAudioClipFields} from '../../music/clips/audioClipEdits';
 import {newSong} from '../../music/song/newSong';
 import {clipsOf} from '../../music/song/queries';
@@ -38,11 +39,6 @@ beforeEach(() => (microphone.isAllowed = true));
 afterEach(revive);
 
 const BAR_FRAMES = 96000;
-const until = async isSo => {
-  do {
-    await new Promise(setImmediate);
-  } while (!isSo());
-};
 const untilWritten = bytes =>
   until(() =>
     filesUnder('library').some(
@@ -63,7 +59,7 @@ const openStudio = (
     ...rig,
     start: () => {
       rig.dispatch(record());
-      return until(() => microphone.isOn);
+      return new Promise(setImmediate);
     },
     finish: () => {
       rig.dispatch(pause());

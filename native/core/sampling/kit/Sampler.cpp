@@ -87,8 +87,7 @@ void Sampler::releaseLifted(int frame) noexcept {
 bool Sampler::renderPad(int note, const DeviceBlock& block) noexcept {
   PadStrip& strip = pads_[note].strip;
   const float semis = strip.param(params::Pad::kPitchSemis) + bendSemis_;
-  Signal sum;
-  sum.open();
+  Signal sum{.sounding = true};
   bool hasVoices = false;
   for (Voice& voice : voices_) {
     if (voice.padNote != note) continue;

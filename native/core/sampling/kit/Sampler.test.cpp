@@ -2,12 +2,11 @@
 
 #include <doctest/doctest.h>
 
-#include <atomic>
 #include <random>
-#include <thread>
 
 #include "EngineRig.h"
 #include "SoundFiles.h"
+#include "TwoThreads.h"
 #include "messages/live.h"
 #include "params/Pad.h"
 
@@ -39,36 +38,19 @@ TEST_CASE("pads change on one thread while another plays them, with no use of th
   for (uint32_t file = 1; file <= 4; ++file) {
     rig.files.bytes[file] = toneWav(1 << (4 * file - 2), 1 + static_cast<int>(file % 2));
   }
-  const auto [strip, kit] = rig.addTrack(wire::DeviceKind::kDrum);
-
-  std::atomic<int> blocks = 0;
-  float peak = 0;
-  std::jthread audio([&](const std::stop_token& stop) {
-    float out[2][128];
-    for (; !stop.stop_requested(); std::this_thread::yield()) {
-      const RealtimeScope realtime;
-      rig.engine.render({.output = {out[0], out[1]}, .frames = 128});
-      for (const float sample : out[0])
-        peak = std::isfinite(sample) ? std::max(peak, sample) : 1e9f;
-      blocks.fetch_add(1, std::memory_order_relaxed);
-    }
-  });
+  const auto track = rig.addTrack(wire::DeviceKind::kDrum);
 
   std::mt19937 random(1);
   const auto upTo = [&](uint32_t count) { return static_cast<uint32_t>(random() % count); };
-  for (int round = 0; round < 400; ++round) {
+  const float peak = peakWhileChanging(rig, 150, [&](int) {
     const uint32_t note = 36 + upTo(3), param = upTo(Pad::kCount);
-    rig.send(wire::SetPad{kit, note, upTo(6), upTo(3) / 3.0, 1 - upTo(3) / 3.0,
+    rig.send(wire::SetPad{track.instrument, note, upTo(6), upTo(3) / 3.0, 1 - upTo(3) / 3.0,
                           static_cast<float>(upTo(2)), static_cast<int>(upTo(8)) - 6, upTo(2) == 0,
                           upTo(2) == 0},
-             wire::SetParam{kit, note * Pad::kCount + param,
+             wire::SetParam{track.instrument, note * Pad::kCount + param,
                             Pad::kRanges[param].valueAt(static_cast<float>(upTo(3)) / 2)},
-             wire::TriggerPad{strip, note, 127, 0.01});
-    rig.settle();
-    while (blocks.load(std::memory_order_relaxed) <= round) std::this_thread::yield();
-  }
-  audio.request_stop();
-  audio.join();
+             wire::TriggerPad{track.strip, note, 127, 0.01});
+  });
   CHECK(peak > 0);
   CHECK(peak < 100);
 }

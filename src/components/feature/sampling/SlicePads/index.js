@@ -8,8 +8,7 @@ import Touchable from '../../../common/Touchable';
 import {pressedState} from '../../../common/Touchable/pressedState';
 import styles, {GAP} from './style';
 
-const TALLEST = 78;
-const WIDEST = 110;
+const FEWEST_COLUMNS = 4;
 
 /** Pads get smaller as they get more, and scroll once they are as small as a finger allows. */
 const padSize = ({width, height}, count) => {
@@ -17,15 +16,15 @@ const padSize = ({width, height}, count) => {
   const shareOf = (room, parts) => Math.floor((room + GAP) / parts - GAP);
   const columns = clamp(
     Math.ceil(count / Math.max(fitting(height, TOUCH_SIZE), 1)),
-    fitting(width, WIDEST) > 4 ? 8 : 4,
-    Math.max(fitting(width, TOUCH_SIZE), 4),
+    FEWEST_COLUMNS,
+    Math.max(fitting(width, TOUCH_SIZE), FEWEST_COLUMNS),
   );
   return {
     width: shareOf(width, columns),
     height: clamp(
       shareOf(height, Math.ceil(count / columns)),
       TOUCH_SIZE,
-      TALLEST,
+      shareOf(width, columns),
     ),
   };
 };
@@ -44,7 +43,8 @@ const SlicePads = ({count, chosen, onPlay}) => {
           key={slice}
           label={`Slice ${slice + 1}`}
           {...pressedState(slice === chosen)}
-          onPress={() => onPlay(slice)}>
+          onPressIn={() => onPlay(slice)}
+          onAccessibilityTap={() => onPlay(slice)}>
           <Card
             variant={slice === chosen ? 'selected' : 'plain'}
             style={[styles.pad, size]}>

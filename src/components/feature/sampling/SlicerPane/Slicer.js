@@ -13,7 +13,7 @@ import Outputs from './Outputs';
 import styles from './style';
 
 const Slicer = ({sound, waveform, pad}) => {
-  const {isWide} = useLayout();
+  const {isTablet, isWide} = useLayout();
   const slicer = useSlicer(sound.path, waveform);
   const audition = useAudition();
   const [lastPlayed, setLastPlayed] = useState(0);
@@ -39,7 +39,7 @@ const Slicer = ({sound, waveform, pad}) => {
   };
 
   const picture = (
-    <View style={[styles.picture, isWide && styles.largePicture]}>
+    <View style={styles.picture}>
       <MarkedWaveform
         path={sound.path}
         gain={gain}
@@ -71,23 +71,26 @@ const Slicer = ({sound, waveform, pad}) => {
   );
 
   return (
-    <View style={[styles.stack, styles.fill, isWide && styles.columns]}>
-      <View style={[styles.stack, styles.fill]}>
-        {picture}
-        {!isWide && method}
-        {!pad && pads}
+    <>
+      {isTablet && picture}
+      <View style={[styles.stack, styles.fill, isWide && styles.columns]}>
+        <View style={[styles.stack, styles.fill]}>
+          {!isTablet && picture}
+          {!isWide && method}
+          {!pad && pads}
+        </View>
+        <View style={isWide && styles.side}>
+          {isWide && method}
+          <Outputs
+            sound={sound}
+            slicer={slicer}
+            pad={pad}
+            isPlaying={Boolean(audition.playingPath)}
+            onTogglePlay={audition.playingPath ? audition.stop : playAll}
+          />
+        </View>
       </View>
-      <View style={isWide && styles.side}>
-        {isWide && method}
-        <Outputs
-          sound={sound}
-          slicer={slicer}
-          pad={pad}
-          isPlaying={Boolean(audition.playingPath)}
-          onTogglePlay={audition.playingPath ? audition.stop : playAll}
-        />
-      </View>
-    </View>
+    </>
   );
 };
 

@@ -4,10 +4,9 @@ import {spacing} from '../../../../theme';
 export default StyleSheet.create({
   fill: {flex: 1},
   stack: {gap: spacing.sm},
-  columns: {flexDirection: 'row', gap: spacing.lg},
+  columns: {flexDirection: 'row', gap: spacing.lg, minHeight: 280},
   side: {width: 330},
   picture: {flex: 1.25, minHeight: 120},
-  largePicture: {flex: 2},
   searching: {flex: 1, padding: 0},
   outputs: {marginTop: 'auto'},
 });
