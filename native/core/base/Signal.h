@@ -19,10 +19,11 @@ struct Ramp {
 
   // Calls `apply(frame, gains)` for every four frames.
   template <class Apply>
-  void forEach(Apply apply) const noexcept {
+  [[gnu::always_inline]] void forEach(Apply apply) const noexcept {
     const float step = (to - from) / kBlockFrames;
     if (step == 0.0f) {
       const Vec4 gains = splat(to);
+#pragma GCC unroll 4
       for (int frame = 0; frame < kBlockFrames; frame += 4) apply(frame, gains);
       return;
     }
@@ -60,16 +61,22 @@ struct Signal {
   }
   void scale(Ramp gain) noexcept { scale(gain, gain); }
 
-  void add(const Signal& other, Ramp gain = {}) noexcept {
-    if (!other.sounding || gain.is(0)) return;
-    open();
+  void add(const Signal& other, Ramp left, Ramp right) noexcept {
+    if (!other.sounding || (left.is(0) && right.is(0))) return;
     for (int side = 0; side < 2; ++side) {
       float* to = channels[side];
       const float* from = other.channels[side];
-      gain.forEach(
-          [=](int at, Vec4 gains) { store(to + at, load(to + at) + load(from + at) * gains); });
+      const Ramp gain = side ? right : left;
+      if (sounding) {
+        gain.forEach(
+            [=](int at, Vec4 gains) { store(to + at, load(to + at) + load(from + at) * gains); });
+      } else {
+        gain.forEach([=](int at, Vec4 gains) { store(to + at, load(from + at) * gains); });
+      }
     }
+    sounding = true;
   }
+  void add(const Signal& other, Ramp gain = {}) noexcept { add(other, gain, gain); }
 
   // Moves toward `other`: a share of 1 leaves only that.
   void crossfade(const Signal& other, Ramp share) noexcept {
@@ -79,12 +86,13 @@ struct Signal {
 
   float peak(int side) const noexcept {
     if (!sounding) return 0.0f;
-    Vec4 even{}, odd{};
-    for (int at = 0; at < kBlockFrames; at += 8) {
-      even = vmax(even, vabs(load(channels[side] + at)));
-      odd = vmax(odd, vabs(load(channels[side] + at + 4)));
+    const auto sizes = [&](int at) { return vabs(load(channels[side] + at)); };
+    Vec4 highest{};
+    for (int at = 0; at < kBlockFrames; at += 16) {
+      highest =
+          vmax(highest, vmax(vmax(sizes(at), sizes(at + 4)), vmax(sizes(at + 8), sizes(at + 12))));
     }
-    return largestOf(vmax(even, odd));
+    return largestOf(highest);
   }
   float peak() const noexcept { return std::max(peak(0), peak(1)); }
 };

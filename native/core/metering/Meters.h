@@ -27,8 +27,10 @@ class Meters {
   void measure(const Signal& master) noexcept {
     loudness_.measure(master);
     float peaks[kBlockFrames];
-    detector_.measure(master, peaks);
-    truePeak_ = std::max(truePeak_, *std::max_element(peaks, peaks + kBlockFrames));
+    detector_.measure(master, peaks, truePeak_);
+    Vec4 highest = splat(truePeak_);
+    for (int at = 0; at < kBlockFrames; at += 4) highest = vmax(highest, load(peaks + at));
+    truePeak_ = largestOf(highest);
     if (context_.isReportBlock) report();
   }
 

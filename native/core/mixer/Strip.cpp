@@ -90,8 +90,8 @@ void Strip::mix(const TransportInfo& transport) noexcept {
       gain->snap();
   }
   const Ramp left = left_.next(), right = right_.next(), sendsOn = sendsOn_.next();
-  output_.copy(preFader_);
-  output_.scale(left, right);
+  output_.sounding = false;
+  output_.add(preFader_, left, right);
   send(kDelaySend, left, right, sendsOn);
   send(kReverbSend, left, right, sendsOn);
   chain_.process(output_, transport, true);
