@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {persistReducer, persistStore} from 'redux-persist';
 import {createStore} from './createStore';
 import settings from './slices/settings';
@@ -7,7 +7,7 @@ import settings from './slices/settings';
 export const openStore = ({onRefusal}) =>
   new Promise(resolve => {
     const settingsReducer = persistReducer(
-      {key: 'settings', storage: AsyncStorage},
+      {key: 'settings', storage: createAsyncStorage('kilnbeat')},
       settings,
     );
     const store = createStore({settingsReducer, onRefusal});

@@ -151,7 +151,7 @@ test('a knob turned in a plug-in’s own interface is there after a reload', asy
     await page.getByRole('button', {name: /^Microverb, /}).tap();
   };
   await openReverb();
-  const knob = page.getByLabel('Plug-in’s own interface').locator('canvas');
+  const knob = page.getByLabel('Plug-in’s own interface').locator('svg');
   await knob.hover();
   const {x, y} = await knob.boundingBox();
   await page.mouse.down();

@@ -30,6 +30,8 @@ const serveOn = (port, loader) => {
     if (requests) {
       const answers = loader.serve(requests).slice();
       port.postMessage({answers}, [answers.buffer]);
+      // A question brings its own file. Held on to, that would keep its bytes on disk once removed.
+      blobs.delete(binding?.file);
     }
   };
   port.onmessage = ({data}) => {
