@@ -19,14 +19,20 @@ const useTempo = tick => {
   );
   const sharedTempo = useSelector(selectSharedTempo);
   const isShared = tick === 0 && sharedTempo !== null;
+  const last = useRef(null);
   const tapping = useRef({tapsMs: []});
 
   const begin = () => {
-    const source = selectSong(store.getState());
+    const song = selectSong(store.getState());
+    // Steps in a row share a source too, so that going up and down again trims no audio.
+    const source = last.current?.result === song ? last.current.source : song;
     const gestureId = newId();
     return isShared
       ? proposeTempo
-      : tempo => store.dispatch(tempoSet({tempo, tick, source}, gestureId));
+      : tempo => {
+          store.dispatch(tempoSet({tempo, tick, source}, gestureId));
+          last.current = {source, result: selectSong(store.getState())};
+        };
   };
 
   const tap = () => {

@@ -62,7 +62,7 @@ test('four fingers launch four tracks, and Record writes the performance into th
   await touch.down(...(await slots('ready').all()));
   await expect(slots('playing')).toHaveCount(4);
   await touch.up();
-  await touch.tap(slots('playing').last());
+  await slots('playing').last().press('Enter');
   await expect(slots('playing')).toHaveCount(3);
   await app.button('Stop all').tap();
   await expect(slots('ready')).toHaveCount(4);

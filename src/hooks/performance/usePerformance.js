@@ -1,8 +1,8 @@
-import {partition} from 'lodash-es';
 import {useMemo, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {slotRows} from '../../music/performance/slotGrid';
 import {notify} from '../../services/notices';
+import {launchColumn} from '../../services/performance/launchColumn';
 import {
   backToSong,
   launchPatterns,
@@ -45,6 +45,7 @@ const usePerformance = () => {
     sheet: useSheet(),
     hasLeftSong: useSelector(selectHasLeftSong),
     backToSong: () => dispatch(backToSong()),
+    launchColumn: column => dispatch(launchColumn(column)),
     stopAll: () => dispatch(stopAllTracks()),
     stopTrack: trackId => dispatch(stopTracks([trackId])),
 
@@ -61,16 +62,6 @@ const usePerformance = () => {
         dispatch(launchPatterns([patternId]));
         dispatch(patternChosen({trackId, patternId}));
       }
-    },
-
-    /** Tracks with nothing in the column fall silent, so that it always sounds the same. */
-    launchColumn: column => {
-      const [filled, empty] = partition(
-        rows.filter(({track}) => !track.frozen),
-        ({slots}) => slots.has(column),
-      );
-      dispatch(stopTracks(empty.map(({track}) => track.id)));
-      dispatch(launchPatterns(filled.map(({slots}) => slots.get(column).id)));
     },
   };
 };

@@ -1,6 +1,6 @@
-import {clamp, groupBy, mapValues, round} from 'lodash-es';
+import {clamp, groupBy, mapValues, round, uniqBy} from 'lodash-es';
 import {snapTick} from '../grid';
-import {withNewPattern, withPatternCopy} from '../patterns/patternEdits';
+import {withNewPattern, withPatternCopies} from '../patterns/patternEdits';
 import {Refusal} from '../Refusal';
 import {withFields} from '../song/change';
 import {idsFrom} from '../song/ids';
@@ -160,24 +160,31 @@ export const sharersOf = (song, clips) => {
     .filter(clip => patternIds.has(clip.patternId) && !own.has(clip));
 };
 
+/** Copies each pattern of the clips to its clip's track. Gives that `song`, and `repoint(clip)`. */
+export const withOwnPatterns = (song, clips, {source, idSeed}) => {
+  const nextId = idsFrom(idSeed);
+  const requests = uniqBy(clips, 'patternId')
+    .filter(clip => clip.patternId)
+    .map(({patternId, trackId}) => ({patternId, trackId, copyId: nextId()}));
+  const copyIds = new Map(requests.map(it => [it.patternId, it.copyId]));
+  return {
+    song: withPatternCopies(song, requests, source),
+    repoint: clip => ({
+      ...clip,
+      patternId: copyIds.get(clip.patternId) ?? clip.patternId,
+    }),
+  };
+};
+
 /**
  * Parts the clips from all others that play their patterns. Those among them that shared a pattern
  * share its copy.
  */
 export const withClipsUnique = (song, {clipIds, idSeed}) => {
-  const nextId = idsFrom(idSeed);
-  const patterned = findClips(song, clipIds).filter(clip => clip.patternId);
-  const parted = Object.entries(groupBy(patterned, 'patternId')).reduce(
-    (next, [patternId, clips]) => {
-      const copyId = nextId();
-      return withClipsReplaced(
-        withPatternCopy(next, {patternId, copyId}),
-        clips.map(({id}) => id),
-        clip => [{...clip, patternId: copyId}],
-      );
-    },
-    song,
-  );
+  const owned = withOwnPatterns(song, findClips(song, clipIds), {idSeed});
+  const parted = withClipsReplaced(owned.song, clipIds, clip => [
+    owned.repoint(clip),
+  ]);
   // Notes still ring across a split whose halves no longer share a pattern.
   const seamIds = Object.entries(song.clips).flatMap(([trackId, clips]) => {
     const after = parted.clips[trackId];

@@ -1,12 +1,11 @@
 /** Carrying clips to another time or track: move, duplicate and paste. */
 import {isEqual} from 'lodash-es';
-import {withPatternCopy} from '../patterns/patternEdits';
 import {Refusal} from '../Refusal';
 import {withEntry} from '../song/change';
 import {Component} from '../song/components';
 import {idsFrom} from '../song/ids';
 import {inOrder} from '../song/queries';
-import {findClips, withClips, withoutClips} from './clipEdits';
+import {findClips, withClips, withOwnPatterns, withoutClips} from './clipEdits';
 import {keepingSeconds, shifted, spanOfAll} from './clipSpans';
 
 /** Tracks of one kind can trade clips: 'audio', 'drum' (it plays a kit) or 'instrument'. */
@@ -52,28 +51,21 @@ const carried = (song, source, clips, deltaTicks, targets) =>
  * own, or whose pattern has been deleted since, gets a copy.
  */
 const withCarriedClips = (song, source, clips, idSeed) => {
-  const nextId = idsFrom(`${idSeed}-pattern`);
-  const copyIds = new Map();
-  let next = song;
-  const settled = clips.map(clip => {
-    const {patternId, trackId} = clip;
-    if (!patternId) {
-      for (const id of [clip.audioFileId, ...clip.takeIds]) {
-        next = withEntry(next, 'audioFiles', id, source.audioFiles[id]);
-      }
-      return clip;
-    }
-    if (song.patterns[patternId]?.trackId === trackId) {
-      return clip;
-    }
-    if (!copyIds.has(patternId)) {
-      const copyId = nextId();
-      copyIds.set(patternId, copyId);
-      next = withPatternCopy(next, {source, patternId, copyId, trackId});
-    }
-    return {...clip, patternId: copyIds.get(patternId)};
+  const fileIds = clips.flatMap(clip =>
+    clip.audioFileId ? [clip.audioFileId, ...clip.takeIds] : [],
+  );
+  const filed = fileIds.reduce(
+    (next, id) => withEntry(next, 'audioFiles', id, source.audioFiles[id]),
+    song,
+  );
+  const strays = clips.filter(
+    ({patternId, trackId}) => song.patterns[patternId]?.trackId !== trackId,
+  );
+  const parted = withOwnPatterns(filed, strays, {
+    source,
+    idSeed: `${idSeed}-pattern`,
   });
-  return withClips(next, {clips: settled, idSeed});
+  return withClips(parted.song, {clips: clips.map(parted.repoint), idSeed});
 };
 
 /**

@@ -40,46 +40,55 @@ export const withNewPattern = (
 };
 
 /**
- * Copies a pattern, with its notes and lanes, as `copyId`. The original is read from `source`,
- * which may be an earlier state of the song.
+ * Copies patterns with their notes and lanes. Each request is `{patternId, copyId}`, and may name a
+ * `trackId` and a `slotIndex`. The originals are read from `source`, which may be an earlier song.
  */
-export const withPatternCopy = (
-  song,
-  {source = song, patternId, copyId, trackId: targetId, slotIndex},
-) => {
-  const original = source.patterns[patternId];
-  const trackId = targetId ?? original.trackId;
-  const siblings = patternsOf(song, trackId);
-  const nextId = idsFrom(copyId);
-  const copy = {
-    ...original,
-    id: copyId,
-    trackId,
-    name: unusedName(original.name, siblings),
-    slotIndex: firstFreeSlot(siblings, slotIndex ?? 0),
-  };
-  const notes = notesOf(source, patternId).map(note => ({
-    ...note,
-    id: nextId(),
-    patternId: copyId,
-  }));
-  const lanes = lanesOf(source, original.trackId)
-    .filter(lane => lane.patternId === patternId)
-    .flatMap(lane =>
-      carriedLane(
-        lane,
-        slotsOf(source, original.trackId),
-        slotsOf(song, trackId),
-      ),
-    )
-    .map(lane => ({...lane, id: nextId(), trackId, patternId: copyId}));
-  return {
+export const withPatternCopies = (song, requests, source = song) => {
+  if (requests.length === 0) {
+    return song;
+  }
+  const next = {
     ...song,
-    patterns: {...song.patterns, [copyId]: copy},
-    notes: {...song.notes, [copyId]: notes},
-    lanes: {...song.lanes, [trackId]: [...lanesOf(song, trackId), ...lanes]},
+    patterns: {...song.patterns},
+    notes: {...song.notes},
+    lanes: {...song.lanes},
   };
+  const byTrack = groupBy(song.patterns, 'trackId');
+  for (const {patternId, copyId, slotIndex = 0, ...request} of requests) {
+    const original = source.patterns[patternId];
+    const trackId = request.trackId ?? original.trackId;
+    const siblings = (byTrack[trackId] ??= []);
+    const nextId = idsFrom(copyId);
+    next.patterns[copyId] = {
+      ...original,
+      id: copyId,
+      trackId,
+      name: unusedName(original.name, siblings),
+      slotIndex: firstFreeSlot(siblings, slotIndex),
+    };
+    siblings.push(next.patterns[copyId]);
+    next.notes[copyId] = notesOf(source, patternId).map(note => ({
+      ...note,
+      id: nextId(),
+      patternId: copyId,
+    }));
+    const lanes = lanesOf(source, original.trackId)
+      .filter(lane => lane.patternId === patternId)
+      .flatMap(lane =>
+        carriedLane(
+          lane,
+          slotsOf(source, original.trackId),
+          slotsOf(song, trackId),
+        ),
+      )
+      .map(lane => ({...lane, id: nextId(), trackId, patternId: copyId}));
+    next.lanes[trackId] = [...lanesOf(next, trackId), ...lanes];
+  }
+  return next;
 };
+
+export const withPatternCopy = (song, request) =>
+  withPatternCopies(song, [request]);
 
 /** Its clips, notes and lanes go with it. */
 export const withoutPattern = (song, {patternId}) => {

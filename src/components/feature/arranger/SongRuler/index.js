@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import useRulerGestures from '../../../../hooks/arranger/useRulerGestures';
 import {
@@ -15,7 +16,7 @@ import styles from './style';
 /** An imported slowing-down can hold many tempo changes to the pixel. */
 const MIN_FLAG_PX = 2;
 
-const Flags = ({project, span}) =>
+const Flags = memo(({project, span}) =>
   layOutFlags(project, span.pxPerTick).map(({tick, text, marker, ...flag}) => {
     const {width} = flag;
     const {pxPerTick} = span;
@@ -35,7 +36,8 @@ const Flags = ({project, span}) =>
         </Spot>
       )
     );
-  });
+  }),
+);
 
 /** The bars of the song, with its loop, markers and tempo changes. */
 const SongRuler = ({arranger, style}) => {

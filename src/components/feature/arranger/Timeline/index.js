@@ -17,7 +17,7 @@ import SongRuler from '../SongRuler';
 import TrackHeaders from '../TrackHeaders';
 import styles, {HEADER_WIDTH, WIDE_HEADER_WIDTH} from './style';
 
-/** The song as tracks by bars. "Add track" follows the last one, or stands above them all once they fill the view. */
+/** Tracks by bars. "Add track" follows the last track, or stands above all once they fill the view. */
 const Timeline = ({arranger, onOpenClip}) => {
   const {rows, lanes, viewport, options, sheet} = arranger;
   const playheadTick = usePlayheadTick();
@@ -33,25 +33,7 @@ const Timeline = ({arranger, onOpenClip}) => {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.top}>
-        <View style={[styles.corner, {width: headerWidth}]}>
-          {isFull && (
-            <IconButton {...addTrack} size={19} style={styles.cornerButton} />
-          )}
-          {lanes.exist && (
-            <IconButton
-              icon={Spline}
-              label={lanes.areShown ? 'Hide automation' : 'Show automation'}
-              size={18}
-              color={lanes.areShown ? colors.amber : colors.text}
-              style={styles.cornerButton}
-              onPress={lanes.toggleAll}
-            />
-          )}
-        </View>
-        <SongRuler arranger={arranger} style={styles.fill} />
-      </View>
-
+      <SongRuler arranger={arranger} style={{marginLeft: headerWidth}} />
       <View style={styles.tracks} onLayout={onLayout}>
         <TrackHeaders arranger={arranger} width={headerWidth} />
         <ClipArea arranger={arranger} onOpenClip={onOpenClip} />
@@ -71,6 +53,19 @@ const Timeline = ({arranger, onOpenClip}) => {
             style={styles.empty}
           />
         )}
+        <View style={styles.corner}>
+          {isFull && <IconButton {...addTrack} size={19} />}
+          {lanes.exist && (
+            <IconButton
+              icon={Spline}
+              label={lanes.areShown ? 'Hide automation' : 'Show automation'}
+              size={18}
+              color={lanes.areShown ? colors.amber : colors.text}
+
+              onPress={lanes.toggleAll}
+            />
+          )}
+        </View>
         {hasTracks && !isFull && (
           <Chip
             {...addTrack}

@@ -7,11 +7,11 @@ export const WIDE_HEADER_WIDTH = 132;
 
 export default StyleSheet.create({
   fill: {flex: 1},
-  top: {flexDirection: 'row'},
-  corner: {flexDirection: 'row', alignItems: 'flex-end', paddingLeft: 6},
-  cornerButton: {
-    marginTop: RULER_HEIGHT - TOUCH_SIZE,
-    paddingTop: TOUCH_SIZE - RULER_HEIGHT,
+  corner: {
+    position: 'absolute',
+    top: -(RULER_HEIGHT + TOUCH_SIZE) / 2,
+    left: 6,
+    flexDirection: 'row',
   },
   tracks: {
     flex: 1,

@@ -1,4 +1,5 @@
-/** A click from a keyboard or a screen reader has a count of 0. */
+/** A click from a keyboard or a screen reader is the browser's own, and names no pointer. */
 export const activation = onActivate => ({
-  onClick: ({detail, isTrusted}) => isTrusted && detail === 0 && onActivate(),
+  onClick: ({nativeEvent: {isTrusted, detail, pointerType}}) =>
+    isTrusted && detail === 0 && !pointerType && onActivate(),
 });
