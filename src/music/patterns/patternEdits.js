@@ -1,4 +1,4 @@
-import {sortBy} from 'lodash-es';
+import {groupBy, sortBy} from 'lodash-es';
 import {withEntry, withFields, withoutEntries} from '../song/change';
 import {idsFrom} from '../song/ids';
 import {typedName, unusedName} from '../song/naming';
