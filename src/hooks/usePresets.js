@@ -2,6 +2,7 @@ import {isEqual} from 'lodash-es';
 import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {presetsOf} from '../music/devices/presets';
+import {paramsFromPreset} from '../music/mixing/slotEdits';
 import {
   deleteOwnPreset,
   listOwnPresets,
@@ -51,7 +52,9 @@ const usePresets = slot => {
   return {
     all,
     current,
-    isEdited: Boolean(current?.params) && !isEqual(current.params, params),
+    isEdited:
+      Boolean(current?.params) &&
+      !isEqual(paramsFromPreset(slot, current), params),
     choose,
     chooseNext: () => choose(all[all.indexOf(current) + 1] ?? all[0]),
     choosePrevious: () =>

@@ -11,7 +11,7 @@ const FINE_FROM = 60;
  * distance that covers its whole travel.
  */
 const useUprightDrag = (control, length) => {
-  const drag = useRef(null);
+  const drag = useRef({});
   return usePanGesture({
     runOnJS: true,
     activeOffsetY: [-SLOP, SLOP],

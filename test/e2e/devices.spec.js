@@ -86,7 +86,10 @@ test('Track Settings keeps a sound as a preset, groups a track and changes its i
   touch,
   sound,
 }) => {
-  const {pick, close, menu, expectReading} = createDeviceSteps(page, app);
+  const {opened, pick, close, menu, expectReading} = createDeviceSteps(
+    page,
+    app,
+  );
   await openSong({page, app}, SONG);
   await app.goTo('Mix');
   await app.button('Keys settings').tap();
@@ -100,8 +103,8 @@ test('Track Settings keeps a sound as a preset, groups a track and changes its i
   await expect(app.button('Mute Keys')).toBeInViewport();
   await expectReading('Delay', '−∞ dB');
 
-  // A tap would only stop the scroll.
-  await app.button('Open Glaze').click();
+  await app.button('Open Glaze').tap();
+  await opened('Glaze');
   await page.getByRole('radio', {name: 'Triangle'}).tap();
   await touch.down(
     await pointIn(page.getByRole('group', {name: 'Piano'}), 0.55, 0.8),

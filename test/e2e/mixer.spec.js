@@ -1,3 +1,4 @@
+import {addLane, drawPoints} from '../../src/music/automation/lanes';
 import {peakOf} from '../support/signals';
 import {buildSong, notesAt} from '../support/songs';
 import {expect, pointIn, test} from './support';
@@ -12,8 +13,8 @@ const BAND = buildSong({
   tracks: [part('Bass', 40), part('Keys', 64), {name: 'Lead'}, {name: 'Pad'}],
 });
 
-const openMixer = async (page, app) => {
-  await openSong({page, app}, BAND);
+const openMixer = async (page, app, song = BAND) => {
+  await openSong({page, app}, song);
   await app.goTo('Mix');
 };
 
@@ -80,4 +81,35 @@ test('pan, solo and mute are heard', async ({page, app, touch, sound}) => {
   await sound.expectSilence();
   await app.button('Solo Keys').tap();
   await sound.expectSound();
+});
+
+test('a fader follows its lane, except while it is held', async ({
+  page,
+  app,
+  touch,
+  sound,
+}) => {
+  const laned = addLane(BAND, {
+    trackId: 't0',
+    paramId: 'volumeDb',
+    idSeed: 'lane',
+  });
+  const silenced = drawPoints(laned, {
+    trackId: 't0',
+    laneId: 'lane-0',
+    points: [0, 3840].map(tick => ({tick, value: 0})),
+  });
+  const bass = slider(page, 'Bass volume');
+  await openMixer(page, app, silenced);
+  await app.button('Solo Bass').tap();
+  await app.button('Play').tap();
+  await expectReading(bass, '−∞ dB');
+
+  const [finger] = await touch.down(bass);
+  await touch.move([finger, {dy: -400}]);
+  await sound.expectSound();
+  await expectReading(bass, '+6.0 dB');
+  await touch.up();
+  await expectReading(bass, '−∞ dB');
+  await sound.expectSilence();
 });

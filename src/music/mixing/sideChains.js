@@ -21,10 +21,10 @@ export const keyPadsOf = (song, trackId) =>
     : [];
 
 /** "Drums", or "Drums · Kick". */
-export const sideChainName = (song, {trackId, padNote}) =>
-  [
-    stripOf(song, trackId),
-    keyPadsOf(song, trackId).find(pad => pad.padNote === padNote),
-  ]
-    .flatMap(source => source?.name ?? [])
-    .join(' · ');
+export const sideChainName = (song, {trackId, padNote}) => {
+  const stripName = stripOf(song, trackId)?.name;
+  const pad = keyPadsOf(song, trackId).find(key => key.padNote === padNote);
+  return padNote === null
+    ? stripName
+    : `${stripName} · ${pad?.name ?? 'an empty pad'}`;
+};

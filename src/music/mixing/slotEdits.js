@@ -105,6 +105,18 @@ export const withEffectAt = (song, {stripId, slotId, index}) =>
     );
   });
 
+/** A return's own effect keeps its mix, since any dry sound from it would double its tracks. */
+export const paramsFromPreset = (slot, {params}) =>
+  !isEffect(slot) && 'mix' in slot.params
+    ? {...params, mix: slot.params.mix}
+    : params;
+
+export const withPreset = (song, {preset, ...place}) =>
+  withSlotFields(song, place, {
+    params: paramsFromPreset(slotOf(song, place), preset),
+    presetName: preset.name,
+  });
+
 const wouldFeedBack = (song, stripId, sideChain) =>
   Boolean(sideChain) &&
   wouldLoop(song, {fromId: sideChain.trackId, toId: stripId});

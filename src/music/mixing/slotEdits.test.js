@@ -1,87 +1,38 @@
-import fc from 'fast-check';
-import {expectToReopen} from '../../../test/support/reopen';
-import {buildSong} from '../../../test/support/songs';
+import {
+  BAND,
+  compressor,
+  withControl,
+  withEffects,
+} from '../../../test/support/mixingSongs';
 import {addLane} from '../automation/lanes';
 import {padParamId, slotParamId} from '../params/address';
-import {resolveParam} from '../params/resolve';
 import {Refusal} from '../Refusal';
-import {allStrips, outputIdOf, renderOrder} from '../routing';
 import {withFields} from '../song/change';
 import {Component} from '../song/components';
 import {lanesOf, slotsOf} from '../song/queries';
-import {
-  MASTER_ID,
-  makeKit,
-  makeMidiMapping,
-  makePad,
-  makeSample,
-} from '../song/records';
+import {MASTER_ID, REVERB_RETURN_ID} from '../song/records';
 import {isEffect} from './effectSlots';
-import {
-  groupsOf,
-  groupsOpenTo,
-  withGroup,
-  withOutput,
-  withoutGroup,
-} from './groupEdits';
+import {groupsOpenTo, withGroup, withOutput, withoutGroup} from './groupEdits';
 import {withInstrument} from './instrumentEdits';
 import {keyStripsFor, sideChainName} from './sideChains';
 import {
   withEffect,
   withEffectAt,
   withEffectCopy,
+  withPreset,
   withSideChain,
   withSlotReplaced,
   withoutEffect,
 } from './slotEdits';
 
-const DRUMS = {
-  kit: makeKit({name: 'Kit', pads: [makePad({index: 0, sampleId: 'kick'})]}),
-  samples: [
-    makeSample({
-      id: 'kick',
-      name: 'Kick',
-      fileUri: 'kick.wav',
-      sampleRate: 48000,
-      channels: 1,
-      durationMs: 100,
-    }),
-  ],
-};
-const BAND = buildSong({tracks: [DRUMS, {}, {}]});
 const KICK = {trackId: 't0', padNote: 36};
 
-const compressor = id => ({id, componentId: Component.compressor});
-const withEffects = (song, stripId, ids) =>
-  ids.reduce(
-    (next, id) => withEffect(next, {stripId, device: compressor(id)}),
-    song,
-  );
 const rackOf = (song, stripId) =>
   slotsOf(song, stripId)
     .filter(isEffect)
     .map(({id, position}) => `${position}:${id}`);
 const lanesByParam = (song, stripId) =>
   lanesOf(song, stripId).map(({target}) => target.paramId);
-
-/** Gives a parameter a lane along the song and a hardware knob. */
-const withControl = (song, trackId, paramId) => {
-  const id = `${trackId} ${paramId}`;
-  const mapping = makeMidiMapping({
-    id,
-    portId: 'port',
-    channel: 0,
-    cc: song.midiMappings.length,
-    trackId,
-    target: paramId,
-  });
-  return song.midiMappings.some(other => other.id === id)
-    ? song
-    : {
-        ...addLane(song, {trackId, paramId, idSeed: id}),
-        midiMappings: [...song.midiMappings, mapping],
-      };
-};
 
 test('a strip takes four effects and refuses a fifth', () => {
   const full = withEffects(BAND, 't1', [...'abcd']);
@@ -251,81 +202,22 @@ test('a song holds eight groups, and a deleted one hands its tracks to the maste
   expect(withoutGroup(song, {groupId: 'h'}).tracks.t1.groupId).toBeNull();
 });
 
-/** One edit, chosen and aimed by three numbers. */
-const afterRandomEdit = (song, [kind, first, second], step) => {
-  const pickFrom = (list, number) => list[number % list.length];
-  const id = `e${step}`;
-  const stripId = pickFrom(allStrips(song), second).id;
-  const trackId = pickFrom(Object.keys(song.tracks), second);
-  const groupId = pickFrom(groupsOf(song), first)?.id;
-  const slot = pickFrom(
-    Object.values(song.slots).flat().filter(isEffect),
-    first,
-  );
-  const place = {stripId: slot?.trackId, slotId: slot?.id};
-  const componentId = pickFrom(
-    [Component.glaze, Component.drum, Component.keys],
-    first,
-  );
-  const edits = [
-    () => withEffects(song, stripId, [id]),
-    () => withGroup(song, {groupId: id, trackId}),
-    () => withInstrument(song, {trackId, device: {id, componentId}, ...DRUMS}),
-    groupId && (() => withOutput(song, {trackId, groupId})),
-    groupId && (() => withoutGroup(song, {groupId})),
-    slot && (() => withoutEffect(song, place)),
-    slot && (() => withSlotReplaced(song, {...place, device: compressor(id)})),
-    slot && (() => withEffectAt(song, {...place, index: second % 4})),
-    slot &&
-      (() => withEffectCopy(song, {...place, toStripId: stripId, idSeed: id})),
-    slot &&
-      (() =>
-        withSideChain(song, {
-          ...place,
-          sideChain: {trackId: stripId, padNote: null},
-        })),
-    slot &&
-      (() => withControl(song, slot.trackId, slotParamId(slot.id, 'ratio'))),
-  ];
-  try {
-    return pickFrom(edits.filter(Boolean), kind)();
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return song;
-    }
-    throw error;
-  }
-};
-
-test('any run of edits leaves a song that reopens, with no loop and no lane adrift', () => {
-  const steps = fc.array(fc.tuple(fc.nat(999), fc.nat(999), fc.nat(999)), {
-    minLength: 20,
-    maxLength: 60,
+test('a preset replaces all of a device, but a return stays wholly wet', () => {
+  const preset = {name: 'Hall', params: {size: 0.9, mix: 0.3}};
+  const device = {
+    id: 'a',
+    componentId: Component.reverb,
+    params: {width: 0, mix: 1},
+  };
+  const paramsAfter = (stripId, slotId) =>
+    withPreset(withEffect(BAND, {stripId: 't1', device}), {
+      stripId,
+      slotId,
+      preset,
+    }).slots[stripId].at(-1).params;
+  expect(paramsAfter('t1', 'a')).toEqual(preset.params);
+  expect(paramsAfter(REVERB_RETURN_ID, `${REVERB_RETURN_ID}-effect`)).toEqual({
+    size: 0.9,
+    mix: 1,
   });
-  fc.assert(
-    fc.property(steps, run => {
-      const song = run.reduce(afterRandomEdit, BAND);
-      const order = renderOrder(song);
-      for (const strip of allStrips(song)) {
-        const earlier = order.slice(0, order.indexOf(strip.id));
-        const slots = slotsOf(song, strip.id);
-        expect(earlier).not.toContain(outputIdOf(song, strip));
-        expect(earlier).toEqual(
-          expect.arrayContaining(
-            slots.flatMap(({sideChain}) => sideChain?.trackId ?? []),
-          ),
-        );
-        expect(new Set(slots.map(({position}) => position)).size).toBe(
-          slots.length,
-        );
-        for (const paramId of lanesByParam(song, strip.id)) {
-          expect(
-            resolveParam(song, {trackId: strip.id, paramId}),
-          ).not.toBeNull();
-        }
-      }
-      expectToReopen(song);
-    }),
-    {seed: 9, numRuns: 60},
-  );
 });

@@ -3,6 +3,7 @@ import {
   withEffect,
   withEffectAt,
   withEffectCopy,
+  withPreset,
   withSideChain,
   withSlotFields,
   withSlotReplaced,
@@ -24,11 +25,4 @@ export const slotBypassed = defineEdit(
   'slotBypassed',
   (song, {bypass, ...place}) => withSlotFields(song, place, {bypass}),
 );
-export const presetChosen = defineEdit(
-  'presetChosen',
-  (song, {preset, ...place}) =>
-    withSlotFields(song, place, {
-      params: preset.params,
-      presetName: preset.name,
-    }),
-);
+export const presetChosen = defineEdit('presetChosen', withPreset);

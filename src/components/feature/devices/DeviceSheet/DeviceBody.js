@@ -17,7 +17,7 @@ const DeviceBody = ({slot, color, showsParams, onLeave}) => {
     state => selectPluginStatus(state, id)?.hasInterface,
   );
   if (playsSamples(componentId)) {
-    return <SamplerPanel trackId={trackId} color={color} onLeave={onLeave} />;
+    return <SamplerPanel slot={slot} color={color} onLeave={onLeave} />;
   }
   if (componentId === Component.midiOut) {
     return (

@@ -1,37 +1,23 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useSelector} from 'react-redux';
-import useUndo from '../../../../hooks/useUndo';
 import {DEVICES} from '../../../../music/devices';
 import {selectPluginStatus} from '../../../../stores/selectors/plugins';
 import IconButton from '../../../common/IconButton';
+import UndoButtons from '../../frame/UndoButtons';
 import PresetBar from '../PresetBar';
 
 /** Presets, with undo for a built-in device or the ways to view a plug-in. Samplers have neither. */
 const DeviceTools = ({slot, view, canGrow, onViewChange, style}) => {
   const plugin = useSelector(state => selectPluginStatus(state, slot.id));
-  const {canUndo, canRedo, undo, redo} = useUndo();
   const toggle = key => () => onViewChange({...view, [key]: !view[key]});
 
   if (!plugin) {
     return (
       slot.componentId in DEVICES && (
         <PresetBar slot={slot} style={style}>
-          <IconButton
-            icon={Undo2}
-            label="Undo"
-            disabled={!canUndo}
-            onPress={undo}
-          />
-          <IconButton
-            icon={Redo2}
-            label="Redo"
-            disabled={!canRedo}
-            onPress={redo}
-          />
+          <UndoButtons />
         </PresetBar>
       )
     );

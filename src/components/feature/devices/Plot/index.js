@@ -1,6 +1,6 @@
 import {useId} from 'react';
 import {View} from 'react-native';
-import Svg, {G, LinearGradient, Path, Stop, Text} from 'react-native-svg';
+import Svg, {Defs, G, LinearGradient, Path, Stop, Text} from 'react-native-svg';
 import {colors, fonts} from '../../../../theme';
 
 const FEW_STEMS = 16;
@@ -42,10 +42,12 @@ const Plot = ({picture, width, height, color}) => {
         fill="none"
         strokeLinejoin="round"
         strokeLinecap="round">
-        <LinearGradient id={washId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor={color} stopOpacity={0.3} />
-          <Stop offset={1} stopColor={color} stopOpacity={0.08} />
-        </LinearGradient>
+        <Defs>
+          <LinearGradient id={washId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={color} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={color} stopOpacity={0.08} />
+          </LinearGradient>
+        </Defs>
         <Path d={grid.join('')} stroke={colors.border} />
         {ghosts.length > 0 && (
           <Path

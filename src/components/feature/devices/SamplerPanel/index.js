@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import {FlatList} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {Component} from '../../../../music/song/components';
 import {kitOf} from '../../../../music/song/queries';
 import {Route} from '../../../../navigator/config/routeName';
 import {triggerPad} from '../../../../services/livePlay';
@@ -18,13 +19,15 @@ import Waveform from '../../sampling/Waveform';
 import styles from './style';
 
 /** A sampler's sounds, to look at and try. They are changed in the Kit Editor. */
-const SamplerPanel = ({trackId, color, onLeave}) => {
+const SamplerPanel = ({slot: {trackId, componentId}, color, onLeave}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const folder = useSelector(selectFolder);
   const kit = useSelector(state => kitOf(selectSong(state), trackId));
   const samples = useSelector(state => selectSong(state).samples);
-  const pads = kit?.pads.filter(({sampleId}) => samples[sampleId]) ?? [];
+  const played =
+    componentId === Component.keys ? kit.pads.slice(0, 1) : kit.pads;
+  const pads = played.filter(({sampleId}) => samples[sampleId]);
 
   const edit = () => {
     onLeave();
@@ -50,9 +53,7 @@ const SamplerPanel = ({trackId, color, onLeave}) => {
 
   return (
     <>
-      <Row
-        title={kit?.name ?? 'No kit'}
-        subtitle={counted(pads.length, 'sound')}>
+      <Row title={kit.name} subtitle={counted(pads.length, 'sound')}>
         <Chip label="Edit kit" onPress={edit} />
       </Row>
       <FlatList

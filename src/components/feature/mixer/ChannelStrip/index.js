@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import useStrip from '../../../../hooks/useStrip';
 import {sendsOf} from '../../../../music/mixing/stripKinds';
+import {TOUCH_SIZE} from '../../../../theme';
 import Card from '../../../common/Card';
 import ParamFader from '../../params/ParamFader';
 import ParamKnob from '../../params/ParamKnob';
@@ -9,9 +10,10 @@ import LevelMeter from '../LevelMeter';
 import MasterReadout from '../MasterReadout';
 import MuteSolo from '../MuteSolo';
 import SlotRack from '../SlotRack';
+import Later from './Later';
 import NamePlate from './NamePlate';
 import ReturnButton from './ReturnButton';
-import styles, {EFFECTS_HEIGHT, FRAME_HEIGHT} from './style';
+import styles, {EFFECTS_HEIGHT, FRAME_HEIGHT, SENDS_HEIGHT} from './style';
 
 /** `part` is 'all', or where there is no room for that, 'levels' or 'effects'. */
 const ChannelStrip = ({stripId, height, part, openSheet}) => {
@@ -52,7 +54,9 @@ const ChannelStrip = ({stripId, height, part, openSheet}) => {
       {showsEffects && isMaster ? (
         <MasterReadout style={styles.readout} />
       ) : (
-        <View>
+        <Later
+          frames={3}
+          height={TOUCH_SIZE + (showsEffects ? SENDS_HEIGHT : 0)}>
           {showsEffects && (
             <View style={styles.sends}>
               {type === 'return' && (
@@ -62,12 +66,14 @@ const ChannelStrip = ({stripId, height, part, openSheet}) => {
             </View>
           )}
           <ParamKnob {...control('pan', 'pan')} size={34} caption="beside" />
-        </View>
+        </Later>
       )}
       {part !== 'effects' && (
-        <ParamFader {...control('volumeDb', 'volume')} height={faderHeight}>
-          <LevelMeter stripId={stripId} />
-        </ParamFader>
+        <Later frames={1} height={faderHeight}>
+          <ParamFader {...control('volumeDb', 'volume')} height={faderHeight}>
+            <LevelMeter stripId={stripId} />
+          </ParamFader>
+        </Later>
       )}
       <MuteSolo strip={strip} />
     </Card>

@@ -3,7 +3,7 @@ import {TOUCH_SIZE} from '../../../../theme';
 import {RACK_HEIGHT} from '../SlotRack/style';
 
 const BORDERS = 2;
-const SENDS_HEIGHT = 52;
+export const SENDS_HEIGHT = 52;
 const SHORTEST_FADER = 120;
 
 /** Two buttons wide. */

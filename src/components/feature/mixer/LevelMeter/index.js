@@ -1,7 +1,7 @@
 import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import Svg, {LinearGradient, Rect, Stop} from 'react-native-svg';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import useStripLevel from '../../../../hooks/useStripLevel';
 import {meterShare} from '../../../../music/mixing/meterBallistics';
 import {colors} from '../../../../theme';
@@ -29,12 +29,14 @@ const LevelMeter = ({stripId}) => {
       <Animated.View style={[styles.light, light]} />
       <View style={styles.bars}>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <LinearGradient id={gradientId} x1="0" y1="1" x2="0" y2="0">
-            <Stop offset={meterShare(-18)} stopColor={colors.good} />
-            <Stop offset={meterShare(-7)} stopColor={colors.hot} />
-            <Stop offset={meterShare(-2)} stopColor={colors.hot} />
-            <Stop offset={1} stopColor={colors.over} />
-          </LinearGradient>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="1" x2="0" y2="0">
+              <Stop offset={meterShare(-18)} stopColor={colors.good} />
+              <Stop offset={meterShare(-7)} stopColor={colors.hot} />
+              <Stop offset={meterShare(-2)} stopColor={colors.hot} />
+              <Stop offset={1} stopColor={colors.over} />
+            </LinearGradient>
+          </Defs>
           {[0, BAR_WIDTH + BAR_GAP].map(x => (
             <Rect
               key={x}
