@@ -3,7 +3,8 @@ import {TOUCH_SIZE, spacing} from '../../../theme';
 
 export default StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  track: {flex: 1},
+  // A browser must not take a sideways drag for a scroll of its own.
+  track: {flex: 1, touchAction: 'pan-y'},
   slider: {height: TOUCH_SIZE},
   value: {
     width: 68,
