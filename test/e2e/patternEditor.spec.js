@@ -33,6 +33,13 @@ test('in the roll, a note sounds as it is placed, and is moved, resized, softene
     {pitch: 64, startTick: 960, durationTicks: 960, velocity: 64},
   ]);
 
+  // The roll comes back from another screen as it was scrolled.
+  await touch.drag(await editor.spot('G4', 12), {dy: 60});
+  const scrolled = await editor.spot('D4', 4);
+  await app.goTo('Mix');
+  await app.goTo('Edit');
+  await expect.poll(() => editor.spot('D4', 4)).toEqual(scrolled);
+
   await app.button('Undo').tap();
   await app.button('Undo').tap();
   await touch.tap(await editor.spot('D4', 4));

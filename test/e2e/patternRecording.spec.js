@@ -99,4 +99,13 @@ test('a lane is found by search, drawn in real units, heard, and followed by its
   await app.button('Undo').tap();
   await touch.tap(point);
   await expect(lane).toHaveAccessibleName('Volume lane, 0 points');
+
+  await app.button('Add a point at the playhead').tap();
+  await app.sheet('Volume').getByRole('textbox').fill('-70');
+  await app.button('Set').tap();
+  await sound.expectSilence();
+  await app.button('Clear lane').tap();
+  await sound.expectSound();
+  await app.button('Remove lane').tap();
+  await expect(lane).toBeHidden();
 });

@@ -1,7 +1,9 @@
 /** What note edits share. A choice is `{patternId, noteIds}`; with no `noteIds` it means all. */
 import {isEqual, isMatchWith, maxBy, minBy} from 'lodash-es';
+import {floorTick} from '../grid';
 import {withEntry} from '../song/change';
 import {notesOf, patternTicks} from '../song/queries';
+import {ticksPerBar} from '../time';
 
 export const noteEndTick = note => note.startTick + note.durationTicks;
 
@@ -13,6 +15,10 @@ export const spanOf = notes => ({
   startTick: minBy(notes, 'startTick').startTick,
   endTick: noteEndTick(maxBy(notes, noteEndTick)),
 });
+
+/** The start of the first bar that holds any of some notes, which are in order. */
+export const firstBarTick = (notes, meter) =>
+  floorTick(notes[0]?.startTick ?? 0, ticksPerBar(meter));
 
 export const patternEndTick = (song, patternId) =>
   patternTicks(song.patterns[patternId], song.project);

@@ -1,4 +1,5 @@
 import {openRecordingRig} from '../../../test/support/recordingRig';
+import {largestDifference, peakOf} from '../../../test/support/signals';
 import {BAR_TICKS, notesAt} from '../../../test/support/songs';
 import {editorChanged} from '../../stores/slices/editor';
 import {editUndone, songOpened} from '../../stores/slices/song';
@@ -50,16 +51,21 @@ test.each([
   },
 );
 
-test('a note that is quantized forward does not sound a second time', () => {
+test('a note is not heard again when it is quantized forward, or while its first take goes on', () => {
   const soundWith = start => {
-    const {dispatch, waitUntil} = openRecordingRig({tracks: [{}]}, QUANTIZED);
+    const {dispatch, waitUntil} = openRecordingRig(
+      {tracks: [{clips: [{lengthBars: 4}]}]},
+      QUANTIZED,
+    );
     dispatch(editorChanged({gridTicks: 960}));
     dispatch(start());
     waitUntil(500);
     noteOn('t0', 72);
-    return waitUntil(2000).left;
+    return waitUntil(BAR_TICKS * 3).left;
   };
-  expect(soundWith(record)).toEqual(soundWith(play));
+  const alone = soundWith(play);
+  expect(peakOf(alone)).toBeGreaterThan(0.01);
+  expect(largestDifference(soundWith(record), alone)).toBe(0);
 });
 
 test('each pass is one undo step, and a note quantized over the loop’s end belongs to the next', () => {

@@ -1,5 +1,3 @@
-import Eraser from 'lucide-react-native/icons/eraser';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -7,48 +5,28 @@ import useRemembered from '../../../../hooks/editor/useRemembered';
 import useLaneParam from '../../../../hooks/useLaneParam';
 import useLayout from '../../../../hooks/useLayout';
 import {NOTE_FIELDS, VELOCITY} from '../../../../music/notes/noteFields';
-import {
-  laneAdded,
-  laneCleared,
-  laneDeleted,
-} from '../../../../stores/edits/lanes';
+import {laneAdded} from '../../../../stores/edits/lanes';
 import {
   selectGrid,
   selectPatternLanes,
   selectRows,
 } from '../../../../stores/selectors/editor';
-import {colors} from '../../../../theme';
 import ChipRow from '../../../common/ChipRow';
-import IconButton from '../../../common/IconButton';
 import Label from '../../../common/Label';
 import AutomationLane from '../../automation/AutomationLane';
 import ParamPicker from '../../automation/ParamPicker';
 import NoteValueLane from '../NoteValueLane';
+import LaneButtons from './LaneButtons';
 import LaneTab from './LaneTab';
 import styles from './style';
 
 const VALUES_HEIGHT = 60;
 const AUTOMATION_HEIGHT = 104;
+const LOW_AUTOMATION_HEIGHT = 88;
 
 const AutomationTab = ({lane, ...tab}) => (
   <LaneTab name={useLaneParam(lane).name} {...tab} />
 );
-
-/** Empties a lane, or takes away one that is empty. */
-const LaneEraser = ({lane}) => {
-  const dispatch = useDispatch();
-  const isEmpty = lane.points.length === 0;
-  const edit = isEmpty ? laneDeleted : laneCleared;
-  return (
-    <IconButton
-      icon={isEmpty ? Trash2 : Eraser}
-      size={18}
-      color={colors.secondary}
-      label={isEmpty ? 'Remove lane' : 'Clear lane'}
-      onPress={() => dispatch(edit({trackId: lane.trackId, laneId: lane.id}))}
-    />
-  );
-};
 
 /** The lanes under a grid, one open at a time. A tap on the open one's name folds it away. */
 const LaneStrip = ({
@@ -112,7 +90,7 @@ const LaneStrip = ({
       {Boolean(spec || lane) && (
         <View style={[styles.row, styles.lane]}>
           <View style={[styles.side, {width: insetLeft}]}>
-            {lane && <LaneEraser lane={lane} />}
+            {lane && <LaneButtons lane={lane} grid={grid} />}
             {spec && row && (
               <Label variant="caption" lines={2} style={styles.rowName}>
                 {row.name}
@@ -125,7 +103,7 @@ const LaneStrip = ({
                 viewport={viewport}
                 lane={lane}
                 color={color}
-                height={isSideways ? VALUES_HEIGHT : AUTOMATION_HEIGHT}
+                height={isSideways ? LOW_AUTOMATION_HEIGHT : AUTOMATION_HEIGHT}
                 grid={grid}
               />
             ) : (

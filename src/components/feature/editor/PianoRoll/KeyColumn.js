@@ -1,8 +1,9 @@
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import usePlayableRows from '../../../../hooks/editor/usePlayableRows';
 import useDrawnBand from '../../../../hooks/useDrawnBand';
+import useWheel from '../../../../hooks/useWheel';
 import {OCTAVE_SEMIS, isBlackKey} from '../../../../music/scales';
 import {colors} from '../../../../theme';
 import Label from '../../../common/Label';
@@ -45,12 +46,15 @@ const Key = memo(({row, top, height, isPad, heldColor}) => {
 /** The keys or pads beside the roll. They play, and can be recorded. */
 const KeyColumn = ({viewport, layout, track, width, playsKit}) => {
   const band = useDrawnBand(viewport);
+  const column = useRef(null);
+  useWheel(column, ({deltaY}) => viewport.scrollBy(0, deltaY));
   const {gesture, heldPitches} = usePlayableRows(track.id, ({y}) =>
     layout.pitchAt(viewport.getView().y + y),
   );
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={column}
         role="group"
         aria-label={playsKit ? 'Pads' : 'Keys'}
         collapsable={false}

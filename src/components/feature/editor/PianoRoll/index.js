@@ -31,7 +31,7 @@ import styles from './style';
 import useRollTouches from './useRollTouches';
 import useRollViewport from './useRollViewport';
 
-const KEYS = {width: 42, rowPx: 25, lowRowPx: 20};
+const KEYS = {width: 44, rowPx: 25, lowRowPx: 20};
 const PADS = {width: 84, rowPx: 32, lowRowPx: 26};
 
 const SelectionBox = ({box, span}) => (

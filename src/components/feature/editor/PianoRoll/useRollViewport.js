@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import useRemembered from '../../../../hooks/editor/useRemembered';
 import useViewport from '../../../../hooks/useViewport';
 import {floorTick} from '../../../../music/grid';
+import {firstBarTick} from '../../../../music/notes/noteList';
 import {ticksPerBar} from '../../../../music/time';
 import {
   selectNotes,
@@ -65,11 +66,7 @@ const useRollViewport = ({
       floorTick(roomTicks, barTicks) || roomTicks,
       endTick,
     );
-    const fromTick = clamp(
-      floorTick(notes[0]?.startTick ?? 0, barTicks),
-      0,
-      endTick - ticks,
-    );
+    const fromTick = clamp(firstBarTick(notes, meter), 0, endTick - ticks);
     viewport.fit(fromTick, fromTick + ticks);
   };
 

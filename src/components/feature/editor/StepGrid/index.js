@@ -57,6 +57,7 @@ const StepGrid = ({
   );
   const {cursor, cursorRef, setCursor, showStep, showRow} = useStepCursor({
     patternId: pattern.id,
+    grid,
     rows,
     stepCount,
     takesArrows: ownsKeys && selected.length === 0,

@@ -1,14 +1,31 @@
 import {clamp} from 'lodash-es';
-import {useCallback, useRef} from 'react';
+import {useCallback, useRef, useState} from 'react';
+import {useStore} from 'react-redux';
 import useRemembered from '../../../../hooks/editor/useRemembered';
 import useShortcuts from '../../../../hooks/useShortcuts';
+import {firstBarTick} from '../../../../music/notes/noteList';
+import {selectNotes} from '../../../../stores/selectors/editor';
 
 /**
  * The step last worked on, which decides the page on show. The arrow keys move it, and the
  * keyboard's focus goes with it to the step that takes `cursorRef`.
  */
-const useStepCursor = ({patternId, rows, stepCount, takesArrows}) => {
-  const [wanted, setCursor] = useRemembered(patternId, 'cursor');
+const useStepCursor = ({patternId, grid, rows, stepCount, takesArrows}) => {
+  const {gridTicks, meter} = grid;
+  const {getState} = useStore();
+  const [firstTick] = useState(() =>
+    firstBarTick(selectNotes(getState()), meter),
+  );
+  const [wanted, remember] = useRemembered(patternId, 'cursor');
+  const showRow = useCallback(pitch => remember({pitch}), [remember]);
+  const showStep = useCallback(
+    step => remember({tick: step * gridTicks}),
+    [remember, gridTicks],
+  );
+  const setCursor = useCallback(
+    ({pitch, step}) => remember({pitch, tick: step * gridTicks}),
+    [remember, gridTicks],
+  );
   const wantsFocus = useRef(false);
   const row = Math.max(
     rows.findIndex(({pitch}) => pitch === wanted.pitch),
@@ -16,7 +33,10 @@ const useStepCursor = ({patternId, rows, stepCount, takesArrows}) => {
   );
   const cursor = {
     pitch: rows[row]?.pitch,
-    step: Math.min(wanted.step ?? 0, stepCount - 1),
+    step: Math.min(
+      Math.floor((wanted.tick ?? firstTick) / gridTicks),
+      stepCount - 1,
+    ),
   };
 
   const mover = (deltaRows, deltaSteps) => () => {
@@ -42,8 +62,7 @@ const useStepCursor = ({patternId, rows, stepCount, takesArrows}) => {
       view.focus();
     }
   }, []);
-  const showStep = useCallback(step => setCursor({step}), [setCursor]);
-  const showRow = useCallback(pitch => setCursor({pitch}), [setCursor]);
+
   return {cursor, cursorRef, setCursor, showStep, showRow};
 };
 

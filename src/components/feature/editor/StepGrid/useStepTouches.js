@@ -97,7 +97,7 @@ const useStepTouches = ({
     const {pitch} = from;
     const isOn = notesIn(getState(), grid, [pitch], [from.step]).length === 0;
     const gestureId = newId();
-    onFocus({pitch});
+    onFocus(from);
     return to => {
       const before = selectNotes(getState());
       const steps = through(from.step, to.step);
