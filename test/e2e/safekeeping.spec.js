@@ -74,3 +74,32 @@ test('stems download as a zip, and an archive plays in another browser', async (
   await app.button('Play').tap();
   await sound.expectSound();
 });
+
+test.describe(() => {
+  test.use({expectedErrors: /toLocaleString/});
+
+  test('an error in a screen saves the song, and offers a way back', async ({
+    app,
+    page,
+  }) => {
+    await app.newProject();
+    await app.more('Settings');
+    await page.getByRole('switch', {name: 'Autosave'}).tap();
+    await app.button('Back').tap();
+    await app.addTrack('drum');
+
+    // Settings cannot be drawn without it.
+    await page.evaluate('Number.prototype.toLocaleString = null');
+    await app.more('Settings');
+    await expect(page.getByText('Your song has been saved.')).toBeVisible();
+    expect((await app.savedDocument()).tracks).toHaveLength(1);
+
+    await page.evaluate(
+      'Number.prototype.toLocaleString = Object.prototype.toLocaleString; null',
+    );
+    await app.button('Back to the song').tap();
+    await expect(
+      page.getByRole('button', {name: /^Drums track/}),
+    ).toBeVisible();
+  });
+});

@@ -6,7 +6,7 @@ import {settle} from '../../src/music/song/settle';
 export const documentText = song => [...createDocumentWriter()(song)].join('');
 
 /** A song without the differences that no document holds: empty lists, and zero's sign. */
-export const asStored = song =>
+const asStored = song =>
   JSON.parse(
     JSON.stringify({
       ...song,

@@ -22,8 +22,7 @@ export {listVersions} from './versions';
 
 const attempt = async (failureTitle, work) => {
   try {
-    await work();
-    return true;
+    return (await work()) !== false;
   } catch (error) {
     notifyFailure(failureTitle, error);
     return false;
@@ -33,26 +32,35 @@ const attempt = async (failureTitle, work) => {
 let isOpening = false;
 
 /** Opens the project whose id `findId()` gives. A second tap meanwhile does nothing. */
-const open = (failureTitle, findId) => async dispatch => {
+const open = (findId, signal) => async dispatch => {
   if (isOpening) {
     return false;
   }
   isOpening = true;
-  const isOpen =
-    (await dispatch(closeProject())) &&
-    (await attempt(failureTitle, async () =>
-      dispatch(beginSession(await findId())),
-    ));
-  isOpening = false;
-  return isOpen;
+  try {
+    const isClosed = await dispatch(closeProject());
+    if (isClosed) {
+      await dispatch(beginSession(await findId(), signal));
+    }
+    return isClosed;
+  } finally {
+    isOpening = false;
+  }
 };
 
-export const openProject = projectId =>
-  open('Could not open the project', () => projectId);
+export const openProject = projectId => dispatch =>
+  runTask(
+    {title: 'Opening the project', failureTitle: 'Could not open the project'},
+    ({signal}) => dispatch(open(() => projectId, signal)),
+  ).then(Boolean);
 
 /** Makes a project and opens it. See `addProject` for `name` and `build`. */
-export const createProject = (options = {}) =>
-  open('Could not make the project', () => addProject(options));
+export const createProject =
+  (options = {}) =>
+  dispatch =>
+    attempt('Could not make the project', () =>
+      dispatch(open(() => addProject(options))),
+    );
 
 export const renameProject = (projectId, name) => async (dispatch, getState) =>
   projectId === selectOpenProjectId(getState())

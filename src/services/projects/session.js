@@ -7,6 +7,7 @@ import {songClosed, songOpened} from '../../stores/slices/song';
 import {Files} from '../Files';
 import {notify} from '../notices';
 import {savePluginStates} from '../plugins/hosted';
+import {stopIfCancelled} from '../tasks';
 import {createSaver} from './autosave';
 import {folderOf, lockProject, readSong, writeSong} from './folder';
 import {forgetUnsaved, withUnsavedEdits} from './journal';
@@ -48,34 +49,36 @@ const keepHouse = async (...steps) => {
   }
 };
 
-export const beginSession = projectId => async (dispatch, getState) => {
-  const folder = folderOf(projectId);
-  await closing;
-  await lockProject(folder);
-  try {
-    const stored = await readOrRecover(projectId);
-    const edited = await withUnsavedEdits(projectId, stored);
-    const song = withoutUnusedAudio(edited);
-    await keepHouse(
-      () => keepOpening(projectId, stored),
-      () => tidyProject(projectId, [stored, edited]),
-    );
-    dispatch(settingsChanged({lastProjectId: projectId}));
-    dispatch(songOpened({song, folder}));
-    const saver = createSaver(
-      projectId,
-      // Forgetting unused audio is no reason to write the document.
-      {song: edited === stored ? song : stored, stored},
-      {dispatch, getState},
-    );
-    session = {projectId, saver};
-    saver.update();
-  } catch (error) {
-    dispatch(songClosed());
-    await Files.unlock(folder);
-    throw error;
-  }
-};
+export const beginSession =
+  (projectId, signal) => async (dispatch, getState) => {
+    const folder = folderOf(projectId);
+    await closing;
+    await lockProject(folder);
+    try {
+      const stored = await readOrRecover(projectId);
+      const edited = await withUnsavedEdits(projectId, stored);
+      const song = withoutUnusedAudio(edited);
+      await keepHouse(
+        () => keepOpening(projectId, stored),
+        () => tidyProject(projectId, [stored, edited]),
+      );
+      stopIfCancelled(signal);
+      dispatch(settingsChanged({lastProjectId: projectId}));
+      dispatch(songOpened({song, folder}));
+      const saver = createSaver(
+        projectId,
+        // Forgetting unused audio is no reason to write the document.
+        {song: edited === stored ? song : stored, stored},
+        {dispatch, getState},
+      );
+      session = {projectId, saver};
+      saver.update();
+    } catch (error) {
+      dispatch(songClosed());
+      await Files.unlock(folder);
+      throw error;
+    }
+  };
 
 /** Gives whether the song is now on disk. */
 export const saveProject = () => async () => {
