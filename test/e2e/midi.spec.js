@@ -91,9 +91,8 @@ test('a routed channel plays outside gear, and the browser says why it has no sy
 
   await close('MIDI Out');
   await app.more('Sync & Export');
-  await expect(
-    page.getByText(/Sync: no peers\s+A browser cannot join/),
-  ).toBeVisible();
+  await expect(page.getByText('Sync: no peers', {exact: true})).toBeVisible();
+  await expect(page.getByText(/^A browser cannot join/)).toBeVisible();
   await expect(page.getByRole('switch', {name: 'Tempo sync'})).toBeDisabled();
 });
 
@@ -106,7 +105,13 @@ test('a held note ends when its keyboard is unplugged, and a learned fader waits
   const volumeDb = async () => (await app.savedDocument()).tracks[0]?.volumeDb;
   await app.button('Start MIDI Learn').tap();
   await midi.learn('Synth volume', 7);
+  await midi.learn('Synth · Solo', 20);
   await app.button('Done learning').tap();
+  await midi.play(KEYS, [0xb0, 20, 127]);
+  await expect(app.button('Solo Synth')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
   await app.more('MIDI Settings');
 
   await midi.play(KEYS, [0x90, A2.pitch, 100]);
@@ -114,7 +119,7 @@ test('a held note ends when its keyboard is unplugged, and a learned fader waits
   await midi.play(KEYS, [0xb0, 7, 127]);
   await midi.unplug(KEYS);
   await sound.expectSilence();
-  await expect(page.getByText(`${KEYS} is disconnected`)).toBeVisible();
+  await expect(page.getByText(`${KEYS} is disconnected`)).toHaveCount(2);
   await expect.poll(volumeDb).toBe(6);
 
   await midi.plugIn(KEYS);

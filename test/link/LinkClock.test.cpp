@@ -93,6 +93,7 @@ TEST_CASE("tempo goes both ways, downbeats agree within 3 ms, and no note is los
   App app;
   SequencerRig& rig = app.rig;
   std::vector<SequencerRig::Note> notes;
+  notes.reserve(steps);
   for (int step = 0; step < steps; ++step)
     notes.push_back({step * 240, 120, static_cast<uint8_t>(step)});
   rig.setPattern(notes, {SequencerRig::kTrack, 1, steps * 240});

@@ -48,6 +48,6 @@ export default {
     const port = [...ports.values()].find(each => each.number === number);
     sentMidi.push({portId: port?.portId, bytes: [...bytes], atSeconds});
   },
-  pairBluetooth: jest.fn(),
-  setNetworkSession: jest.fn(),
+  pairBluetooth: async () => {},
+  setNetworkSession: () => {},
 };

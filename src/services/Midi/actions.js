@@ -25,6 +25,11 @@ export const openMidi =
     }
   };
 
+export const pairBluetooth = () =>
+  Midi.pairBluetooth().catch(error =>
+    notifyFailure('Bluetooth devices could not be shown', error),
+  );
+
 /** Saves any of a port's `enabled`, `routes` and `sendsClock`. */
 export const changePort = (portId, fields) => (dispatch, getState) => {
   const {midiPorts} = selectSettings(getState());

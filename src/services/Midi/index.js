@@ -21,7 +21,7 @@ export const Midi = defineModule('Midi', native, {
     'listPorts',
     // (number, bytes, atSeconds). One whole message.
     'send',
-    // Shows the system's list of Bluetooth devices.
+    // () => Promise. Shows the system's list of Bluetooth devices.
     'pairBluetooth',
     // (on)
     'setNetworkSession',

@@ -13,7 +13,7 @@ export const selectIsLearning = state => state.midi.learning;
 export const selectLearnAddress = state => state.midi.learnAddress;
 
 /** The connected ports by name, each with the user's settings for it. */
-export const selectPorts = createSelector(
+const selectPorts = createSelector(
   [state => state.midi.ports, state => selectSettings(state).midiPorts],
   (ports, saved) =>
     sortBy(Object.values(ports), 'name').map(port => ({

@@ -36,7 +36,12 @@ class PlayedLog {
   void flush() noexcept {
     for (auto& [played, isStamped] : entries_) {
       if (!isStamped) hearing_.stamp(played);
-      reports_.push(played);
+      // A flood of controllers must leave room for the notes.
+      if (played.kind == wire::PlayedKind::kNoteOn || played.kind == wire::PlayedKind::kNoteOff) {
+        reports_.push(played);
+      } else {
+        reports_.pushIfRoomy(played);
+      }
     }
     entries_.clear();
   }

@@ -1,4 +1,5 @@
 import {isEqual, map} from 'lodash-es';
+import {isSplitFrom} from '../../../music/clips/clipSpans';
 import {Component} from '../../../music/song/components';
 import {
   clipEndTick,
@@ -9,15 +10,6 @@ import {
 import {ticksPerBar} from '../../../music/time';
 import {messageId} from '../../AudioEngine/wire';
 import {patternNumbersOf} from './patternFeed';
-
-const originTick = (clip, meter) =>
-  clipStartTick(clip, meter) - clip.offsetTicks;
-
-/** A split leaves an offset that counts on from the clip before; an import says so outright. */
-const continues = (clip, previous, meter) =>
-  clip.continuesPrevious ||
-  (clip.patternId === previous?.patternId &&
-    originTick(clip, meter) === originTick(previous, meter));
 
 const oneShotPitches = (song, track) =>
   track.instrumentRef === Component.drum
@@ -41,8 +33,9 @@ export const createClipFeed = engine => {
       startTicks: clips.map(clip => clipStartTick(clip, project)),
       endTicks: clips.map(clip => clipEndTick(clip, project)),
       offsetTicks: clips.map(clip => clip.offsetTicks),
-      continues: clips.map((clip, at) =>
-        continues(clip, clips[at - 1], project),
+      continues: clips.map(
+        (clip, at) =>
+          clip.continuesPrevious || isSplitFrom(clip, clips[at - 1], project),
       ),
     });
   };

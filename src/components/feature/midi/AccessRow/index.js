@@ -25,7 +25,7 @@ const WORDS = {
   unsupported: {
     title: 'MIDI is not available',
     subtitle:
-      'This browser cannot reach MIDI gear. Chrome and Edge usually can.',
+      'Kilnbeat cannot reach it here. In a browser, try Chrome or Edge.',
     variant: 'warning',
     action: 'Try again',
   },

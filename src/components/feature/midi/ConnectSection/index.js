@@ -1,5 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {Midi} from '../../../../services/Midi';
+import {pairBluetooth} from '../../../../services/Midi/actions';
 import {selectSettings} from '../../../../stores/selector';
 import {settingsChanged} from '../../../../stores/slices/settings';
 import Chip from '../../../common/Chip';
@@ -23,7 +24,7 @@ const ConnectSection = () => {
           color={bluetooth.color}
           title="Bluetooth"
           subtitle="Wireless keyboards and controllers">
-          <Chip label="Pair" onPress={() => Midi.pairBluetooth()} />
+          <Chip label="Pair" onPress={pairBluetooth} />
         </Row>
       ) : (
         <Row

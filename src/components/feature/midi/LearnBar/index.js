@@ -34,7 +34,7 @@ const LearnBar = () => {
           style={styles.words}>
           {name
             ? `Move a hardware control for ${name}`
-            : 'MIDI Learn: tap any knob, slider or fader'}
+            : 'MIDI Learn: tap any outlined control'}
         </Label>
         <Chip
           label="Done"

@@ -2,6 +2,8 @@ import Cable from 'lucide-react-native/icons/cable';
 import Radio from 'lucide-react-native/icons/radio';
 import useSyncStatus from '../../../../hooks/useSyncStatus';
 import {colors} from '../../../../theme';
+import Card from '../../../common/Card';
+import Label from '../../../common/Label';
 import Row from '../../../common/Row';
 import Section from '../../../common/Section';
 import ToggleRow from '../../../common/ToggleRow';
@@ -14,11 +16,16 @@ const SyncSection = () => {
         icon={Radio}
         color={colors.teal}
         title="Tempo sync"
-        subtitle={[peers.summary, peers.advice].filter(Boolean).join('\n')}
+        subtitle={peers.summary}
         value={enabled}
         disabled={!canSync}
         onChange={setEnabled}
       />
+      {peers.advice && (
+        <Card>
+          <Label variant="caption">{peers.advice}</Label>
+        </Card>
+      )}
       <Row
         icon={Cable}
         color={colors.sky}
