@@ -148,7 +148,7 @@ test.describe('with the microphone allowed', () => {
     await expect(slices).toHaveCount(2);
     await touch.drag(
       await pointIn(waveform, 0.3, 0.5),
-      await pointIn(waveform, 0.8, 0.5),
+      await pointIn(waveform, 0.2, 0.5),
     );
     await touch.drag(
       await pointIn(waveform, 0.02, 0.5),

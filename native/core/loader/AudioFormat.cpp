@@ -1,71 +1,18 @@
 #include "loader/AudioFormat.h"
 
 #include <algorithm>
-#include <array>
 #include <cmath>
-#include <optional>
-#include <string_view>
+
+#include "loader/Chunks.h"
 
 namespace kb::loading {
 namespace {
 
 using Fault = wire::AudioFault;
 
-constexpr int kMaxChunks = 512, kMaxFileChannels = 64;
+constexpr int kMaxFileChannels = 64;
 constexpr double kLowestRateHz = 1000, kHighestRateHz = 768'000;
 constexpr uint64_t kUnknownSize = 0xffffffff;
-
-// A chunk's head and the start of its body. Bytes past the file's end read as zeros.
-class Chunk {
- public:
-  Chunk(FileSource& files, uint32_t file, uint64_t offset, bool bigEndian)
-      : offset_(offset), bigEndian_(bigEndian) {
-    files.read(file, offset, std::as_writable_bytes(std::span(bytes_)));
-  }
-
-  // Places count from the start of the body.
-  std::string_view tag(int at) const { return {&bytes_[kHeadBytes + at], 4}; }
-  uint64_t number(int at, int count) const {
-    uint64_t value = 0;
-    for (int byte = 0; byte < count; ++byte) {
-      const int place = kHeadBytes + at + (bigEndian_ ? byte : count - 1 - byte);
-      value = value << 8 | static_cast<uint8_t>(bytes_[place]);
-    }
-    return value;
-  }
-
-  std::string_view id() const { return tag(-kHeadBytes); }
-  uint64_t size() const { return number(-4, 4); }
-  uint64_t bodyOffset() const { return offset_ + kHeadBytes; }
-  uint64_t endOffset() const { return bodyOffset() + size(); }
-
- private:
-  static constexpr int kHeadBytes = 8;
-  std::array<char, kHeadBytes + 32> bytes_{};
-  uint64_t offset_;
-  bool bigEndian_;
-};
-
-struct Container {
-  FileSource& files;
-  uint32_t file;
-  uint64_t size;
-  bool bigEndian;
-
-  Chunk chunkAt(uint64_t offset) const { return {files, file, offset, bigEndian}; }
-
-  std::optional<Chunk> find(std::string_view id) const {
-    uint64_t offset = 12;
-    for (int count = 0; count < kMaxChunks && offset + 8 <= size; ++count) {
-      const Chunk chunk = chunkAt(offset);
-      if (chunk.id() == id) return chunk;
-      offset = chunk.endOffset();
-      // Some programs leave out the byte that pads a chunk of odd size.
-      if (chunk.size() % 2 == 1 && chunkAt(offset).id() != id) ++offset;
-    }
-    return std::nullopt;
-  }
-};
 
 bool hasSoundWidth(const AudioFormat& format) {
   switch (format.encoding) {
@@ -171,21 +118,18 @@ AudioFormat readAiff(const Container& file, bool isAifc) {
   const uint64_t offset = data->bodyOffset() + 8 + data->number(0, 4);
   // A file that was written to a pipe states no sizes.
   const uint64_t end = data->size() == 0 ? file.size : data->endOffset();
-  AudioFormat format = withData({.encoding = type->encoding,
-                                 .bigEndian = type->bigEndian,
-                                 .sampleBytes = type->sampleBytes ? type->sampleBytes : depthBytes,
-                                 .channels = static_cast<int>(header->number(0, 2)),
-                                 .sampleRateHz = rateHz},
-                                file, offset, end - std::min(offset, end));
-  if (const auto statedFrames = static_cast<int64_t>(header->number(2, 4))) {
-    format.frames = std::min(format.frames, statedFrames);
-  }
-  return format;
+  return withData({.encoding = type->encoding,
+                   .bigEndian = type->bigEndian,
+                   .sampleBytes = type->sampleBytes ? type->sampleBytes : depthBytes,
+                   .channels = static_cast<int>(header->number(0, 2)),
+                   .sampleRateHz = rateHz},
+                  file, offset, end - std::min(offset, end));
 }
 
 }  // namespace
 
-AudioFormat readFormat(FileSource& files, uint32_t file) {
+AudioFormat readFormat(FileSource& source, uint32_t file) {
+  HeadCache files(source, file);
   const uint64_t size = files.size(file);
   if (size == 0) return {Fault::kMissing};
   const Chunk outer(files, file, 0, false);

@@ -9,7 +9,9 @@ namespace kb::loading {
 namespace {
 
 constexpr size_t kRememberedFormats = 256;
-constexpr int kMaxReadBytes = 1 << 20;
+// Reads are large since each is slow to start, and decoding is small so that it stays in the cache.
+constexpr int kMaxReadBytes = 5 << 20;
+constexpr size_t kDecodedFrames = 4096;
 
 // Surround layouts are left and right, then the centre channels, then more pairs.
 int centreChannels(int channels) {
@@ -69,9 +71,12 @@ void AudioReader::readInside(int64_t firstFrame, int frames, int at) {
     const size_t count = files_.read(file_, format_.dataOffset + (firstFrame + done) * frameBytes,
                                      {bytes_.data(), wantedBytes}) /
                          frameBytes;
-    interleaved_.resize(count * format_.channels);
-    decodeSamples(format_, bytes_.data(), interleaved_);
-    spread(static_cast<int>(count), at + done);
+    for (size_t first = 0; first < count; first += kDecodedFrames) {
+      const size_t pieceFrames = std::min(count - first, kDecodedFrames);
+      interleaved_.resize(pieceFrames * format_.channels);
+      decodeSamples(format_, &bytes_[first * frameBytes], interleaved_);
+      spread(static_cast<int>(pieceFrames), at + done + static_cast<int>(first));
+    }
     done += wanted;
   }
 }

@@ -12,7 +12,7 @@ import {
   swell,
 } from '../shapers';
 import {crackle, modes, noise, plate, sweep, wideNoise} from '../sources';
-import {head, shake, strike} from '../voices';
+import {crash, head, shake, strike} from '../voices';
 
 /** The room, and the worn tape that it was recorded to. */
 const dusty = (sound, roomLevel) =>
@@ -149,37 +149,7 @@ export default {
   'Floor tom': [-6, tom(73, 0.9)],
   'Mid tom': [-6, tom(104, 0.72)],
   'High tom': [-6, tom(139, 0.6)],
-  Crash: [
-    -8.5,
-    layers(
-      [
-        0.8,
-        plate({
-          count: 320,
-          lowHz: 270,
-          highHz: 6500,
-          lowDecay: 3.2,
-          highDecay: 2.2,
-        }),
-      ],
-      [
-        1,
-        plate({
-          count: 640,
-          lowHz: 1900,
-          highHz: 16000,
-          lowDecay: 3.6,
-          highDecay: 1.7,
-        }),
-        swell(0.03),
-      ],
-      [0.4, wideNoise, fade(2), bandPass(4800, 0.5)],
-      [0.7, strike(2500, 0.14)],
-    ),
-    swell(0.0003),
-    highPass(500, 0.5),
-    lowPass(9000),
-  ],
+  Crash: [-8.5, crash(0.72)],
   Cowbell: [
     -10,
     layers(

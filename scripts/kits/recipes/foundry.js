@@ -12,7 +12,7 @@ import {
   swell,
 } from '../shapers';
 import {modes, noise, plate, sweep, wideNoise} from '../sources';
-import {head, shake, strike} from '../voices';
+import {crash, head, shake, strike} from '../voices';
 
 const hat = (decay, hold) =>
   chain(
@@ -134,31 +134,7 @@ export default {
   'Low tom': [-6, tom(82, 0.75)],
   'Mid tom': [-6, tom(110, 0.62)],
   'High tom': [-6, tom(147, 0.5)],
-  Crash: [
-    -8,
-    layers(
-      [
-        0.7,
-        plate({
-          count: 300,
-          lowHz: 330,
-          highHz: 9000,
-          lowDecay: 2.8,
-          highDecay: 2.2,
-        }),
-      ],
-      [
-        1,
-        plate({count: 700, lowHz: 2600, lowDecay: 4.4, highDecay: 2.5}),
-        swell(0.018),
-      ],
-      [0.5, wideNoise, fade(2.2), bandPass(6500, 0.5)],
-      [0.7, strike(3500, 0.16)],
-    ),
-    swell(0.0003),
-    highPass(700, 0.5),
-    lowPass(14000),
-  ],
+  Crash: [-8, crash(1)],
   Cowbell: [
     -10,
     layers(

@@ -14,7 +14,7 @@ export const inspectAudio = async path => {
   return audio;
 };
 
-const STRETCH_FRAMES = 2 ** 19;
+const STRETCH_FRAMES = 2 ** 20;
 
 /**
  * Awaits `work({firstFrame, frames})` for each stretch of a range in turn, so that a long file

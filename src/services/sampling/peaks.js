@@ -7,8 +7,7 @@ const LOADING = {status: 'loading'};
 /** By path. Audio files never change once written, so an entry never goes stale. */
 const entries = new Map();
 
-const measure = async path => {
-  const {frames, sampleRateHz} = await inspectAudio(path);
+const measurePeaks = async (path, {frames, sampleRateHz}) => {
   const framesPerPeak = framesPerPeakFor(frames);
   const finest = new Float32Array(Math.ceil(frames / framesPerPeak));
   await forEachStretch({frames}, async stretch => {
@@ -24,6 +23,21 @@ const measure = async path => {
     sampleRateHz,
     levels: peakLevels(finest, framesPerPeak),
   };
+};
+
+const LONG_SECONDS = 30;
+let lastLongFile;
+
+/** Long files take turns, so that the first can be drawn while the others wait. */
+const measure = async path => {
+  const audio = await inspectAudio(path);
+  if (audio.frames < LONG_SECONDS * audio.sampleRateHz) {
+    return measurePeaks(path, audio);
+  }
+  lastLongFile = Promise.allSettled([lastLongFile]).then(() =>
+    measurePeaks(path, audio),
+  );
+  return lastLongFile;
 };
 
 /**

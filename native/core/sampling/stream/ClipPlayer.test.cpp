@@ -27,7 +27,7 @@ void layClip(EngineRig& rig, uint32_t player, double fitTicks) {
 TEST_CASE("a clip whose audio is late fades out, and comes back in its right place") {
   const auto heard = [](int starvedBlocks) {
     EngineRig rig;
-    rig.files.bytes[1] = toneWav(200'000);
+    rig.files.bytes[1] = toneWav(200'119);  // Whole cycles, so that it loops with no step.
     layClip(rig, rig.addTrack(wire::DeviceKind::kClips).instrument, 0);
     rig.render(512);
     rig.send(wire::Play{-1});

@@ -18,6 +18,8 @@ import {writeSound} from '../../../../test/support/sounds';
 import {storeInTempFolder} from '../../../../test/support/storage';
 import {withAudioClipFields} from '../../../music/clips/audioClipEdits';
 import {withClipsSplit, withoutClips} from '../../../music/clips/clipEdits';
+import {withTrackFrozen} from '../../../music/plugins/freeze';
+import {freezeSignature} from '../../../music/plugins/freezeSignature';
 import {defineEdit, editUndone} from '../../../stores/slices/song';
 import {audition, onAuditionMove, stopAudition} from '../../sampling/audition';
 import {pause, play, seek} from '../../transport';
@@ -195,11 +197,14 @@ test('no seek, pause, wrap or edit of a playing clip clicks', () => {
 
 describe('a frozen track', () => {
   const rendered = noise(BAR_FRAMES + 60000);
-  const frozenSong = () =>
-    buildSong({
-      audioFiles: [writeSound('frozen', [rendered])],
-      tracks: [{frozen: {audioFileId: 'frozen'}}],
+  const frozenSong = () => {
+    const song = buildSong({tracks: [{}]});
+    return withTrackFrozen(song, {
+      trackId: 't0',
+      audioFile: writeSound('frozen', [rendered]),
+      signature: freezeSignature(song, 't0'),
     });
+  };
 
   test('rings on past the song’s end', async () => {
     const {left} = await renderOffline(frozenSong());

@@ -7,6 +7,7 @@ import {
   edgeNear,
   shortestSliceFrac,
 } from '../../../../music/audio/edges';
+import {TOUCH_SIZE} from '../../../../theme';
 import {newId} from '../../../../utils/newId';
 import Label from '../../../common/Label';
 import Playhead from '../../timeline/Playhead';
@@ -18,6 +19,21 @@ import useWaveformViewport, {FILE_TICKS} from './useWaveformViewport';
 
 const REACH_PX = 22;
 const NO_MARKS = [];
+
+/** Drags whichever edge is within a finger's reach, and tells `onMove` where they all are. */
+const dragOf = (edges, down, gapFrac, onMove) => {
+  const index = edgeNear(
+    edges,
+    down.tick / FILE_TICKS,
+    REACH_PX / down.pxPerTick / FILE_TICKS,
+  );
+  const move = ({tick}) => {
+    const wanted = edges[index] + (tick - down.tick) / FILE_TICKS;
+    const frac = edgeMovedTo(edges, index, wanted, gapFrac);
+    onMove(edges.map((edge, at) => (at === index ? frac : edge)));
+  };
+  return index < 0 ? undefined : {index, move, end: move};
+};
 
 /**
  * A waveform that zooms and scrolls, with a start, an end and any `marks` between them, all as
@@ -44,32 +60,18 @@ const MarkedWaveform = ({
   const span = useDrawnSpan(viewport);
   const edges = [startFrac, ...marks, endFrac];
 
-  const dragEdge = down => {
-    const index = edgeNear(
-      edges,
-      down.tick / FILE_TICKS,
-      REACH_PX / down.pxPerTick / FILE_TICKS,
-    );
+  // The ends pass over marks, and win where their grips are drawn.
+  const startDrag = down => {
     const gestureId = newId();
-    const move = ({tick}) => {
-      const wanted = edges[index] + (tick - down.tick) / FILE_TICKS;
-      const frac = edgeMovedTo(
-        edges,
-        index,
-        wanted,
-        shortestSliceFrac(waveform),
-      );
-      const moved = edges.map((edge, at) => (at === index ? frac : edge));
-      if (index > 0 && index <= marks.length) {
-        onMarksChange(moved.slice(1, -1));
-      } else {
-        onTrim(
-          {startFrac: moved[0], endFrac: moved[marks.length + 1]},
-          gestureId,
-        );
-      }
-    };
-    return index < 0 ? undefined : {move, end: move};
+    const gapFrac = shortestSliceFrac(waveform);
+    const end = dragOf([startFrac, endFrac], down, gapFrac, ([from, to]) =>
+      onTrim({startFrac: from, endFrac: to}, gestureId),
+    );
+    const mark = dragOf(edges, down, gapFrac, moved =>
+      onMarksChange(moved.slice(1, -1)),
+    );
+    const isMark = mark?.index > 0 && mark.index <= marks.length;
+    return isMark && !(end && down.y > height - TOUCH_SIZE) ? mark : end;
   };
 
   return (
@@ -81,7 +83,7 @@ const MarkedWaveform = ({
             label="Waveform"
             style={styles.surface}
             onTap={({tick}) => onTap?.(tick / FILE_TICKS)}
-            onDragStart={dragEdge}>
+            onDragStart={startDrag}>
             <ViewportLayer viewport={viewport} span={span} axis="x">
               <Drawing
                 {...{path, color, gain, span, height, edges, litSlice}}
