@@ -141,7 +141,11 @@ describe.each(RATES_HZ)('at %d Hz', rateHz => {
   ])(
     "the master's loudness and true peak of %s are within 0.2 of ffmpeg's",
     async (_, input) => {
-      const mix = await throughEffect(Component.eq, {}, [input()], {rateHz});
+      // At this tempo the bar outlasts the sound, so that both meters hear it end.
+      const mix = await throughEffect(Component.eq, {}, [input()], {
+        rateHz,
+        tempo: 30,
+      });
       const read = ffmpegLoudness(mix, rateHz);
       expect(Math.abs(mix.integratedLufs - read.integratedLufs)).toBeLessThan(
         0.2,
