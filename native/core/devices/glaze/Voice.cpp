@@ -47,14 +47,12 @@ void Voice::glideFrom(float pitch, const Patch& patch) noexcept {
   glidePerBlock_ = std::abs(glideSemis_) / std::max(blocks, 1.0f);
 }
 
-void Voice::moveTo(const Event& noteOn, bool retrigger, const Patch& patch) noexcept {
-  const float from = pitch();
+void Voice::moveTo(const Event& noteOn, bool retrigger) noexcept {
   noteId_ = noteOn.id;
   key_ = noteOn.pitch;
   hold_ = Hold::kKey;
   noteBendSemis_ = notePressure_ = 0.0f;
   noteSlide_ = 0.5f;
-  glideFrom(from, patch);
   if (!retrigger) return;
   velocity_ = noteOn.value;
   amp_.trigger();

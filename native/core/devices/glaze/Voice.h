@@ -23,7 +23,7 @@ class Voice {
 
   void glideFrom(float pitch, const Patch& patch) noexcept;
   // Carries on as another note.
-  void moveTo(const Event& noteOn, bool retrigger, const Patch& patch) noexcept;
+  void moveTo(const Event& noteOn, bool retrigger) noexcept;
   void express(const Event& event) noexcept;
   void leaveToPedal() noexcept { hold_ = Hold::kPedal; }
   void release() noexcept;

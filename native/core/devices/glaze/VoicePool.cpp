@@ -70,10 +70,12 @@ const Voice* VoicePool::latest() const noexcept {
 
 void VoicePool::moveLatestNote(const Event& noteOn) noexcept {
   const uint32_t noteId = latest()->noteId();
-  const bool retrigger = mode() == wire::VoiceMode::kMono || latest()->hold() != Hold::kKey;
+  const float fromPitch = latest()->pitch();
+  const bool isMono = mode() == wire::VoiceMode::kMono, overlaps = latest()->hold() == Hold::kKey;
   for (Voice& voice : voices_) {
     if (isSounding(voice) && voice.noteId() == noteId) {
-      voice.moveTo(noteOn, retrigger, patch_);
+      voice.moveTo(noteOn, isMono || !overlaps);
+      voice.glideFrom(isMono || overlaps ? fromPitch : noteOn.pitch, patch_);
     } else {
       voice.fadeOut();
     }

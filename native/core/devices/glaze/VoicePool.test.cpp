@@ -88,4 +88,15 @@ TEST_CASE("an overlapping note starts the envelopes again in Mono, but not in Le
   CHECK(secondOverFirst(wire::VoiceMode::kLegato) == 0.2);
 }
 
+TEST_CASE("Legato does not glide across a gap, even while the last note's release sounds") {
+  GlazeRig rig({{P::kVoiceMode, wire::VoiceMode::kLegato}, {P::kGlideMs, 2000}});
+  rig.press(69);
+  rig.render(0.05);
+  rig.lift(69);
+  rig.press(81);
+  CHECK(rig.steady().pitchHz() == doctest::Approx(880));
+  rig.press(69);
+  CHECK(rig.steady().pitchHz() > 800);
+}
+
 }  // namespace kb::test
