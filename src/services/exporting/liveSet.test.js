@@ -16,7 +16,9 @@ import {
 } from '../../../test/support/liveSets';
 import {readWithFfmpeg} from '../../../test/support/readWithFfmpeg';
 import {renderOffline} from '../../../test/support/renderOffline';
-import {largestDifference} from '../../../test/support/signals';
+import {largestDifference, noise} from '../../../test/support/signals';
+import {buildSong} from '../../../test/support/songs';
+import {writeSound} from '../../../test/support/sounds';
 import {filesUnder, storeInTempFolder} from '../../../test/support/storage';
 import {Component} from '../../music/song/components';
 import {withoutTrack} from '../../music/tracks/trackEdits';
@@ -150,6 +152,33 @@ test('clips, slots, notes, automation, tempo and meter are where the song has th
     3.5,
     AWKWARD_NAME,
   ]);
+});
+
+test('a fitted loop is warped, and is rendered too if the tempo changes under it', async () => {
+  const clip = {audioFileId: 'loop', lengthBars: 3, offsetSeconds: 0.25};
+  const songWith = tempoChanges =>
+    buildSong({
+      name: '..',
+      tempoChanges,
+      audioFiles: [writeSound('loop', [noise(48000)])],
+      tracks: [{type: 'audio', clips: [{...clip, loop: true, fitBars: 1}]}],
+    });
+  const {tracks} = await setOf(songWith([]));
+  expect(
+    valuesIn(
+      tracks[0],
+      'IsWarped',
+      'LoopOn',
+      'LoopEnd',
+      'StartRelative',
+      'CurrentEnd',
+    ),
+  ).toEqual(['true', 'true', 4, 1, 12]);
+  expect(attributeOf(allIn(tracks[0], 'WarpMarker')[1], 'SecTime')).toBe(
+    0.25 / 32,
+  );
+  const changing = await setOf(songWith([{tick: 960, tempo: 90}]));
+  expect(changing.tracks).toHaveLength(tracks.length + 1);
 });
 
 test('its renders, through its own mixer, sound like the song', async () => {

@@ -32,7 +32,7 @@ const SoundOptionsSheet = ({options, onChoose, onClose}) => {
   const span =
     options.span === 'loop'
       ? `Bars ${Math.floor(loopStartBar) + 1} to ${Math.ceil(loopEndBar)}`
-      : 'From bar 1 to the end of the last clip';
+      : 'Bar 1 to the last clip’s end';
   return (
     <Sheet title="Audio options" onClose={onClose}>
       {choice(

@@ -41,7 +41,7 @@ const Versions = ({projectId, onOpen}) => {
   return (
     <>
       <Label variant="caption">
-        As it stood when you last opened it. Tap one to open it as a copy.
+        Kept at each opening. Tap one to open it as a copy.
       </Label>
       {versions.map(({version, name, tempo, modifiedAt, thumbnail}) => (
         <Row
