@@ -1,22 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from './support';
-
-/** Runs before the app. React tells this hook, which its developer tools use, of every commit. */
-const countCommits = () => {
-  window.commits = 0;
-  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-    supportsFiber: true,
-    inject: () => 1,
-    onCommitFiberRoot: () => window.commits++,
-  };
-};
+import {installProbe} from './support/probe';
 
 test('while a demo plays, the position and the pads move with no React render', async ({
   page,
   app,
   sound,
 }) => {
-  await page.addInitScript(countCommits);
+  await page.addInitScript(installProbe);
   await app.open();
   await page
     .getByRole('button', {name: /^Demo song/})
@@ -27,11 +18,11 @@ test('while a demo plays, the position and the pads move with no React render', 
   await sound.expectSound();
 
   await expect(async () => {
-    const before = await page.evaluate(() => window.commits);
+    const before = await page.evaluate(() => window.probe.commits);
     const position = await page.getByRole('timer').textContent();
     expect(await sound.peak(2)).toBeGreaterThan(0.01);
     expect(await page.getByRole('timer').textContent()).not.toBe(position);
-    expect(await page.evaluate(() => window.commits)).toBe(before);
+    expect(await page.evaluate(() => window.probe.commits)).toBe(before);
   }).toPass({timeout: 60000});
 });
 
