@@ -16,11 +16,21 @@ const chordOf = ({key, ctrlKey, metaKey, altKey, shiftKey}) =>
 /** A held arrow or undo goes on; a held switch, such as play, must not flicker. */
 const mayRepeat = event => /arrow|mod/.test(chordOf(event));
 
+const TRANSPORT_CHORDS = ['space', 'shift+space', 'mod+z', 'mod+shift+z'];
+
+/** A sheet with a transport of its own lets play and undo through. */
+const sheetTaking = event =>
+  document.querySelector(
+    TRANSPORT_CHORDS.includes(chordOf(event))
+      ? '[aria-modal="true"]:not(:has([role="toolbar"]))'
+      : '[aria-modal="true"]',
+  );
+
 /** Text fields and sheets keep their keys, and a focused slider its arrows. */
-export const isTaken = ({target, key}) =>
-  target.closest('input, textarea') ||
-  document.querySelector('[aria-modal="true"]') ||
-  (key.startsWith('Arrow') && target.closest('[role="slider"]'));
+export const isTaken = event =>
+  event.target.closest('input, textarea') ||
+  sheetTaking(event) ||
+  (event.key.startsWith('Arrow') && event.target.closest('[role="slider"]'));
 
 /**
  * Takes handlers by chord, such as `space`, `delete` or `mod+shift+z`, where `mod` is Ctrl or ⌘.

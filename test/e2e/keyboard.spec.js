@@ -175,6 +175,8 @@ test('any sample becomes an instrument, in one undo step', async ({
 }) => {
   await app.more('Play a sample');
   await page.getByRole('searchbox').fill('foundry cowbell');
+  const row = app.button('Hear Cowbell, Foundry');
+  await expect(row.locator('svg'), 'its icon and waveform').toHaveCount(2);
   await app.button('Use Cowbell, Foundry').tap();
   await expect
     .poll(() => app.savedDocument())

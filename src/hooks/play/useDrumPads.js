@@ -2,7 +2,6 @@ import {useSelector} from 'react-redux';
 import {padParamId} from '../../music/params/address';
 import {bankCount} from '../../music/surfaces/padBank';
 import {setRepeater} from '../../services/livePlay';
-
 import {selectCurrentPad, selectKit} from '../../stores/selectors/play';
 import usePadSelection from './usePadSelection';
 import usePlaySetup from './usePlaySetup';

@@ -1,6 +1,5 @@
 import {formatValue} from '../../music/params/formatValue';
 import {travelToValue, valueToTravel} from '../../music/params/spec';
-
 import useParam from '../useParam';
 
 /** One axis of the XY pad. Its `travel` and `moveTo(travel)` run from 0 to 1. */

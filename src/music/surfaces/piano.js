@@ -3,7 +3,7 @@ import {ALL_PITCHES, OCTAVE_SEMIS, isBlackKey} from '../scales';
 
 const WHITE_PITCHES = ALL_PITCHES.filter(pitch => !isBlackKey(pitch));
 const WHITES_PER_OCTAVE = 7;
-const NARROWEST_WHITE = 44;
+const NARROWEST_WHITE = 42;
 const SHORTEST_ROW = 140;
 const MOST_WHITES = 28;
 const ROW_GAP = 8;

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useLayout from '../../../../hooks/useLayout';
@@ -18,8 +16,12 @@ import RecordSheet from '../../recording/RecordSheet';
 import ProjectMenu from '../ProjectMenu';
 import TrackPicker from '../TrackPicker';
 import TransportBar from '../TransportBar';
+import UndoButtons from '../UndoButtons';
 import UnsavedSheet from '../UnsavedSheet';
 import styles from './style';
+
+/** On an upright tablet the title needs the room that centring the transport would take. */
+const ROOMY_WIDTH = 960;
 
 /**
  * With no `subtitle` it shows the save state. `menuItems` go first in the More menu, and with
@@ -28,8 +30,9 @@ import styles from './style';
 const ProjectHeader = ({title, subtitle, menuItems = [], picksTrack}) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const {isWide, isTablet} = useLayout();
-  const {canUndo, canRedo, undo, redo} = useUndo();
+  const {isWide, isTablet, width} = useLayout();
+  const isRoomy = isTablet && width >= ROOMY_WIDTH;
+  const {undo, redo} = useUndo();
   const {statusName, needsSaving, save} = useSaving();
   const sheet = useSheet();
   useShortcuts({
@@ -64,23 +67,12 @@ const ProjectHeader = ({title, subtitle, menuItems = [], picksTrack}) => {
       />
       {isWide && (
         <TransportBar
-          style={isTablet ? styles.tabletTransport : styles.transport}
+          style={isRoomy ? styles.tabletTransport : styles.transport}
         />
       )}
-      <View style={[styles.actions, isTablet && styles.tabletActions]}>
-        <IconButton
-          icon={Undo2}
-          label="Undo"
-          disabled={!canUndo}
-          onPress={undo}
-        />
-        <IconButton
-          icon={Redo2}
-          label="Redo"
-          disabled={!canRedo}
-          onPress={redo}
-        />
-        {isTablet && (
+      <View style={[styles.actions, isRoomy && styles.tabletActions]}>
+        <UndoButtons />
+        {isRoomy && (
           <IconButton
             icon={Share}
             label="Export"

@@ -5,7 +5,7 @@ import {HEADER_BAR} from '../../../common/ScreenTitle/style';
 export default StyleSheet.create({
   header: HEADER_BAR,
   tabletHeader: {minHeight: 76},
-  transport: {width: 360, height: 50, marginHorizontal: spacing.sm},
+  transport: {width: 352, height: 50, marginLeft: spacing.xs},
   tabletTransport: {width: 390, height: 52, marginHorizontal: spacing.sm},
   actions: {flexDirection: 'row', justifyContent: 'flex-end'},
   tabletActions: {flex: 1, minWidth: 176},

@@ -2,7 +2,6 @@ import {useDispatch} from 'react-redux';
 import {padParamId} from '../../../../music/params/address';
 import {param} from '../../../../music/params/spec';
 import {noteName} from '../../../../music/scales';
-
 import {padChanged} from '../../../../stores/edits/kits';
 import Field from '../../../common/Field';
 import Segmented from '../../../common/Segmented';

@@ -1,5 +1,4 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-
 import Piano from 'lucide-react-native/icons/piano';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';

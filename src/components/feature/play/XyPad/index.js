@@ -12,7 +12,6 @@ import Card from '../../../common/Card';
 import GradientFill from '../../../common/GradientFill';
 import IconButton from '../../../common/IconButton';
 import Label from '../../../common/Label';
-
 import styles, {PUCK_SIZE} from './style';
 
 /** The ends of both axes lie this far inside the card, where the puck is still whole. */
