@@ -79,7 +79,8 @@ void Waves::add(Canvas& canvas, wire::Wave wave, const Phase& phase, Ramp level,
   if (level.is(0)) return;
   switch (wave) {
     case wire::Wave::kSaw:
-      return addSaw(canvas, phase, level);
+      // It falls from its jump, so that it adds to a note an octave up instead of thinning it.
+      return addSaw(canvas, phase.shifted({0.5f, 0.5f}), {-level.from, -level.to});
     case wire::Wave::kPulse:
       for (const float edge : {1.0f, -1.0f}) {
         addSaw(canvas, phase.shifted({0.25f - edge * width.from / 2, 0.25f - edge * width.to / 2}),

@@ -2,8 +2,8 @@ import {amp, filter, fm, lfo, osc1, osc2, preset, sweep, unison} from './parts';
 
 // prettier-ignore
 export const KEYS = [
-  preset('First Firing', 2.2),
-  preset('Clay Piano', 5.8,
+  preset('First Firing', 2.3),
+  preset('Clay Piano', 6.9,
     osc1('Pulse', 0.8), osc2('Saw', 0.55, 0, 3),
     filter('Low 12', 520, 0, 33), sweep(0.5, 5200, 0, 1000), amp(1.5, 6500, 0, 320),
     {pulseWidth: 0.14, keyTracking: 0.7, velocityToFilter: 0.55, velocityToLevel: 0.85}),
@@ -15,7 +15,7 @@ export const KEYS = [
     osc1('Pulse'), osc2('Pulse', 0.35, 12, 2),
     filter('Low 12', 1100, 0.4, 26), sweep(0.5, 850, 0.15, 150), amp(0.8, 2600, 0, 50),
     {pulseWidth: 0.1, velocityToFilter: 0.6}),
-  preset('Quill', 4.3,
+  preset('Quill', 4.4,
     osc1('Pulse'), osc2('Saw', 0.7, 12, 3),
     filter('High', 330, 0.1, 0), amp(0.6, 3600, 0, 220),
     {pulseWidth: 0.2, velocityToLevel: 0.4}),
@@ -31,7 +31,7 @@ export const KEYS = [
     osc1('Sine'), osc2('Sine', 0.1, 24), fm(0, 0.13),
     filter('Low 12', 7000, 0, 0), sweep(0.5, 1400, 0, 1400), amp(1.5, 5000, 0, 900),
     lfo('Sine', 5, {lfoToLevel: 0.42}), {velocityToFilter: 0.6}),
-  preset('House Stab', 8.8,
+  preset('House Stab', 9.2,
     osc1('Saw'), osc2('Pulse', 0.6, 12, -6), unison(2, 11, 0.7),
     filter('Low 24', 620, 0.25, 40), sweep(0.5, 1050, 0.05, 500), amp(1, 1100, 0.15, 200)),
 ];

@@ -12,7 +12,7 @@ import {
 
 // prettier-ignore
 export const PLUCKS = [
-  preset('Spark Pluck', 9.5,
+  preset('Spark Pluck', 8.5,
     osc1('Saw'), osc2('Pulse', 0.55, 12, 5), unison(2, 12, 0.8),
     filter('Low 24', 480, 0.22, 52), sweep(0.5, 1050, 0, 900), amp(0.8, 1500, 0, 480)),
   preset('Short Pluck', 8.5,
@@ -22,7 +22,7 @@ export const PLUCKS = [
     osc1('Pulse', 0.6), osc2('Triangle', 1, 0, 2),
     filter('Low 12', 700, 0.05, 24), sweep(0.5, 1550, 0, 650), amp(2, 3800, 0, 280),
     {pulseWidth: 0.27, keyTracking: 0.7, velocityToFilter: 0.45}),
-  preset('Steel String', 8.9,
+  preset('Steel String', 8.5,
     osc1('Pulse'), osc2('Saw', 0.4, 12, 3),
     filter('Low 12', 1050, 0.05, 32), sweep(0.5, 2850, 0, 650), amp(1, 4400, 0, 260),
     {pulseWidth: 0.18, velocityToFilter: 0.45}),
