@@ -10,7 +10,9 @@ const SCROLLING = {
 /** Its children scroll, unless `fixed`. `list` takes FlatList props in their place. */
 const SheetBody = ({list, fixed, children}) => {
   if (list) {
-    return <FlatList {...SCROLLING} {...list} />;
+    return (
+      <FlatList automaticallyAdjustKeyboardInsets {...SCROLLING} {...list} />
+    );
   }
   return fixed ? (
     <View style={[styles.content, styles.fixed]}>{children}</View>

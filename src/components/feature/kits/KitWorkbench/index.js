@@ -89,7 +89,9 @@ const KitWorkbench = ({trackId, color, onKeys}) => {
       )}
       {current && (isWide || onKeys) && (
         <View style={styles.panel}>
-          <ScrollView contentContainerStyle={styles.panelContent}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.panelContent}>
             {panel}
           </ScrollView>
         </View>
