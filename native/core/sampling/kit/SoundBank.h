@@ -14,6 +14,7 @@ class SoundBank {
     int channels;
     double origin, step;
     int64_t frames;
+    // NOLINTNEXTLINE(modernize-use-nullptr): it misreads a defaulted comparison.
     auto operator<=>(const Key&) const = default;
   };
 

@@ -18,6 +18,7 @@ export default StyleSheet.create({
   inside: {flex: 1, justifyContent: 'center'},
   surface: {flex: 1},
   notice: {padding: spacing.lg},
+  slide: {position: 'absolute', transformOrigin: 'left top'},
   drawing: {pointerEvents: 'none'},
   bars: {position: 'absolute', top: spacing.md},
   band: {position: 'absolute', top: 0, bottom: 0},

@@ -9,20 +9,15 @@ export const FILE_TICKS = 10000;
 const CLOSEST_PX_PER_PEAK = 3;
 
 /** A viewport from the whole file down to its finest peaks, with the audition's `playhead`. */
-const useWaveformViewport = ({frames = 0}, width) => {
+const useWaveformViewport = ({frames}, width) => {
   const closestPx = (CLOSEST_PX_PER_PEAK * frames) / framesPerPeakFor(frames);
-  const wholePx = Math.max(width, 1);
   const viewport = useViewport({
-    pxPerTick: wholePx / FILE_TICKS,
+    pxPerTick: width / FILE_TICKS,
     lengthTicks: FILE_TICKS,
     heightPx: 0,
-    minPxPerTick: wholePx / FILE_TICKS,
-    maxPxPerTick: Math.max(closestPx, wholePx) / FILE_TICKS,
+    minPxPerTick: width / FILE_TICKS,
+    maxPxPerTick: Math.max(closestPx, width) / FILE_TICKS,
   });
-  useEffect(
-    () => viewport.moveTo({pxPerTick: wholePx / FILE_TICKS}),
-    [viewport, wholePx],
-  );
 
   const playhead = useSharedValue(-1);
   useEffect(
