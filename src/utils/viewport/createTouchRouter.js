@@ -35,9 +35,11 @@ export const createTouchRouter = (viewport, axes, getHandlers) => {
   const moveDrag = () => touch.drag.move(pointAt(touch.finger));
 
   return {
-    begin: ({x, y}) => {
+    begin: ({x, y, numberOfPointers}) => {
       stopMotion();
-      touch = {start: {x, y}, finger: {x, y}, axes, drag: null, kind: 'tap'};
+      // On iOS, two fingers can land in one event.
+      const kind = numberOfPointers > 1 ? 'pinch' : 'tap';
+      touch = {start: {x, y}, finger: {x, y}, axes, drag: null, kind};
       viewport.setHeld(true);
     },
 

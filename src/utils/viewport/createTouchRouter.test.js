@@ -11,7 +11,7 @@ beforeEach(() => {
 });
 
 /** A finger that has come down at x = 200 and slid to `x`. */
-const slideTo = (x, handlers = {}) => {
+const slideTo = (x, handlers = {}, fingers = 1) => {
   const viewport = createViewport({
     pxPerTick: 1,
     lengthTicks: 1e5,
@@ -21,8 +21,11 @@ const slideTo = (x, handlers = {}) => {
   });
   viewport.moveTo({width: 400, height: 400});
   const router = createTouchRouter(viewport, AXES.xy, () => handlers);
-  router.addFingers({changedTouches: [{x: 200, y: 200}], numberOfTouches: 1});
-  router.begin({x: 200, y: 200});
+  router.addFingers({
+    changedTouches: [{x: 200, y: 200}],
+    numberOfTouches: fingers,
+  });
+  router.begin({x: 200, y: 200, numberOfPointers: fingers});
   router.startMoving({x, y: 195});
   router.move({x, y: 195, changeX: x - 200, changeY: -5});
   return {router, view: viewport.getView};
@@ -62,6 +65,13 @@ it('gives a drag up for a second finger', () => {
     1, 0,
   ]);
   expect(view().x).toBe(50);
+});
+
+it('scrolls, and starts no drag, with two fingers that land at once', () => {
+  const onDragStart = jest.fn(spyDrag);
+  const {view} = slideTo(100, {onDragStart}, 2);
+  expect(onDragStart).not.toHaveBeenCalled();
+  expect(view().x).toBe(100);
 });
 
 it('neither scrolls nor taps with a finger that was claimed as it landed', () => {
