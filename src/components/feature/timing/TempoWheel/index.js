@@ -1,4 +1,4 @@
-import {range} from 'lodash-es';
+import {range, round} from 'lodash-es';
 import {useRef} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -50,7 +50,8 @@ const TempoWheel = ({tempo, begin, onStep}) => {
         aria-label="Tempo wheel"
         aria-valuemin={MIN_TEMPO}
         aria-valuemax={MAX_TEMPO}
-        aria-valuenow={tempo}
+        aria-valuenow={Math.round(tempo)}
+        aria-valuetext={`${round(tempo, 2)} BPM`}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) => step(nativeEvent.actionName)}
         onKeyDown={({key}) => step(key)}
