@@ -35,6 +35,7 @@ const StripSettings = ({strip}) => {
       subtitle={kindName(strip)}
       menuItems={menuItems}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isWide && styles.twoColumns]}>
         <View style={column}>
           {strip.type !== 'master' && <TrackColors track={strip} />}

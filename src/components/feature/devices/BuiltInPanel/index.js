@@ -18,7 +18,9 @@ const BuiltInPanel = ({slot, color}) => {
   const groups = uniq(DEVICES[componentId].params.map(({group}) => group));
 
   return (
-    <ScrollView contentContainerStyle={styles.panel}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.panel}>
       {groups.length > 1 && (
         <PanelTabs
           names={groups}

@@ -44,6 +44,7 @@ const StripList = ({stripIds, height, part, openSheet}) => {
       <FlatList
         ref={list}
         horizontal
+        keyboardShouldPersistTaps="handled"
         data={stripIds}
         keyExtractor={String}
         renderItem={renderItem}

@@ -22,6 +22,7 @@ const PluginPanel = ({stripId, slotId, color}) => {
         />
       )}
       windowSize={3}
+      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         <EmptyState
           icon={SlidersHorizontal}
