@@ -19,8 +19,12 @@ import useSheet from '../../hooks/useSheet';
 import {songEndTick} from '../../music/song/queries';
 import {tickToSeconds} from '../../music/time';
 import {EXPORTS} from '../../services/exporting/exportSong';
+import {Sync} from '../../services/Sync';
 import {selectSong} from '../../stores/selector';
 import {formatDuration} from '../../utils/formatDuration';
+
+/** Where there is no sync, its rows only explain why, and must not push the exports out of view. */
+const CAN_SYNC = !Sync.capabilities.whyNoSync;
 
 const selectSubtitle = state => {
   const song = selectSong(state);
@@ -44,7 +48,7 @@ const SyncExportScreen = () => {
           onPress={start}
         />
       }>
-      <SyncSection />
+      {CAN_SYNC && <SyncSection />}
       <Section title="Export">
         <ExportKinds options={options} onChoose={choose} />
         {EXPORTS[kind].hasSoundOptions && (
@@ -55,6 +59,7 @@ const SyncExportScreen = () => {
           />
         )}
       </Section>
+      {!CAN_SYNC && <SyncSection />}
       {sheet.name === 'options' && (
         <SoundOptionsSheet
           options={options}
