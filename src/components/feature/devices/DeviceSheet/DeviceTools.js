@@ -8,7 +8,7 @@ import IconButton from '../../../common/IconButton';
 import UndoButtons from '../../frame/UndoButtons';
 import PresetBar from '../PresetBar';
 
-/** Presets, with undo for a built-in device or the ways to view a plug-in. Samplers have neither. */
+/** Presets, undo and the ways to view a plug-in. Samplers have none of them. */
 const DeviceTools = ({slot, view, canGrow, onViewChange, style}) => {
   const plugin = useSelector(state => selectPluginStatus(state, slot.id));
   const toggle = key => () => onViewChange({...view, [key]: !view[key]});
@@ -22,21 +22,24 @@ const DeviceTools = ({slot, view, canGrow, onViewChange, style}) => {
       )
     );
   }
+  // Moves in a plug-in's own interface are no undo steps.
+  const showsInterface = plugin.hasInterface && !view.showsParams;
   return (
     <PresetBar slot={slot} style={style}>
+      {!showsInterface && <UndoButtons />}
+      {showsInterface && canGrow && (
+        <IconButton
+          icon={view.isFull ? Minimize2 : Maximize2}
+          label={view.isFull ? 'Shrink' : 'Fill the screen'}
+          onPress={toggle('isFull')}
+        />
+      )}
       {plugin.hasInterface && (
         <IconButton
           icon={SlidersHorizontal}
           label="Show parameters"
           selected={view.showsParams}
           onPress={toggle('showsParams')}
-        />
-      )}
-      {canGrow && (
-        <IconButton
-          icon={view.isFull ? Minimize2 : Maximize2}
-          label={view.isFull ? 'Shrink' : 'Fill the screen'}
-          onPress={toggle('isFull')}
         />
       )}
     </PresetBar>
