@@ -35,6 +35,7 @@ const useTempo = tick => {
         };
   };
 
+  /** Gives the tempo tapped so far, or null at the first tap. */
   const tap = () => {
     const tapsMs = withTap(tapping.current.tapsMs, Date.now());
     const tempo = tappedTempo(tapsMs);
@@ -42,6 +43,7 @@ const useTempo = tick => {
     if (tempo) {
       tapping.current.set(tempo);
     }
+    return tempo;
   };
 
   return {tempo: isShared ? sharedTempo : ownTempo, isShared, begin, tap};

@@ -2,6 +2,7 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import {useState} from 'react';
 import {View} from 'react-native';
+import Hint from '../../components/common/Hint';
 import IconButton from '../../components/common/IconButton';
 import DeviceSheets from '../../components/feature/devices/DeviceSheets';
 import ProjectFrame from '../../components/feature/frame/ProjectFrame';
@@ -49,6 +50,11 @@ const MixerScreen = () => {
             {!hasTracks && <AddStrip onPress={() => sheet.open('track')} />}
             <StripList stripIds={stripIds} {...strips} />
             <ChannelStrip stripId={MASTER_ID} {...strips} />
+            <Hint
+              id="mixer"
+              text="Double-tap a control to reset it. Tap its value to type one."
+              style={styles.hint}
+            />
           </>
         )}
       </View>

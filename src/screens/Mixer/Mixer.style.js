@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../theme';
+import {TOUCH_SIZE, spacing} from '../../theme';
 
 export default StyleSheet.create({
   desk: {
@@ -9,4 +9,6 @@ export default StyleSheet.create({
     marginHorizontal: spacing.sm,
     marginVertical: spacing.xs,
   },
+  // Clear of the values and the switches.
+  hint: {bottom: 2 * TOUCH_SIZE},
 });

@@ -25,17 +25,21 @@ const typedTempo = text => {
 const TempoControl = ({tick = 0}) => {
   const {tempo, isShared, begin, tap} = useTempo(tick);
   const [typing, setTyping] = useState(null);
+  const [needsTap, setNeedsTap] = useState(false);
   const isWrong = typing !== null && typedTempo(typing.text) === null;
   const unit = isShared ? 'BPM · shared with peers' : 'BPM';
+  const caption = needsTap ? 'Keep tapping the beat' : unit;
 
   // The song follows each key, and rests at the earlier tempo while the text is not one.
   const type = text => {
     const {from, set} = typing ?? {from: limitTempo(tempo), set: begin()};
     setTyping({text, from, set});
+    setNeedsTap(false);
     set(typedTempo(text) ?? from);
   };
   const beginWithoutKeys = () => {
     setTyping(null);
+    setNeedsTap(false);
     return begin();
   };
   const stepBy = bpm => beginWithoutKeys()(limitTempo(Math.round(tempo) + bpm));
@@ -66,7 +70,7 @@ const TempoControl = ({tick = 0}) => {
             onBlur={() => setTyping(null)}
           />
           <Label variant="caption" center color={isWrong && colors.danger}>
-            {isWrong ? `From ${MIN_TEMPO} to ${MAX_TEMPO} BPM` : unit}
+            {isWrong ? `From ${MIN_TEMPO} to ${MAX_TEMPO} BPM` : caption}
           </Label>
         </View>
         <IconButton
@@ -85,7 +89,7 @@ const TempoControl = ({tick = 0}) => {
           icon={Pointer}
           onPressIn={() => {
             setTyping(null);
-            tap();
+            setNeedsTap(tap() === null);
           }}
         />
       </View>

@@ -17,7 +17,8 @@ const STATES = {
   },
   stale: {
     title: 'Frozen, out of date',
-    subtitle: 'The song has changed since this was rendered',
+    subtitle:
+      'The song has changed. This track catches up once its plug-ins are installed',
     variant: 'warning',
   },
 };
