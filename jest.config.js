@@ -46,6 +46,8 @@ const ios = {
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   moduleNameMapper: {
     '^@native/(.+)$': '<rootDir>/native/ios/js/$1',
+    // As Metro does. Its built files would have worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^lodash-es$': 'lodash',
   },
   transform: {'\\.mjs$': 'babel-jest'},

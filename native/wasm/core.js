@@ -79,9 +79,10 @@ export const createEngine = (
       }
       core.render(input.length > 0, heardAtSeconds, load);
       const floats = heap().floats;
-      for (let frame = 0; frame < BLOCK_FRAMES; frame++) {
-        output[0][frame] = floats[audioAt + frame];
-        output[1][frame] = floats[audioAt + BLOCK_FRAMES + frame];
+      const [left, right] = output;
+      for (let frame = 0; frame < left.length; frame++) {
+        left[frame] = floats[audioAt + frame];
+        right[frame] = floats[audioAt + left.length + frame];
       }
     },
     renderOffline: core.renderOffline,
