@@ -23,6 +23,7 @@ run(
     `-P${os.availableParallelism()}`,
     'clang-tidy',
     '--quiet',
+    '--config-file=.clang-tidy',
     '--extra-arg=-fno-caret-diagnostics',
     '-p',
     folder,

@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {persistReducer, persistStore} from 'redux-persist';
+import {watchStore} from '../utils/watchStore';
 import {createStore} from './createStore';
+import {selectSettings} from './selector';
 import settings from './slices/settings';
 
 /** Gives the app's store once its saved settings are back. Songs are not stored this way. */
@@ -11,5 +13,9 @@ export const openStore = ({onRefusal}) =>
       settings,
     );
     const store = createStore({settingsReducer, onRefusal});
-    persistStore(store, null, () => resolve(store));
+    const persistor = persistStore(store, null, () => {
+      // Left alone it writes one setting a timer tick, and a quick quit would lose the last project.
+      watchStore(store, selectSettings, () => persistor.flush());
+      resolve(store);
+    });
   });
