@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {slotRows} from '../../music/performance/slotGrid';
 import {notify} from '../../services/notices';
@@ -15,6 +15,7 @@ import {
 } from '../../stores/selectors/performance';
 import {
   selectIsPlaying,
+  selectIsRecording,
   selectLaunches,
 } from '../../stores/selectors/transport';
 import {patternChosen} from '../../stores/slices/workspace';
@@ -34,6 +35,13 @@ const usePerformance = () => {
   const launches = useSelector(selectLaunches);
 
   const [isEditing, setEditing] = useState(false);
+  const isRecording = useSelector(selectIsRecording);
+  // Whoever starts to record means to launch, and would otherwise open a menu with the first touch.
+  useEffect(() => {
+    if (isRecording) {
+      setEditing(false);
+    }
+  }, [isRecording]);
 
   return {
     song,

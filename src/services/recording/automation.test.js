@@ -7,7 +7,8 @@ import {laneAdded, pointsDrawn} from '../../stores/edits/lanes';
 import {editUndone} from '../../stores/slices/song';
 import {moveController} from '../livePlay';
 import {touchParam} from '../mixing/paramTouches';
-import {play, record, stop} from '../transport';
+import {play, record, stop, suspendLoop} from '../transport';
+import {launchPatterns} from '../transport/launching';
 
 const PAN = {trackId: 't0', paramId: 'pan'};
 const DRONE = {
@@ -60,6 +61,17 @@ test('a control moved while recording makes a lane along the song, which is then
 
   dispatch(editUndone());
   expect(song()).toBe(before);
+});
+
+test('a sweep over a launched pattern runs along the song, and outlasts the pattern', () => {
+  const {dispatch, sweepFrom, lane, valuesAt} = openRig();
+  dispatch(record());
+  dispatch(launchPatterns(['t0-p0']));
+  dispatch(suspendLoop());
+  sweepFrom(2 * BAR_TICKS - 480).end();
+  dispatch(stop());
+  expect(lane().patternId).toBeNull();
+  expect(valuesAt(0, 7100, 7680, 8160)).toEqual([0.5, 0.5, 0.75, 1]);
 });
 
 test('a control that is only touched, or moved while not recording, makes no lane', () => {

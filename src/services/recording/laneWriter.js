@@ -51,7 +51,7 @@ export const createLaneWriter = store => {
 
   /**
    * A lane that the parameter already has is written over. Failing that, controllers go with the
-   * notes, as does all that is played over a launched pattern, and other controls along the song.
+   * notes, and other controls along the song, so that a sweep may outlast a launched pattern.
    */
   const lapFor = (pass, address, moment) => {
     if (findLane(song(), address)?.points.length > 0) {
@@ -61,8 +61,7 @@ export const createLaneWriter = store => {
       return pass.openLapAt(moment);
     }
     const lap = pass.lapAt(moment);
-    const isPatterns =
-      lap && (moment.launch || findLane(song(), {...address, ...lap}));
+    const isPatterns = lap && findLane(song(), {...address, ...lap});
     return isPatterns ? lap : pass.songLapAt(moment);
   };
 
