@@ -13,7 +13,11 @@ import MappingSection from '../../components/feature/midi/MappingSection';
 import PortSections from '../../components/feature/midi/PortSections';
 import {panic} from '../../services/Midi/actions';
 import {selectSettings, selectSong} from '../../stores/selector';
-import {selectInputs, selectOutputs} from '../../stores/selectors/midi';
+import {
+  selectCanLearn,
+  selectInputs,
+  selectOutputs,
+} from '../../stores/selectors/midi';
 import {learnSwitched} from '../../stores/slices/midi';
 import {settingsChanged} from '../../stores/slices/settings';
 import {colors} from '../../theme';
@@ -27,6 +31,7 @@ const MidiSettingsScreen = () => {
   const outputs = useSelector(selectOutputs);
   const mpeEnabled = useSelector(state => selectSettings(state).mpeEnabled);
   const hasSong = useSelector(state => selectSong(state) !== null);
+  const canLearn = useSelector(selectCanLearn);
 
   const learn = () => {
     dispatch(learnSwitched(true));
@@ -46,8 +51,7 @@ const MidiSettingsScreen = () => {
         />
       }
       footer={
-        hasSong &&
-        inputs.some(port => port.enabled) && (
+        canLearn && (
           <MainButton
             label="Start MIDI Learn"
             icon={WandSparkles}

@@ -30,6 +30,8 @@ const selectPortsGoing = direction =>
 
 export const selectInputs = selectPortsGoing('input');
 export const selectOutputs = selectPortsGoing('output');
+export const selectCanLearn = state =>
+  selectSong(state) !== null && selectInputs(state).some(port => port.enabled);
 
 /** The names of the tracks that play an output, as one line. */
 export const selectSenderNames = (state, portId) => {

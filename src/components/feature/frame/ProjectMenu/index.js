@@ -6,11 +6,14 @@ import Mic from 'lucide-react-native/icons/mic';
 import Save from 'lucide-react-native/icons/save';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {useDispatch, useSelector} from 'react-redux';
 import useSaving from '../../../../hooks/useSaving';
 import {Route} from '../../../../navigator/config/routeName';
 import {pickAndImport} from '../../../../services/importing';
 import {selectProject} from '../../../../stores/selector';
+import {selectCanLearn} from '../../../../stores/selectors/midi';
+import {learnSwitched} from '../../../../stores/slices/midi';
 import {colors} from '../../../../theme';
 import MenuSheet from '../../../common/MenuSheet';
 
@@ -20,6 +23,7 @@ const ProjectMenu = ({items, onRecordingOptions, onClose}) => {
   const dispatch = useDispatch();
   const name = useSelector(state => selectProject(state).name);
   const {needsSaving, save} = useSaving();
+  const canLearn = useSelector(selectCanLearn);
   const goTo = route => () => navigation.navigate(route);
   return (
     <MenuSheet
@@ -57,6 +61,12 @@ const ProjectMenu = ({items, onRecordingOptions, onClose}) => {
           icon: Mic,
           color: colors.coral,
           onPress: goTo(Route.sampleRecorder),
+        },
+        canLearn && {
+          label: 'MIDI Learn',
+          icon: WandSparkles,
+          color: colors.amber,
+          onPress: () => dispatch(learnSwitched(true)),
         },
         {
           label: 'MIDI Settings',
