@@ -116,6 +116,18 @@ it('a recorded performance plays back as it was heard, and is one undo step', as
   expect(song()).toBe(original);
 });
 
+it('after a recorded set is stopped, Play plays the set', () => {
+  const {dispatch, render} = openStage([[]]);
+  dispatch(record());
+  render(BAR_FRAMES / 2);
+  dispatch(launchPatterns(['t0-p0']));
+  render(BAR_FRAMES);
+  dispatch(stop());
+  expect(clickFrames(render(2 * BAR_FRAMES).left)).toEqual([]);
+  dispatch(play());
+  expect(clickFrames(render(1.5 * BAR_FRAMES).left)).toEqual([BAR_FRAMES]);
+});
+
 it('punching in takes up a pattern from where it is, and follows a seek', () => {
   const {dispatch, render, song} = openStage([[]]);
   dispatch(launchPatterns(['t0-p1']));
