@@ -12,6 +12,17 @@ export const withKitSwapped = (song, {trackId, kit: {name, pads}, samples}) => {
     : song;
 };
 
+/** The track's kit takes the name that it was saved under, and its samples their sounds' ids. */
+export const withKitSaved = (song, {trackId, name, soundIds}) => {
+  const kit = kitOf(song, trackId);
+  return Object.keys(soundIds)
+    .filter(id => id in song.samples)
+    .reduce(
+      (next, id) => withFields(next, 'samples', id, {libraryId: soundIds[id]}),
+      kit ? withFields(song, 'kits', kit.id, {name}) : song,
+    );
+};
+
 /** The ids of a song's samples that are a sound, or copies of it. */
 const copiesOf = (song, soundId) =>
   Object.values(song.samples)

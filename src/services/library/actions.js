@@ -2,8 +2,13 @@
 import {padsPlaying} from '../../music/kits/kitEdits';
 import {MAX_RECORDING_SECONDS} from '../../music/limits';
 import {kitOf} from '../../music/song/queries';
-import {kitSwapped, padsFilled, soundDeleted} from '../../stores/edits/kits';
-import {selectFolder, selectSong} from '../../stores/selector';
+import {
+  kitSaved,
+  kitSwapped,
+  padsFilled,
+  soundDeleted,
+} from '../../stores/edits/kits';
+import {selectSong} from '../../stores/selector';
 import {withTempFolder} from '../Files/tempFolder';
 import {nameFromFile} from '../importing/pickedFile';
 import {readAudioInto} from '../importing/readAudio';
@@ -56,24 +61,18 @@ export const swapKit = (trackId, kitId) =>
       kitSwapped({trackId, ...(await bringKit(kitId, folder))}),
   );
 
-export const saveKit = (trackId, name) => (dispatch, getState) =>
-  runTask(
+export const saveKit = (trackId, name) =>
+  projectTask(
     {title: 'Saving the kit', failureTitle: 'Could not save the kit'},
-    async () => {
-      const song = selectSong(getState());
+    async ({song, folder}) => {
       const {pads} = kitOf(song, trackId);
-      const kit = await addKit({
-        song,
-        folder: selectFolder(getState()),
-        pads,
-        name,
-      });
+      const saved = await addKit({song, folder, pads, name});
       notify({
         tone: 'success',
-        title: `Saved ${kit.name}`,
+        title: `Saved ${saved.name}`,
         detail: 'Every project can load it now.',
       });
-      return kit;
+      return kitSaved({trackId, ...saved});
     },
   );
 

@@ -55,24 +55,27 @@ export const bringDrums = (notes, folder) =>
     folder,
   );
 
-/** Puts a song's kit in the library, with any of its sounds that the library lacks. */
+/**
+ * Puts a song's kit in the library, with any of its sounds that the library lacks. Gives its `name`
+ * there, and the library's `soundIds` by sample id.
+ */
 export const addKit = async ({song, folder, pads, name}) => {
   const kitName = unusedName(typedName(name), await listKits());
   const sounds = keyBy(await listSounds(), 'id');
-  const soundIds = new Map();
+  const soundIds = {};
   for (const sample of soundIdsOf(pads).map(id => song.samples[id])) {
     const sound =
       sounds[sample.libraryId] ??
       (await addSound(`${folder}/${sample.fileUri}`, sample.name));
-    soundIds.set(sample.id, sound.id);
+    soundIds[sample.id] = sound.id;
   }
   const kit = {
     id: newId(),
     name: kitName,
-    pads: withSoundIds(pads, id => soundIds.get(id)),
+    pads: withSoundIds(pads, id => soundIds[id]),
   };
   await shelf.put(kit);
-  return kit;
+  return {name: kitName, soundIds};
 };
 
 export const removeKit = shelf.remove;

@@ -81,12 +81,13 @@ test('a saved kit sounds the same in another project, until it is deleted', asyn
   const {dispatch, song} = openLiveRig(
     buildSong({tracks: [{...ownKit(), notes: BEAT}]}),
   );
-  const {id} = await dispatch(saveKit('t0', ' ../Mine '));
-  expect((await listKits()).at(-1)).toMatchObject({
-    id,
-    name: '../Mine',
-    isFactory: false,
-  });
+  await dispatch(saveKit('t0', ' ../Mine '));
+  const {id, ...saved} = (await listKits()).at(-1);
+  expect(saved).toMatchObject({name: '../Mine', isFactory: false});
+  expect(kitOf(song(), 't0').name).toBe('../Mine');
+  const sounds = await listSounds();
+  await dispatch(saveKit('t0', 'Again'));
+  expect(await listSounds()).toEqual(sounds);
   const other = buildSong({
     tracks: [{...(await bringKit(id, 'other')), notes: BEAT}],
   });
@@ -116,8 +117,8 @@ test('deleting a sample clears its pads here and in saved kits; other projects a
     buildSong({tracks: [{...kitWith({}), notes: notesAt([0], {pitch: 36})}]}),
   );
   await dispatch(fillPads({trackId: 't0', index: 0, sounds: [door, door]}));
-  const saved = await dispatch(saveKit('t0', 'Doors'));
-  await bringKit(saved.id, 'other');
+  await dispatch(saveKit('t0', 'Doors'));
+  await bringKit((await listKits()).at(-1).id, 'other');
   expect(await dispatch(usesOfSound(door))).toEqual([
     'Drums, pad 1',
     'Drums, pad 2',

@@ -1,4 +1,8 @@
-import {withKitSwapped, withoutSound} from '../../music/kits/kitEdits';
+import {
+  withKitSaved,
+  withKitSwapped,
+  withoutSound,
+} from '../../music/kits/kitEdits';
 import {
   withPadFields,
   withPadMoved,
@@ -11,5 +15,6 @@ export const padChanged = defineEdit('padChanged', withPadFields);
 export const padMoved = defineEdit('padMoved', withPadMoved);
 export const padRemoved = defineEdit('padRemoved', withoutPad);
 export const padsFilled = defineEdit('padsFilled', withPadsFilled);
+export const kitSaved = defineEdit('kitSaved', withKitSaved);
 export const kitSwapped = defineEdit('kitSwapped', withKitSwapped);
 export const soundDeleted = defineEdit('soundDeleted', withoutSound);
