@@ -1,3 +1,4 @@
+import {padName} from '../notes/rows';
 import {allStrips, wouldLoop} from '../routing';
 import {Component} from '../song/components';
 import {kitOf, stripOf} from '../song/queries';
@@ -14,9 +15,9 @@ export const keyPadsOf = (song, trackId) =>
   song.tracks[trackId]?.instrumentRef === Component.drum
     ? (kitOf(song, trackId)?.pads ?? [])
         .filter(({sampleId}) => song.samples[sampleId])
-        .map(({note, sampleId}) => ({
-          padNote: note,
-          name: song.samples[sampleId].name,
+        .map((pad, index, pads) => ({
+          padNote: pad.note,
+          name: padName(pad, song.samples, pads),
         }))
     : [];
 

@@ -2,7 +2,7 @@
  * The editor's rows, from the top down: `{pitch, name, isDark}`. Every pitch in use has a row, so
  * that no note is ever hidden.
  */
-import {difference, uniqBy} from 'lodash-es';
+import {difference, filter, map, uniq, uniqBy} from 'lodash-es';
 import {
   ALL_PITCHES,
   isBlackKey,
@@ -12,13 +12,22 @@ import {
   scaleOf,
 } from '../scales';
 
-export const padName = (pad, samples) =>
-  samples[pad.sampleId]?.name ?? `Pad ${pad.index + 1}`;
+/** Pads that start at different places in one sample are its slices, numbered in its order. */
+export const padName = (pad, samples, pads) => {
+  const sample = samples[pad.sampleId];
+  if (!sample) {
+    return `Pad ${pad.index + 1}`;
+  }
+  const starts = uniq(map(filter(pads, {sampleId: pad.sampleId}), 'startFrac'));
+  return starts.length > 1
+    ? `Slice ${starts.filter(start => start <= pad.startFrac).length}`
+    : sample.name;
+};
 
 export const padRows = ({pads, samples, usedPitches}) => {
   const rows = uniqBy(pads, 'note').map(pad => ({
     pitch: pad.note,
-    name: padName(pad, samples),
+    name: padName(pad, samples, pads),
   }));
   const padless = difference(
     usedPitches,

@@ -27,8 +27,8 @@ export const paramGroups = (song, trackId, pluginParams) => {
         slotParamId(slot.id, key),
       ),
     ),
-    ...(kitOf(song, trackId)?.pads ?? []).map(pad =>
-      group(padName(pad, song.samples), PAD_PARAMS, key =>
+    ...(kitOf(song, trackId)?.pads ?? []).map((pad, index, pads) =>
+      group(padName(pad, song.samples, pads), PAD_PARAMS, key =>
         padParamId(pad.note, key),
       ),
     ),
@@ -47,6 +47,8 @@ export const paramName = (song, address, pluginParams) => {
     return null;
   }
   const {spec, pad, slot} = found;
-  const owner = (pad && padName(pad, song.samples)) ?? (slot && slotName(slot));
+  const owner = pad
+    ? padName(pad, song.samples, kitOf(song, address.trackId).pads)
+    : slot && slotName(slot);
   return owner ? `${owner} ${spec.name}` : spec.name;
 };

@@ -49,14 +49,13 @@ export const selectCurrentPad = (state, trackId) => {
 /** `{pad, name, path, isCurrent}`, with a null path for a pad with no sound; undefined if it is gone. */
 export const selectPadView = (state, trackId, padNote) => {
   const {samples} = selectSong(state);
-  const pad = selectKit(state, trackId)?.pads.find(
-    ({note}) => note === padNote,
-  );
+  const pads = selectKit(state, trackId)?.pads;
+  const pad = pads?.find(({note}) => note === padNote);
   const sample = samples[pad?.sampleId];
   return (
     pad && {
       pad,
-      name: padName(pad, samples),
+      name: padName(pad, samples, pads),
       path: sample ? `${selectFolder(state)}/${sample.fileUri}` : null,
       isCurrent: pad === selectCurrentPad(state, trackId),
     }
