@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Activity} from 'react';
 import {useSelector} from 'react-redux';
 import TakeOffer from '../components/feature/sampling/TakeOffer';
+import CoveredContext from '../context/CoveredContext';
 import {selectFolder} from '../stores/selector';
 import {selectIsLaunching} from '../stores/selectors/saving';
 import {colors} from '../theme';
@@ -28,9 +29,14 @@ const SCREEN_OPTIONS = {
 };
 
 /** A covered screen keeps its state but drops its subscriptions, so it costs nothing while music plays. */
-const RestWhenCovered = ({children}) => (
-  <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>
-);
+const RestWhenCovered = ({children}) => {
+  const isCovered = !useIsFocused();
+  return (
+    <CoveredContext value={isCovered}>
+      <Activity mode={isCovered ? 'hidden' : 'visible'}>{children}</Activity>
+    </CoveredContext>
+  );
+};
 
 const screenLayout = ({children}) => (
   <RestWhenCovered>{children}</RestWhenCovered>

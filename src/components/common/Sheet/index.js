@@ -1,8 +1,9 @@
 import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
-import {useRef} from 'react';
+import {useContext, useRef} from 'react';
 import {View} from 'react-native';
 import {Easing, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import CoveredContext from '../../../context/CoveredContext';
 import InSheetContext from '../../../context/InSheetContext';
 import useLayout from '../../../hooks/useLayout';
 import {COLUMN_WIDTH, spacing} from '../../../theme';
@@ -19,7 +20,7 @@ const TALLEST_SHARE = 0.88;
  * A bottom sheet, open for as long as it is mounted. It is as high as its content, or always `tall`,
  * or fills the screen if `full`. Only the handle drags it, so the controls inside keep every touch.
  */
-const Sheet = ({
+const ShownSheet = ({
   title,
   subtitle,
   action,
@@ -107,5 +108,8 @@ const Handle = () => (
     <View style={styles.grip} />
   </View>
 );
+
+/** A sheet is drawn outside its screen, so that of a covered one would take the touches of the next. */
+const Sheet = props => !useContext(CoveredContext) && <ShownSheet {...props} />;
 
 export default Sheet;

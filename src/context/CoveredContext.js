@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** True inside a screen that lies under another. */
+export default createContext(false);
