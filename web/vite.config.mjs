@@ -1,5 +1,5 @@
 import {transformAsync} from '@babel/core';
-import {cpSync, existsSync} from 'node:fs';
+import {cpSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import sirv from 'sirv';
@@ -11,21 +11,13 @@ const fromRoot = (...parts) =>
 
 const FACTORY = fromRoot('generated/factory');
 
-/** A module in the folder that KILNBEAT_NATIVE_DIR names takes the place of the browser's own. */
-const NATIVE_DIRS = [process.env.KILNBEAT_NATIVE_DIR, 'native/web'].filter(
-  Boolean,
-);
-
 const nativeModules = {
   name: 'kilnbeat:native-modules',
   enforce: 'pre',
   resolveId: {
     filter: {id: /^@native\//},
     handler(id) {
-      const found = NATIVE_DIRS.map(dir =>
-        fromRoot(dir, id.replace('@native/', '')),
-      ).find(place => existsSync(place) || existsSync(`${place}.js`));
-      return found && this.resolve(found);
+      return this.resolve(fromRoot(id.replace('@native', 'native/web')));
     },
   },
 };
