@@ -6,6 +6,7 @@ import {tempoAtTick} from '../music/time';
 import {heardPosition, onPosition} from '../services/transport';
 import {loopToggled} from '../stores/edits/timing';
 import {selectProject, selectSettings} from '../stores/selector';
+import {selectSharedTempo} from '../stores/selectors/transport';
 import {settingsChanged} from '../stores/slices/settings';
 
 const showPositions = describe => show => {
@@ -18,7 +19,7 @@ const showPositions = describe => show => {
 const useTransportBar = () => {
   const dispatch = useDispatch();
   const project = useSelector(selectProject);
-  const sharedTempo = useSelector(state => state.transport.sharedTempo);
+  const sharedTempo = useSelector(selectSharedTempo);
   const metronomeOn = useSelector(state => selectSettings(state).metronomeOn);
   return {
     meterName: `${project.timeSigNum}/${project.timeSigDen}`,

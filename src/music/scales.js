@@ -3,6 +3,7 @@ import {range} from 'lodash-es';
 import {Midi, ScaleType} from 'tonal';
 
 export const OCTAVE_SEMIS = 12;
+export const MIDDLE_C = 60;
 export const ALL_PITCHES = range(128);
 
 /** `{name, label, shortLabel, steps}`, where `steps` are semitones above the root. */

@@ -22,6 +22,8 @@ export const roundedRectPath = (x, y, width, height, r) => {
 export const dotPath = (x, y, r) =>
   `M${px(x - r)} ${px(y)}a${r} ${r} 0 1 1 0 0.1z`;
 
+export const levelPath = (x, y, length) => `M${px(x)} ${px(y)}h${px(length)}`;
+
 export const uprightPath = (x, top, bottom) =>
   `M${px(x)} ${px(top)}V${px(bottom)}`;
 

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {mean, range} from 'lodash-es';
-import {DEVICES} from '../../src/music/devices';
 import {
   driveOutput,
   eqResponseDb,
@@ -9,8 +8,8 @@ import {
 import {DRIVE_SHAPES} from '../../src/music/devices/drive';
 import {FILTER_TYPES} from '../../src/music/devices/filter';
 import {gainToDb} from '../../src/music/params/decibels';
-import {travelToValue} from '../../src/music/params/spec';
 import {Component} from '../../src/music/song/components';
+import {anyValuesOf} from '../support/anyValuesOf';
 import {renderOffline} from '../support/renderOffline';
 import {largestDifference, noise, signal, sine} from '../support/signals';
 import {buildSong} from '../support/songs';
@@ -23,16 +22,6 @@ const PROBES_HZ = [20, 40, 90, 200, 470, 1000, 2300, 5000, 9000, 14000, 19000];
 const PROBE_LEVEL = 0.05;
 
 storeInTempFolder();
-
-const anyValues = componentId =>
-  fc.record(
-    Object.fromEntries(
-      DEVICES[componentId].params.map(spec => [
-        spec.key,
-        fc.nat(100).map(percent => travelToValue(percent / 100, spec)),
-      ]),
-    ),
-  );
 
 describe.each(RATES_HZ)('at %d Hz', rateHz => {
   const tenthAt = (samples, seconds) =>
@@ -65,12 +54,15 @@ describe.each(RATES_HZ)('at %d Hz', rateHz => {
           expect(heardDb).toBeCloseTo(responseDb(values, hz, rateHz), 1);
         }
       };
-      await fc.assert(fc.asyncProperty(anyValues(componentId), matchesCurve), {
-        seed: rateHz,
-        numRuns: 25,
-        unbiased: true,
-        endOnFailure: true,
-      });
+      await fc.assert(
+        fc.asyncProperty(anyValuesOf(componentId), matchesCurve),
+        {
+          seed: rateHz,
+          numRuns: 25,
+          unbiased: true,
+          endOnFailure: true,
+        },
+      );
     },
   );
 

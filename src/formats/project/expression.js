@@ -1,7 +1,8 @@
 import {mapValues, range} from 'lodash-es';
-import {RESTING_EXPRESSION} from '../../music/notes/noteFields';
-
-const DIMENSIONS = Object.keys(RESTING_EXPRESSION);
+import {
+  EXPRESSION_KEYS,
+  RESTING_EXPRESSION,
+} from '../../music/notes/noteFields';
 
 const valueAlong = (values, share) => {
   const place = share * (values.length - 1);
@@ -11,7 +12,9 @@ const valueAlong = (values, share) => {
 
 /** A note's expression with lists of one length. Values with no ticks spread evenly over it. */
 export const timedExpression = ({mpe, durationTicks}) => {
-  const length = Math.max(...DIMENSIONS.map(name => mpe[name]?.length ?? 0));
+  const length = Math.max(
+    ...EXPRESSION_KEYS.map(name => mpe[name]?.length ?? 0),
+  );
   if (length === 0) {
     return null;
   }

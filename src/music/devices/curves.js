@@ -3,7 +3,7 @@
  * `deviceValues` gives them. Tests hold the core's sound to these curves.
  */
 import {clamp, sumBy} from 'lodash-es';
-import {dbToGain} from '../params/decibels';
+import {dbToGain, gainToDb} from '../params/decibels';
 import {CHORUS_SWING} from './chorus';
 import {DELAY_TIMES} from './delay';
 import {DRIVE_SHAPES, DRIVE_STEADY_LEVEL, TUBE_BIAS} from './drive';
@@ -21,7 +21,7 @@ const warpedRatio = (hz, cutoffHz, rateHz) =>
 
 /** The size, in dB, of high·s² + band·s + low at s = j·ratio. */
 const termDb = (ratio, [high, band, low]) =>
-  20 * Math.log10(Math.hypot(low - high * ratio * ratio, band * ratio));
+  gainToDb(Math.hypot(low - high * ratio * ratio, band * ratio));
 
 const twoPoleDb = (ratio, above, below) =>
   termDb(ratio, above) - termDb(ratio, below);
@@ -86,8 +86,8 @@ export const compressorOutputDb = (
   const intoKnee = Math.max(inputDb - thresholdDb + kneeDb / 2, 0);
   const overDb =
     intoKnee < kneeDb ? intoKnee ** 2 / (2 * kneeDb) : intoKnee - kneeDb / 2;
-  const gain = 10 ** ((makeupDb - overDb * (1 - 1 / ratio)) / 20);
-  return inputDb + 20 * Math.log10(1 + mix * (gain - 1));
+  const gain = dbToGain(makeupDb - overDb * (1 - 1 / ratio));
+  return inputDb + gainToDb(1 + mix * (gain - 1));
 };
 
 export const limiterOutputDb = ({gainDb, ceilingDb}, inputDb) =>

@@ -33,6 +33,7 @@ export const NOTE_FIELDS = [
 
 /** A note's expression until a finger moves it. */
 export const RESTING_EXPRESSION = {bend: 0, pressure: 0, slide: 0.5};
+export const EXPRESSION_KEYS = Object.keys(RESTING_EXPRESSION);
 
 /** Whether a curve of expression ever leaves its rest. MIDI cannot send an exact middle. */
 export const isExpressive = (key, values) =>

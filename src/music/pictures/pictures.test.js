@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {range, uniq} from 'lodash-es';
+import {anyValuesOf} from '../../../test/support/anyValuesOf';
 import {renderOffline} from '../../../test/support/renderOffline';
 import {buildSong, notesAt} from '../../../test/support/songs';
 import {storeInTempFolder} from '../../../test/support/storage';
@@ -18,16 +19,6 @@ storeInTempFolder();
 
 /** So loud that the ring of a low, narrow band is never taken for silence. */
 const CLICK_LEVEL = 15;
-
-const anyValuesOf = componentId =>
-  fc.record(
-    Object.fromEntries(
-      DEVICES[componentId].params.map(spec => [
-        spec.key,
-        fc.nat(100).map(percent => travelToValue(percent / 100, spec)),
-      ]),
-    ),
-  );
 
 /** What the core makes of a click that is one frame long. */
 const impulseResponse = async (device, sampleRateHz) => {

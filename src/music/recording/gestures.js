@@ -7,12 +7,15 @@ import {
   valueAtTick,
   withStroke,
 } from '../automation/points';
-import {RESTING_EXPRESSION, isExpressive} from '../notes/noteFields';
+import {
+  EXPRESSION_KEYS,
+  RESTING_EXPRESSION,
+  isExpressive,
+} from '../notes/noteFields';
 
 /** Two messages further apart than this had a rest between them, not a slow glide. */
 export const STILL_TICKS = 160;
 const SHORTEST_TICKS = 30;
-const DIMENSIONS = Object.keys(RESTING_EXPRESSION);
 
 /** Adds a sample, `{tick, ...values}`, to a list of them, which it changes. */
 export const pushSample = (samples, sample) => {
@@ -36,17 +39,17 @@ const mpeOf = (events, startSteadyTick) => {
       tick: Math.round(event.steadyTick - startSteadyTick),
     });
   }
-  if (!DIMENSIONS.some(key => isExpressive(key, map(samples, key)))) {
+  if (!EXPRESSION_KEYS.some(key => isExpressive(key, map(samples, key)))) {
     return null;
   }
-  const turns = DIMENSIONS.flatMap(key =>
+  const turns = EXPRESSION_KEYS.flatMap(key =>
     thinPoints(
       samples.map(sample => ({tick: sample.tick, value: sample[key]})),
     ),
   );
 
   const kept = intersectionBy(samples, turns, 'tick');
-  const curves = DIMENSIONS.map(key => [
+  const curves = EXPRESSION_KEYS.map(key => [
     key,
     kept.map(sample => round(sample[key], 4)),
   ]);

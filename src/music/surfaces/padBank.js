@@ -3,7 +3,7 @@ import {cellGrid} from './cellGrid';
 
 const SIDE = Math.sqrt(PADS_PER_BANK);
 
-export const bankOf = pad => Math.floor(pad.index / PADS_PER_BANK);
+const bankOf = pad => Math.floor(pad.index / PADS_PER_BANK);
 
 export const bankCount = pads =>
   pads.length > 0 ? bankOf(pads[pads.length - 1]) + 1 : 1;

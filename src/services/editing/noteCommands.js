@@ -2,7 +2,7 @@
 import {clamp, differenceBy, random, uniqBy} from 'lodash-es';
 import {floorTick} from '../../music/grid';
 import {tickAfter} from '../../music/notes/placing';
-import {ALL_PITCHES} from '../../music/scales';
+import {ALL_PITCHES, MIDDLE_C} from '../../music/scales';
 import * as edits from '../../stores/edits/notes';
 import {selectCurrentPattern} from '../../stores/selector';
 import {
@@ -18,7 +18,6 @@ import {triggerPad} from '../livePlay';
 import {heardPatternTick} from './patternPosition';
 
 const MAX_AUDITIONED = 6;
-const MIDDLE_C = 60;
 
 /** Makes a thunk of `run({dispatch, state, patternId, selected, choice}, ...arguments)`. */
 const command =

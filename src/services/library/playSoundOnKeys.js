@@ -1,11 +1,10 @@
+import {MIDDLE_C} from '../../music/scales';
 import {Component} from '../../music/song/components';
 import {makeKit, makePad} from '../../music/song/records';
 import {instrumentChanged} from '../../stores/edits/slots';
 import {newId} from '../../utils/newId';
 import {projectTask} from '../sampling/projectTask';
 import {bringSound} from './sounds';
-
-const MIDDLE_C = 60;
 
 /** A thunk that makes a sound a track's instrument, in one undo step. */
 export const playSoundOnKeys = (trackId, sound) =>

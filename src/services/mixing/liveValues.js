@@ -3,16 +3,15 @@
  * them, but they never enter the store.
  */
 import EventEmitter from 'eventemitter3';
+import {addressKey} from '../../music/params/addressKey';
 import {listen} from '../../utils/listen';
 
 const emitter = new EventEmitter();
 const played = new Map();
 const touched = new Map();
 
-const keyOf = ({trackId, paramId}) => `${trackId}\n${paramId}`;
-
 const showIn = values => (address, value) => {
-  const key = keyOf(address);
+  const key = addressKey(address);
   if (value === null) {
     values.delete(key);
   } else {
@@ -28,7 +27,7 @@ export const showLiveValue = showIn(played);
 export const showTouchedValue = showIn(touched);
 
 export const liveValueOf = address =>
-  touched.get(keyOf(address)) ?? played.get(keyOf(address)) ?? null;
+  touched.get(addressKey(address)) ?? played.get(addressKey(address)) ?? null;
 
 export const onLiveValue = (address, listener) =>
-  listen(emitter, keyOf(address), listener);
+  listen(emitter, addressKey(address), listener);

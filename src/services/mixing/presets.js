@@ -6,6 +6,7 @@ import {compact, sortBy} from 'lodash-es';
 import uuid from 'react-native-uuid';
 import {z} from 'zod';
 import {isEffect} from '../../music/mixing/effectSlots';
+import {MIDDLE_C} from '../../music/scales';
 import {isBuiltIn} from '../../music/song/components';
 import {typedName, unusedName} from '../../music/song/naming';
 import {presetChosen} from '../../stores/edits/slots';
@@ -21,7 +22,6 @@ import {
 } from '../plugins/actions';
 
 const LOW_C = 36;
-const MIDDLE_C = 60;
 
 const DEVICE_PRESET = z.object({
   name: z.string(),

@@ -1,4 +1,4 @@
-import {sumBy} from 'lodash-es';
+import {joinedBytes} from '../../formats/bytes';
 import {FLOAT_BITS, wavHeader} from '../../formats/wavHeader';
 import {Files} from '../Files';
 import {takeFolder, takePath} from './takeShelf';
@@ -6,14 +6,8 @@ import {takeFolder, takePath} from './takeShelf';
 /** A kill loses no more than this. */
 const WRITE_EVERY_SECONDS = 0.5;
 
-const joinedBytes = pieces => {
-  const bytes = new Uint8Array(sumBy(pieces, 'byteLength'));
-  pieces.reduce((at, {buffer, byteOffset, byteLength}) => {
-    bytes.set(new Uint8Array(buffer, byteOffset, byteLength), at);
-    return at + byteLength;
-  }, 0);
-  return bytes;
-};
+const bytesOf = ({buffer, byteOffset, byteLength}) =>
+  new Uint8Array(buffer, byteOffset, byteLength);
 
 /**
  * Writes a take as it grows. Its header states no length, so the file is whole at every moment.
@@ -26,7 +20,7 @@ export const createTakeWriter = (takeId, channels, onFailure) => {
   let writing = Files.lock(takeFolder(takeId));
 
   const flush = () => {
-    const bytes = joinedBytes(unwritten.splice(0));
+    const bytes = joinedBytes(unwritten.splice(0).map(bytesOf));
     writtenSeconds = seconds;
     if (bytes.length > 0) {
       writing = writing.then(() => Files.append(takePath(takeId), bytes));

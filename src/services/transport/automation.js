@@ -1,5 +1,6 @@
 import {lruMemoize} from '@reduxjs/toolkit';
 import {parseParamId} from '../../music/params/address';
+import {addressKey} from '../../music/params/addressKey';
 import {stopAll} from '../../utils/stopAll';
 import {AudioEngine, liveEngine} from '../AudioEngine';
 import {selectFed} from '../feed/feedLiveEngine';
@@ -63,7 +64,7 @@ const showLaneValues = store => {
 const passOnTouches = store => {
   const held = new Map();
   return onParamTouch(({phase, address, value}) => {
-    const key = `${address.trackId} ${address.paramId}`;
+    const key = addressKey(address);
     if (phase === 'begin') {
       held.set(
         key,

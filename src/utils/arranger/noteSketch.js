@@ -3,6 +3,7 @@ import {sortBy, uniq} from 'lodash-es';
 import {floorTick} from '../../music/grid';
 import {Component} from '../../music/song/components';
 import {notesOf, patternTicks} from '../../music/song/queries';
+import {levelPath} from '../svgPath';
 
 const LEVELS = 7;
 /** Strokes closer than this are drawn as one, which bounds the work by the pixels. */
@@ -73,8 +74,6 @@ const strokesOf = (music, pxPerTick) => {
   return strokesByNotes.get(music.notes).strokes;
 };
 
-const tenths = px => Math.round(px * 10) / 10;
-
 /**
  * Draws the music, repeating, from `fromTick` to `toTick` of its own time, into
  * a box whose left edge is at `fromTick`.
@@ -99,7 +98,7 @@ export const noteSketch = (
         const to = left + (at + endTick - fromTick) * pxPerTick - CAP_PX - 1;
         const y = top + height * (1 - level / (LEVELS - 1));
         const length = Math.max(Math.min(to, right) - from, 0.1);
-        path += `M${tenths(from)} ${tenths(y)}h${tenths(length)}`;
+        path += levelPath(from, y, length);
       }
     }
   }
