@@ -11,10 +11,10 @@ namespace kb {
 class Sampling {
  public:
   Sampling(EngineContext& context, Mixer& mixer)
-      : fetcher_(context),
-        kits_(context, mixer, fetcher_),
-        streams_(context, mixer, fetcher_),
-        auditioner_(context, fetcher_),
+      : courier_(context),
+        kits_(context, mixer, courier_),
+        streams_(context, mixer, courier_),
+        auditioner_(context, courier_),
         recorder_(context, mixer) {
     prepareInterpolation();
   }
@@ -22,7 +22,7 @@ class Sampling {
   // Control thread.
   template <class Message>
   void handle(const Message& message) {
-    wire::offer(message, fetcher_, kits_, streams_, auditioner_, recorder_);
+    wire::offer(message, courier_, kits_, streams_, auditioner_, recorder_);
   }
   void commit() {
     kits_.commit();
@@ -31,7 +31,7 @@ class Sampling {
   }
   // What is playing gets its audio before what is only loading.
   void poll() {
-    fetcher_.beginPoll();
+    courier_.beginPoll();
     streams_.poll();
     auditioner_.poll();
     kits_.poll();
@@ -45,7 +45,7 @@ class Sampling {
   void addAudition(Signal& output) noexcept { auditioner_.addTo(output); }
 
  private:
-  sampling::Fetcher fetcher_;
+  sampling::Courier courier_;
   sampling::Kits kits_;
   sampling::Streams streams_;
   sampling::Auditioner auditioner_;

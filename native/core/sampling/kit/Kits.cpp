@@ -50,7 +50,7 @@ bool Kits::loadSource(LoadingPad& pad) {
   PadSound& sound = pad.sound;
   if (sound.source) return sound.source->isComplete();
   if (pad.wanted.file == 0) return true;
-  const wire::AudioInspected* file = fetcher_.inspect(pad.wanted.file);
+  const wire::AudioInspected* file = courier_.inspect(pad.wanted.file);
   if (!file) return false;
 
   const auto frameAt = [file](double frac) {
@@ -76,7 +76,7 @@ void Kits::startTuning(LoadingPad& pad) {
   const bool playsAsItIs = step == 1 && !sound.reverse;
   if (playsAsItIs || frames > kMaxTunedFrames) return;
   sound.tuned =
-      bank_.find({pad.wanted.file, fetcher_.inspect(pad.wanted.file)->channels, sound.origin(),
+      bank_.find({pad.wanted.file, courier_.inspect(pad.wanted.file)->channels, sound.origin(),
                   sound.direction() * step, static_cast<int64_t>(frames)});
 }
 

@@ -10,8 +10,8 @@ namespace kb::sampling {
 // Makes the samplers, and hands each pad its sound once that has loaded. Control thread.
 class Kits {
  public:
-  Kits(EngineContext& context, Mixer& mixer, Fetcher& fetcher)
-      : context_(context), mixer_(mixer), fetcher_(fetcher), bank_(fetcher) {}
+  Kits(EngineContext& context, Mixer& mixer, Courier& courier)
+      : context_(context), mixer_(mixer), courier_(courier), bank_(courier) {}
 
   void handle(const wire::CreateDevice& message);
   void handle(const wire::DestroyNode& message);
@@ -35,7 +35,7 @@ class Kits {
 
   EngineContext& context_;
   Mixer& mixer_;
-  Fetcher& fetcher_;
+  Courier& courier_;
   SoundBank bank_;
   std::map<Node, Sampler*> samplers_;
   std::map<std::pair<Node, uint32_t>, LoadingPad> loading_;  // By sampler and note.

@@ -4,7 +4,7 @@
 #include <memory>
 
 #include "loader/Interpolation.h"
-#include "sampling/Fetcher.h"
+#include "sampling/Courier.h"
 
 namespace kb::sampling {
 

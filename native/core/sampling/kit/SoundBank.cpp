@@ -17,7 +17,7 @@ void SoundBank::poll() {
     pollsToSweep_ = kPollsPerSweep;
     std::erase_if(sounds_, [](const auto& entry) { return entry.second.use_count() == 1; });
   }
-  while (!loading_.empty() && fetcher_.hasRoom()) {
+  while (!loading_.empty() && courier_.hasRoom()) {
     Loading& next = loading_.begin()->second;
     if (next.sound.expired() || next.askedFrames == next.key.frames) {
       loading_.erase(loading_.begin());
@@ -31,9 +31,9 @@ void SoundBank::askForMore(Loading& loading) {
   const Key& key = loading.key;
   const int64_t first = loading.askedFrames;
   const auto frames =
-      static_cast<int>(std::min<int64_t>(key.frames - first, Fetcher::kChunkFrames));
+      static_cast<int>(std::min<int64_t>(key.frames - first, Courier::kChunkFrames));
   loading.askedFrames += frames;
-  fetcher_.fetch({.file = key.file,
+  courier_.fetch({.file = key.file,
                   .origin = key.origin + static_cast<double>(first) * key.step,
                   .step = key.step,
                   .frames = frames},

@@ -18,7 +18,7 @@ class SoundBank {
     auto operator<=>(const Key&) const = default;
   };
 
-  explicit SoundBank(Fetcher& fetcher) : fetcher_(fetcher) {}
+  explicit SoundBank(Courier& courier) : courier_(courier) {}
 
   // It loads for as long as the caller holds it. Null if there is no memory for it.
   std::shared_ptr<const Sound> find(const Key& key);
@@ -34,7 +34,7 @@ class SoundBank {
 
   void askForMore(Loading& loading);
 
-  Fetcher& fetcher_;
+  Courier& courier_;
   std::map<Key, std::shared_ptr<Sound>> sounds_;
   std::multimap<int64_t, Loading> loading_;  // By length, so that a long sound delays no short one.
   int pollsToSweep_ = 0;

@@ -8,7 +8,7 @@ namespace kb::sampling {
 // Plays a file outside the mixer, to let the user hear it.
 class Auditioner {
  public:
-  Auditioner(EngineContext& context, Fetcher& fetcher) : context_(context), fetcher_(fetcher) {}
+  Auditioner(EngineContext& context, Courier& courier) : context_(context), courier_(courier) {}
 
   // Control thread.
   void handle(const wire::Audition& message) {
@@ -16,7 +16,7 @@ class Auditioner {
     waiting_ = message;
   }
   void commit() {
-    const auto* audio = waiting_.file ? fetcher_.inspect(waiting_.file) : nullptr;
+    const auto* audio = waiting_.file ? courier_.inspect(waiting_.file) : nullptr;
     if (!audio) return;
     const wire::Audition wanted = std::exchange(waiting_, {});
     if (audio->fault != wire::AudioFault::kNone) return;
@@ -27,7 +27,7 @@ class Auditioner {
                  std::round(wanted.endFrac * reel.frames));
     });
   }
-  void poll() { pages_->fetchWanted(fetcher_, false); }
+  void poll() { pages_->fetchWanted(courier_, false); }
 
   // Audio thread.
   void addTo(Signal& output) noexcept {
@@ -43,7 +43,7 @@ class Auditioner {
 
  private:
   EngineContext& context_;
-  Fetcher& fetcher_;
+  Courier& courier_;
   wire::Audition waiting_;  // Control thread.
   std::shared_ptr<Pages> pages_ = std::make_shared<Pages>();
   FreeRun run_{*pages_};

@@ -39,16 +39,16 @@ std::optional<Sides> Pages::find(const Reel& reel, int64_t index) const noexcept
   return std::nullopt;
 }
 
-void Pages::fetchWanted(Fetcher& fetcher, bool onlyUrgent) {
+void Pages::fetchWanted(Courier& courier, bool onlyUrgent) {
   if (!hasWants_.load()) return;
   if (!onlyUrgent) hasWants_.store(false);
   for (Page& page : pages_) {
     State state = page.state.load();
     if (state != State::kUrgent && (onlyUrgent || state != State::kWanted)) continue;
-    if (!fetcher.hasRoom()) return hasWants_.store(true);
+    if (!courier.hasRoom()) return hasWants_.store(true);
     if (!page.state.compare_exchange_strong(state, State::kFetching)) continue;
     const auto firstFrame = static_cast<double>(page.index * kFrames - kInterpolationMargin);
-    fetcher.fetch({.file = page.reel.file,
+    courier.fetch({.file = page.reel.file,
                    .origin = firstFrame * page.reel.step,
                    .step = page.reel.step,
                    .frames = kPaddedFrames,

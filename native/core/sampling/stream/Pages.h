@@ -4,7 +4,7 @@
 #include <memory>
 
 #include "loader/Interpolation.h"
-#include "sampling/Fetcher.h"
+#include "sampling/Courier.h"
 
 namespace kb::sampling {
 
@@ -30,7 +30,7 @@ struct Reel {
 // the control thread fetches them. A page's state says which of the two may touch it.
 class Pages : public std::enable_shared_from_this<Pages> {
  public:
-  static constexpr int kFrames = Fetcher::kChunkFrames;
+  static constexpr int kFrames = Courier::kChunkFrames;
   // Several times what an offline engine renders between two turns of its Loader.
   static constexpr int kAheadFrames = 4 * wire::kOfflineStepBlocks * kBlockFrames;
 
@@ -45,7 +45,7 @@ class Pages : public std::enable_shared_from_this<Pages> {
   }
 
   // Control thread.
-  void fetchWanted(Fetcher& fetcher, bool onlyUrgent);
+  void fetchWanted(Courier& courier, bool onlyUrgent);
 
  private:
   static constexpr int kPaddedFrames = kFrames + 2 * kInterpolationMargin;

@@ -38,7 +38,7 @@ bool Streams::hand(const wire::SetAudioClips& message) {
   AudioClips clips{.tailTick = message.tailTick};
   bool knowsAll = true;
   for (size_t at = 0; at < message.files.size(); ++at) {
-    const wire::AudioInspected* audio = fetcher_.inspect(message.files[at]);
+    const wire::AudioInspected* audio = courier_.inspect(message.files[at]);
     knowsAll = knowsAll && audio;
     if (!audio || audio->fault != wire::AudioFault::kNone) continue;
     clips.list.push_back({.reel = {*audio, rateHz, message.loops[at] != 0},
@@ -59,7 +59,7 @@ bool Streams::hand(const wire::SetAudioClips& message) {
 
 void Streams::poll() {
   for (const bool onlyUrgent : {true, false}) {
-    for (const auto& [node, player] : players_) player->pages().fetchWanted(fetcher_, onlyUrgent);
+    for (const auto& [node, player] : players_) player->pages().fetchWanted(courier_, onlyUrgent);
   }
 }
 

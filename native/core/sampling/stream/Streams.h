@@ -10,8 +10,8 @@ namespace kb::sampling {
 // their pages coming.
 class Streams {
  public:
-  Streams(EngineContext& context, Mixer& mixer, Fetcher& fetcher)
-      : context_(context), mixer_(mixer), fetcher_(fetcher) {}
+  Streams(EngineContext& context, Mixer& mixer, Courier& courier)
+      : context_(context), mixer_(mixer), courier_(courier) {}
 
   // Control thread.
   void handle(const wire::CreateDevice& message);
@@ -33,7 +33,7 @@ class Streams {
 
   EngineContext& context_;
   Mixer& mixer_;
-  Fetcher& fetcher_;
+  Courier& courier_;
   std::map<Node, ClipPlayer*> players_;
   std::map<Node, wire::Batch> waiting_;  // Each holds one `SetAudioClips`.
   bool mayBeReady_ = false;

@@ -11,7 +11,7 @@ namespace kb::sampling {
 
 // Asks the Loader for audio. In a browser the answers are copied in between two blocks, so only a
 // little is asked for at a time. Control thread.
-class Fetcher {
+class Courier {
  public:
   // No single request should be for much more than this.
   static constexpr int kChunkFrames = 16384;
@@ -19,7 +19,7 @@ class Fetcher {
   // Gets one channel after the other.
   using Take = std::function<void(std::span<const float>)>;
 
-  explicit Fetcher(EngineContext& context) : context_(context) {}
+  explicit Courier(EngineContext& context) : context_(context) {}
 
   // Null until the Loader has answered. A fault is reported to JavaScript once.
   const wire::AudioInspected* inspect(uint32_t file);
