@@ -71,9 +71,6 @@ export const setArpeggiator = (trackId, settings) =>
 export const setRepeater = (trackId, stepTicks) =>
   setArpeggiator(trackId, stepTicks && {mode: 'repeat', stepTicks});
 
-/** Lets go of every live note, the sustain pedal and any latched chord. */
-export const allNotesOff = () => liveEngine.send('releaseAllKeys');
-
 /** A thunk that sets a parameter in the engine alone: to a value, or else back to the song's. */
 export const setTrackParam =
   (trackId, paramId, value) => (dispatch, getState) => {

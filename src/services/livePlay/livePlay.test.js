@@ -3,9 +3,9 @@ import {openLiveRig} from '../../../test/support/liveRig';
 import {renderOffline} from '../../../test/support/renderOffline';
 import {peakOf, toneIn} from '../../../test/support/signals';
 import {buildSong} from '../../../test/support/songs';
+import {liveEngine} from '../AudioEngine';
 import {startTransportJobs} from '../transport/jobs';
 import {
-  allNotesOff,
   express,
   noteOff,
   noteOn,
@@ -83,13 +83,13 @@ test('an audition lights its key and ends by itself, but is neither arpeggiated 
   expect(played).toEqual([]);
 });
 
-test('all notes off ends a latched and sustained arpeggio', () => {
+test('panic ends a latched and sustained arpeggio', () => {
   const {played, settled} = open();
   setArpeggiator('t0', {mode: 'up', stepTicks: 480, octaves: 2, latch: true});
   setSustain('t0', true);
   noteOff(noteOn('t0', A4));
   expect(peakOf(settled())).toBeGreaterThan(0.01);
-  allNotesOff();
+  liveEngine.send('panic');
   expect(peakOf(settled())).toBe(0);
   expect(map(played, 'pitch')).toEqual([69, 69, 81, 81, 69, 69]);
 });

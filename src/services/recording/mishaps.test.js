@@ -9,7 +9,8 @@ import {loopSet, loopToggled, meterSet} from '../../stores/edits/timing';
 import {trackDeleted} from '../../stores/edits/tracks';
 import {selectCanUndo} from '../../stores/selector';
 import {editRedone, editUndone} from '../../stores/slices/song';
-import {allNotesOff, moveController, noteOn} from '../livePlay';
+import {liveEngine} from '../AudioEngine';
+import {moveController, noteOn} from '../livePlay';
 import {touchParam} from '../mixing/paramTouches';
 import {record, seek, stop, toggleRecord} from '../transport';
 import {launchPatterns} from '../transport/launching';
@@ -28,7 +29,7 @@ const withFirstPattern = act => rig => {
 const DEEDS = {
   press: (rig, pitch) => noteOn('t0', pitch),
   pressOther: (rig, pitch) => noteOn('t1', pitch),
-  release: () => allNotesOff(),
+  release: () => liveEngine.send('panic'),
   wheel: (rig, value) => moveController('t0', 'cc1', value),
   turn: ({hand}, value) => hand.move(value / 127),
   undo: ({dispatch}) => dispatch(editUndone()),

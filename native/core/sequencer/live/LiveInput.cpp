@@ -52,15 +52,11 @@ void LiveInput::handle(const wire::TriggerPad& message) {
   });
 }
 
-void LiveInput::handle(const wire::ReleaseAllKeys&) {
+void LiveInput::handle(const wire::Panic&) {
   context_.commands.post([this] {
     waiting_.clear();
     for (const auto& performer : ensemble_.performers()) performer->keys.releaseAll(now());
   });
-}
-
-void LiveInput::handle(const wire::Panic&) {
-  handle(wire::ReleaseAllKeys{});
   context_.commands.post([this] {
     for (const auto& performer : ensemble_.performers()) {
       Outlet& outlet = performer->outlet;

@@ -16,7 +16,6 @@ class LiveInput {
   void handle(const wire::ExpressKey& message);
   void handle(const wire::MoveController& message);
   void handle(const wire::TriggerPad& message);
-  void handle(const wire::ReleaseAllKeys& message);
   void handle(const wire::Panic& message);
   void handle(const wire::SetStepper& message);
   void handle(const wire::Launch& message);

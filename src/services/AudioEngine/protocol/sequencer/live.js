@@ -22,9 +22,7 @@ export default {
     },
     /** A note that ends by itself. It is not arpeggiated, repeated or reported. */
     triggerPad: {strip: 'u32', pitch: 'u32', velocity: 'u32', seconds: 'f64'},
-    /** Lets go of every live note, the sustain pedal and any latched chord. */
-    releaseAllKeys: {},
-    /** Silences every instrument at once. */
+    /** Lets go of every live note, pedal and latched chord, and silences every instrument at once. */
     panic: {},
     setStepper: {
       strip: 'u32',
