@@ -24,6 +24,8 @@ export const followUnit = (store, slot, loaded) => {
   const touches = new Map();
   let specs;
   let values;
+  /** The values as they were when the unit had last run on them for a moment. */
+  let goodValues;
   let isFollowing = true;
 
   const save = change =>
@@ -43,6 +45,7 @@ export const followUnit = (store, slot, loaded) => {
   }) => {
     specs = params;
     values = valuesOf(selectParams(getState()));
+    goodValues = [...values];
     const latencyMs = (1000 * latencyFrames) / sampleRateHz;
     const facts = {unit, params, presets, hasInterface, supportsMpe, latencyMs};
     dispatch(pluginStatusChanged({slotId: slot.id, status: 'ready', ...facts}));
@@ -66,7 +69,10 @@ export const followUnit = (store, slot, loaded) => {
       stateBlob => isGood() && save({fields: {stateBlob}}),
       () => {},
     );
-  const saveSoon = debounce(saveState, MOVE_END_MS);
+  const saveSoon = debounce(() => {
+    goodValues = [...values];
+    saveState();
+  }, MOVE_END_MS);
 
   const sendEdits = params => {
     if (!params) {
@@ -112,6 +118,7 @@ export const followUnit = (store, slot, loaded) => {
   const takeNewSound = async fields => {
     const stateBlob = await readState();
     values = valuesOf({});
+    goodValues = [...values];
     save({fields: {...fields, stateBlob, params: {}}});
     await refresh();
     saveSoon();
@@ -124,6 +131,13 @@ export const followUnit = (store, slot, loaded) => {
   return {
     readState,
     saveState,
+    /** For a unit that has failed: the values that did it would fail it again at every load. */
+    takeBackLastMoves: () => {
+      const moves = specs.flatMap(({key}, index) =>
+        values[index] === goodValues[index] ? [] : [[key, goodValues[index]]],
+      );
+      save({movedParams: Object.fromEntries(moves)});
+    },
     /** `change()` gives the unit a whole new sound, which replaces all that the slot holds. */
     replaceSound: async (change, presetName) => {
       await patiently(change(unit));

@@ -199,6 +199,21 @@ test.each([
   },
 );
 
+test('the value that crashed a plug-in is not given to it again, and the one before is kept', async () => {
+  const rig = await openReady();
+  const {stateBlob} = rig.slot();
+  rig.dispatch(paramSet({...GAIN, value: 0.25}));
+  rig.render(4800);
+  await until(() => rig.slot().stateBlob !== stateBlob);
+
+  rig.dispatch(paramSet({...GAIN, value: 0.9}));
+  pluginWorld.emit('crashed', pluginWorld.lastUnit());
+  rig.render(4800);
+  await rig.dispatch(reloadPlugin('trim'));
+  expect(rig.slot().params).toEqual({gain: 0.25});
+  expect(rig.heardGain()).toBeCloseTo(0.25, 1);
+});
+
 test('loading gives up after 10 seconds, and a plug-in that comes later is unloaded', async () => {
   let finishLoading;
   pluginWorld.beforeLoad = () =>

@@ -55,7 +55,9 @@ export const hostSlot = (store, {slot, plugin}) => {
 
   const sideline = (reason, advice = 'Its settings are kept.') => {
     if (running) {
+      const {follower} = running;
       letGo();
+      follower.takeBackLastMoves();
     }
     if (isWanted) {
       setStatus({status: 'stopped', reason});
