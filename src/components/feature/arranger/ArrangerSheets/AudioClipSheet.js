@@ -24,8 +24,11 @@ const LONGEST_FADE_SECONDS = 30;
 /** Fitting may slow a file to a quarter of its speed, or speed it up fourfold. */
 const MOST_STRETCH = 4;
 
+/** Fades are shown in milliseconds, or the short ones at a take's ends would read as none. */
+const SHOWN_PER_STORED = {dB: 1, ms: 1000};
+
 const slidersFor = seconds => {
-  const max = Math.min(seconds, LONGEST_FADE_SECONDS);
+  const max = Math.min(seconds, LONGEST_FADE_SECONDS) * SHOWN_PER_STORED.ms;
   const fade = (key, name) =>
     param({
       key,
@@ -34,7 +37,7 @@ const slidersFor = seconds => {
       max,
       defaultValue: 0,
       curve: 'squared',
-      unit: 's',
+      unit: 'ms',
     });
   return [
     param({
@@ -98,9 +101,12 @@ const AudioClipSheet = ({arranger: {song}, subject: {clipId}, onClose}) => {
           key={spec.key}
           spec={spec}
           color={track.color}
-          value={Math.min(clip[spec.key], spec.max)}
+          value={Math.min(
+            clip[spec.key] * SHOWN_PER_STORED[spec.unit],
+            spec.max,
+          )}
           onChange={(value, gestureId) =>
-            change({[spec.key]: value}, gestureId)
+            change({[spec.key]: value / SHOWN_PER_STORED[spec.unit]}, gestureId)
           }
         />
       ))}
