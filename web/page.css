@@ -57,3 +57,13 @@ svg {
   outline: 2px solid #ffd5a9;
   outline-offset: -2px;
 }
+
+[aria-label='Transport'] :focus-visible:not(input) {
+  outline-color: #000;
+  outline-offset: 1px;
+}
+
+/* A sheet that opens puts the focus on its scrim. */
+[aria-hidden='true']:focus-visible {
+  outline: none;
+}

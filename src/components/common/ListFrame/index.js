@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ScrollView, View} from 'react-native';
+import {colors} from '../../../theme';
 import Backdrop from '../Backdrop';
 import ScreenTitle from '../ScreenTitle';
 import styles from './style';
@@ -25,6 +26,8 @@ const ListFrame = ({
         <ScreenTitle
           title={title}
           subtitle={subtitle}
+          // Grey would be lost where the band of glow crosses a low screen's header.
+          subtitleColor={colors.heading}
           onBack={onBack ?? navigation.goBack}
         />
         {action}

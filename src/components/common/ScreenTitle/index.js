@@ -8,7 +8,7 @@ import Touchable from '../Touchable';
 import styles from './style';
 
 /** The way back and the screen's name. `picker`, `{label, onPress}`, makes the name a button. */
-const ScreenTitle = ({title, subtitle, picker, onBack}) => {
+const ScreenTitle = ({title, subtitle, subtitleColor, picker, onBack}) => {
   const words = (
     <>
       <View style={styles.line}>
@@ -18,7 +18,7 @@ const ScreenTitle = ({title, subtitle, picker, onBack}) => {
         {picker && <ChevronDown size={16} color={colors.secondary} />}
       </View>
       {Boolean(subtitle) && (
-        <Label variant="micro" lines={1}>
+        <Label variant="micro" color={subtitleColor} lines={1}>
           {subtitle}
         </Label>
       )}

@@ -28,7 +28,7 @@ const NoPattern = ({track}) => {
       <EmptyState
         {...NO_TRACK}
         action={{
-          label: 'Add a track',
+          label: 'Add track',
           icon: Plus,
           onPress: () => setAdding(true),
         }}>
