@@ -1,5 +1,6 @@
-/** Minutes, seconds and tenths: "0:04.2". */
-export const formatDuration = seconds => {
-  const tenths = Math.round(seconds * 10);
-  return `${Math.floor(tenths / 600)}:${((tenths % 600) / 10).toFixed(1).padStart(4, '0')}`;
+/** Minutes and seconds: "0:04.2", or "2:40" with no decimals. */
+export const formatDuration = (seconds, {decimals = 1} = {}) => {
+  const rounded = Math.round(seconds * 10 ** decimals) / 10 ** decimals;
+  const rest = rounded % 60;
+  return `${Math.floor(rounded / 60)}:${rest < 10 ? '0' : ''}${rest.toFixed(decimals)}`;
 };

@@ -16,12 +16,12 @@ import SoundOptionsSheet from '../../components/feature/exporting/SoundOptionsSh
 import SyncSection from '../../components/feature/sync/SyncSection';
 import useExport from '../../hooks/useExport';
 import useSheet from '../../hooks/useSheet';
+import {formatDuration} from '../../music/audio/formatDuration';
 import {songEndTick} from '../../music/song/queries';
 import {tickToSeconds} from '../../music/time';
 import {EXPORTS} from '../../services/exporting/exportSong';
 import {Sync} from '../../services/Sync';
 import {selectSong} from '../../stores/selector';
-import {formatDuration} from '../../utils/formatDuration';
 
 /** Where there is no sync, its rows only explain why, and must not push the exports out of view. */
 const CAN_SYNC = !Sync.capabilities.whyNoSync;
@@ -29,7 +29,7 @@ const CAN_SYNC = !Sync.capabilities.whyNoSync;
 const selectSubtitle = state => {
   const song = selectSong(state);
   const seconds = tickToSeconds(songEndTick(song), song.project);
-  return `${song.project.name} · ${formatDuration(seconds)}`;
+  return `${song.project.name} · ${formatDuration(seconds, {decimals: 0})}`;
 };
 
 const SyncExportScreen = () => {

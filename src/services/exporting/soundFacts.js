@@ -1,5 +1,5 @@
 import {round} from 'lodash-es';
-import {formatDuration} from '../../utils/formatDuration';
+import {formatDuration} from '../../music/audio/formatDuration';
 
 /** Below this the loudness meter has nothing to measure. */
 const SILENT_DB = -100;
@@ -12,7 +12,11 @@ export const soundFacts = ({seconds, integratedLufs, peakDb}) =>
   seconds === undefined
     ? []
     : [
-        {name: 'Length', value: formatDuration(seconds), unit: ''},
+        {
+          name: 'Length',
+          value: formatDuration(seconds, {decimals: 0}),
+          unit: '',
+        },
         {name: 'Loudness', value: level(integratedLufs), unit: 'LUFS'},
         {name: 'Peak', value: level(peakDb), unit: 'dBFS'},
       ];

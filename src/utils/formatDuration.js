@@ -1,5 +1,0 @@
-/** "2:40". */
-export const formatDuration = seconds => {
-  const whole = Math.round(seconds);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
-};
