@@ -3,7 +3,6 @@ import {once} from 'node:events';
 import fs from 'node:fs';
 import {diskPath} from '../native/node/paths';
 import {readSong} from '../src/services/projects/folder';
-import {until} from '../test/support/appRig';
 import {COMMAND, expectRefusal, kilnbeat} from '../test/support/commandLine';
 import {midiBytes, midiNote, smallBand} from '../test/support/midiFiles';
 import {plainDocument} from '../test/support/plainDocument';
@@ -11,6 +10,7 @@ import {readWithFfmpeg} from '../test/support/readWithFfmpeg';
 import {noise, peakOf} from '../test/support/signals';
 import {wavBytes, writeBytes} from '../test/support/sounds';
 import {filesUnder, storeInTempFolder} from '../test/support/storage';
+import {until} from '../test/support/until';
 
 storeInTempFolder();
 

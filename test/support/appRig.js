@@ -1,4 +1,3 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import {onNotice} from '../../src/services/notices';
 import {startProjectJobs} from '../../src/services/projects/jobs';
 import {createStore} from '../../src/stores/createStore';
@@ -12,12 +11,7 @@ import {settingsChanged} from '../../src/stores/slices/settings';
 import {stopAll} from '../../src/utils/stopAll';
 import {kill, revive} from '../standIns/Files';
 import {storeInTempFolder} from './storage';
-
-export const until = async isMet => {
-  while (!(await isMet())) {
-    await nextTurn();
-  }
-};
+import {until} from './until';
 
 /**
  * The project store without its screens, on fresh storage for each test. `launch` kills the app if

@@ -1,6 +1,6 @@
 import {pick} from 'lodash-es';
 import {emitFilesEvent, platform} from '../../../test/standIns/Files';
-import {setUpApp, until} from '../../../test/support/appRig';
+import {setUpApp} from '../../../test/support/appRig';
 import {
   midiBytes,
   midiControl,
@@ -10,6 +10,7 @@ import {
 import {BAR_TICKS} from '../../../test/support/songs';
 import {writeBytes} from '../../../test/support/sounds';
 import {filesUnder} from '../../../test/support/storage';
+import {until} from '../../../test/support/until';
 import {inOrder, kitOf} from '../../music/song/queries';
 import {editUndone} from '../../stores/slices/song';
 import {createProject} from '../projects';

@@ -3,8 +3,9 @@ import {
   injectFaults,
   platform,
 } from '../../../test/standIns/Files';
-import {setUpApp, until} from '../../../test/support/appRig';
+import {setUpApp} from '../../../test/support/appRig';
 import {largeSong} from '../../../test/support/songs';
+import {until} from '../../../test/support/until';
 import {filesImported} from '../../stores/edits/project';
 import {tempoSet} from '../../stores/edits/timing';
 import {settingsChanged} from '../../stores/slices/settings';

@@ -1,7 +1,8 @@
 import {injectFaults, isKilled} from '../../../test/standIns/Files';
-import {setUpApp, until} from '../../../test/support/appRig';
+import {setUpApp} from '../../../test/support/appRig';
 import {buildSong, notesAt} from '../../../test/support/songs';
 import {filesUnder} from '../../../test/support/storage';
+import {until} from '../../../test/support/until';
 import {seededRandom} from '../../music/random';
 import {withEntry} from '../../music/song/change';
 import {filesImported} from '../../stores/edits/project';
