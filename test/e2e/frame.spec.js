@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from './support';
 import {installProbe} from './support/probe';
 
@@ -24,35 +23,6 @@ test('while a demo plays, the position and the pads move with no React render', 
     expect(await page.getByRole('timer').textContent()).not.toBe(position);
     expect(await page.evaluate(() => window.probe.commits)).toBe(before);
   }).toPass({timeout: 60000});
-});
-
-test('the browser, the pads, the Kit Editor and the keys pass an accessibility scan', async ({
-  page,
-  app,
-}) => {
-  const scan = async shown => {
-    await expect(shown).toBeInViewport();
-    const {violations} = await new AxeBuilder({page})
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    expect
-      .soft(violations.map(({id, nodes}) => [id, nodes[0].html]))
-      .toEqual([]);
-  };
-  await app.open();
-  await scan(page.getByText('No projects yet'));
-  await app.newProject();
-  await app.addTrack('drum');
-  await app.goTo('Play');
-  await scan(app.button('Pad 1, Kick'));
-  await app.button('Edit kit').tap();
-  await app.button('Add a sample').tap();
-  await scan(app.button('Use Kick, Foundry'));
-  await page.keyboard.press('Escape');
-  await app.goTo('Arrange');
-  await app.addTrack('instrument');
-  await app.goTo('Play');
-  await scan(app.button('D3'));
 });
 
 test.describe(() => {

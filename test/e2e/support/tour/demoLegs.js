@@ -41,9 +41,12 @@ export const sheets = async tour => {
   await chooseTrack('Drums');
   await app.button('Edit kit').tap();
   await stop('kit editor', app.button('Kits'));
+  await stopAtSheet('kits', app.button('Kits'));
   await stopAtSheet('sample library', app.button('Add a sample'));
   await app.goTo('Edit');
   await stopAtSheet('quantize', app.button('Quantize'));
+  await stopAtSheet('swing', named(/^Swing/));
+  await stopAtSheet('length', named(/^Length/));
   await stopAtSheet('more', app.button('More'));
 
   for (const screen of ['Sync & Export', 'MIDI Settings', 'Settings']) {
@@ -51,4 +54,22 @@ export const sheets = async tour => {
     await stop(screen, page.getByRole('heading', {name: screen, exact: true}));
     await app.button('Back').tap();
   }
+};
+
+export const arranging = async tour => {
+  const {app, touch, named, stop, stopAtSheet, closeSheet} = tour;
+  await app.goTo('Arrange');
+  await stopAtSheet('snap and view', named(/^Snap and view/));
+  await stopAtSheet('marker', app.button('Marker Intro'));
+  await app.button('Show automation').tap();
+  await touch.longPress(named(/^Beat, clip on Drums/), app.button('Split'));
+  await stop('selected clip and automation', app.button('Split'));
+  await stopAtSheet('clip menu', app.button('More for clips'));
+  await app.more('Recording options');
+  await stop('recording options', app.sheet('Recording options'));
+  await closeSheet();
+
+  await app.button('Back').tap();
+  await stop('projects', app.button('Options for Night Firing'));
+  await stopAtSheet('project menu', app.button('Options for Night Firing'));
 };
