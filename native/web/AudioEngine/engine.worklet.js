@@ -2,6 +2,7 @@
 import {BLOCK_FRAMES} from '../../../src/services/AudioEngine/protocol/engine';
 import {createEngine} from '../../wasm/core';
 import {makeUnitHost} from '../PluginHost/units.worklet';
+import {release} from './release';
 
 const BLOCK_SECONDS = BLOCK_FRAMES / sampleRate;
 /** A worklet's only clock counts milliseconds, so the load is averaged over many blocks. */
@@ -40,6 +41,7 @@ class EngineProcessor extends AudioWorkletProcessor {
       this.unanswered--;
       if (answers) {
         this.engine.receive(answers);
+        release(answers.buffer);
       }
       this.poll();
     };

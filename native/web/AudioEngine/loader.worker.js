@@ -1,6 +1,7 @@
 /** The core's Loader, answering on the port that the page hands it. */
 import {createLoader} from '../../wasm/core';
 import {blobOf} from '../Files/blobOf';
+import {release} from './release';
 
 const blobs = new Map();
 const reader = new FileReaderSync();
@@ -12,8 +13,10 @@ const files = {
       const bytes = reader.readAsArrayBuffer(
         blobs.get(file).slice(offset, offset + into.length),
       );
+      const {byteLength} = bytes;
       into.set(new Uint8Array(bytes));
-      return bytes.byteLength;
+      release(bytes);
+      return byteLength;
     } catch {
       // The file is gone, which the Loader reports in its own way.
       return 0;
