@@ -24,7 +24,8 @@ const useMeter = () => {
     const meter = {timeSigNum, timeSigDen, ...fields};
     const song = {...selectSong(store.getState()), ...before};
     const keep = meterNeedsChoice(song, meter) ? chosen : null;
-    if (store.dispatch(meterSet({...meter, keep, before}, gestureId))) {
+    const payload = {...meter, keep: keep ?? 'bars', before};
+    if (store.dispatch(meterSet(payload, gestureId))) {
       setLastRun({
         before,
         gestureId,

@@ -1,4 +1,4 @@
-import {keyBy, mapValues, uniqBy} from 'lodash-es';
+import {mapValues, sortedIndexBy, uniq, uniqBy} from 'lodash-es';
 import {
   barsOfSpan,
   fileSecondsAt,
@@ -33,7 +33,10 @@ const keepingBars = (song, meter, ratio) => {
   const stretch = item => ({...item, tick: stretched(item.tick)});
   const stretchClip = clip => {
     const old = spanOf(clip, song.project);
-    const span = mapValues(old, stretched);
+    const span = {
+      startTick: stretched(old.startTick),
+      endTick: stretched(old.endTick),
+    };
     const offsetTicks =
       span.startTick - stretched(old.startTick - clip.offsetTicks);
     return span.endTick > span.startTick
@@ -92,14 +95,32 @@ const keepingSound = (song, meter, ratio) => {
   };
 };
 
-/** Gives the test of whether a clip plays a note; with no clip, whether its pattern does. */
-const playsNote = (song, patternId, clip) => {
+/** The stretch of a pattern that a clip plays; with no clip, all of it. */
+const windowOf = (song, patternId, clip) => {
   const loopTicks = patternTicks(song.patterns[patternId], song.project);
-  const heardTicks = clip ? lengthTicksOf(clip, song.project) : loopTicks;
-  return ({startTick}) =>
-    startTick < loopTicks &&
-    wrapTick(startTick - (clip?.offsetTicks ?? 0), loopTicks) < heardTicks;
+  return {
+    loopTicks,
+    offsetTicks: clip?.offsetTicks ?? 0,
+    heardTicks: clip ? lengthTicksOf(clip, song.project) : loopTicks,
+  };
 };
+
+const isHeardIn = ({loopTicks, offsetTicks, heardTicks}, {startTick}) =>
+  startTick < loopTicks &&
+  wrapTick(startTick - offsetTicks, loopTicks) < heardTicks;
+
+const edgesOf = ({loopTicks, offsetTicks, heardTicks}) => [
+  loopTicks,
+  wrapTick(offsetTicks, loopTicks),
+  wrapTick(offsetTicks + heardTicks, loopTicks),
+];
+
+/** Between two edges all notes fare alike, so only the first after each edge is tried. */
+const hidesAny = (notes, was, now) =>
+  uniq([0, ...edgesOf(was), ...edgesOf(now)]).some(startTick => {
+    const note = notes[sortedIndexBy(notes, {startTick}, it => it.startTick)];
+    return note && isHeardIn(was, note) && !isHeardIn(now, note);
+  });
 
 const heardUntilSeconds = (song, clip) =>
   Math.min(
@@ -111,25 +132,37 @@ const heardUntilSeconds = (song, clip) =>
 const SAME_SECONDS = 1e-4;
 
 const losesSound = (before, after) => {
-  const hidesNote = (patternId, clipBefore, clipAfter) => {
-    const played = playsNote(before, patternId, clipBefore);
-    const plays = playsNote(after, patternId, clipAfter);
-    return notesOf(before, patternId).some(it => played(it) && !plays(it));
+  const losesFromPattern = id => {
+    const [was, now] = [windowOf(before, id), windowOf(after, id)];
+    return (
+      now.loopTicks < was.loopTicks && hidesAny(notesOf(before, id), was, now)
+    );
   };
-  const changedClips = keyBy(Object.values(after.clips).flat(), 'id');
-  const losesFromClip = clip => {
-    const changed = changedClips[clip.id];
-    if (!changed) {
-      return true;
+  const losesFromClip = (clip, changed) => {
+    const id = clip.patternId;
+    if (!id) {
+      return (
+        heardUntilSeconds(after, changed) <
+        heardUntilSeconds(before, clip) - SAME_SECONDS
+      );
     }
-    return clip.patternId
-      ? hidesNote(clip.patternId, clip, changed)
-      : heardUntilSeconds(after, changed) <
-          heardUntilSeconds(before, clip) - SAME_SECONDS;
+    const now = windowOf(after, id, changed);
+    // A clip that plays all of its pattern loses only what the pattern does.
+    return (
+      now.heardTicks < now.loopTicks &&
+      hidesAny(notesOf(before, id), windowOf(before, id, clip), now)
+    );
+  };
+  const losesFromTrack = ([trackId, clips]) => {
+    const changed = after.clips[trackId];
+    return (
+      changed.length < clips.length ||
+      clips.some((clip, at) => losesFromClip(clip, changed[at]))
+    );
   };
   return (
-    Object.keys(before.patterns).some(patternId => hidesNote(patternId)) ||
-    Object.values(before.clips).some(clips => clips.some(losesFromClip))
+    Object.keys(before.patterns).some(losesFromPattern) ||
+    Object.entries(before.clips).some(losesFromTrack)
   );
 };
 
@@ -137,16 +170,20 @@ const barRatio = (song, meter) =>
   ticksPerBar(meter) / ticksPerBar(song.project);
 
 /**
- * Whether keeping the bars in a new meter would hide a note or cut audio, or would pad out a
+ * The song with its bars kept. Null if that would hide a note or cut audio, or would pad out a
  * pattern whose sound was kept through an earlier change.
  */
+const keepingBarsUnharmed = (song, meter, ratio) => {
+  if (Object.values(song.patterns).some(it => it.lengthTicks)) {
+    return null;
+  }
+  const changed = keepingBars(song, meter, ratio);
+  return losesSound(song, changed) ? null : changed;
+};
+
 export const meterNeedsChoice = (song, meter) => {
   const ratio = barRatio(song, meter);
-  const padsPattern = Object.values(song.patterns).some(it => it.lengthTicks);
-  return (
-    ratio !== 1 &&
-    (padsPattern || losesSound(song, keepingBars(song, meter, ratio)))
-  );
+  return ratio !== 1 && !keepingBarsUnharmed(song, meter, ratio);
 };
 
 /**
@@ -167,6 +204,9 @@ export const withMeter = (song, {timeSigNum, timeSigDen, keep}) => {
   if (ratio === 1) {
     return withProjectFields(song, meter);
   }
-  const keepsSound = keep ? keep === 'sound' : meterNeedsChoice(song, meter);
-  return (keepsSound ? keepingSound : keepingBars)(song, meter, ratio);
+  if (keep === 'bars') {
+    return keepingBars(song, meter, ratio);
+  }
+  const unharmed = keep ? null : keepingBarsUnharmed(song, meter, ratio);
+  return unharmed ?? keepingSound(song, meter, ratio);
 };

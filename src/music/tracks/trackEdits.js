@@ -104,10 +104,9 @@ export const sampleIdsInUse = song =>
 export const audioFileIdsInUse = song =>
   Object.values(song.tracks).flatMap(track => [
     track.frozen?.audioFileId,
-    ...clipsOf(song, track.id).flatMap(clip => [
-      clip.audioFileId,
-      ...clip.takeIds,
-    ]),
+    ...clipsOf(song, track.id)
+      .filter(clip => clip.audioFileId || clip.takeIds.length > 0)
+      .flatMap(clip => [clip.audioFileId, ...clip.takeIds]),
   ]);
 
 const withoutSideChainsFrom = (song, trackId) => {
