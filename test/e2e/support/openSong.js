@@ -5,22 +5,32 @@ import {documentText} from '../../support/reopen';
 export const openSong = async ({page, app}, song) => {
   await app.open();
   await page.evaluate(
-    ({id, head}) =>
+    ({id, text}) =>
       new Promise((resolve, reject) => {
         indexedDB.open('kilnbeat-files').onsuccess = ({target}) => {
-          const transaction = target.result.transaction('entries', 'readwrite');
-          const {size} = new Blob([head]);
+          const transaction = target.result.transaction(
+            ['entries', 'parts'],
+            'readwrite',
+          );
+          const blob = new Blob([text]);
+          transaction.objectStore('parts').put(blob, [id, 0]);
           transaction
             .objectStore('entries')
             .put(
-              {id, head, size, partCount: 0, modifiedMs: Date.now()},
+              {
+                id,
+                head: '',
+                size: blob.size,
+                partCount: 1,
+                modifiedMs: Date.now(),
+              },
               `projects/${id}/project.json`,
             );
           transaction.oncomplete = () => resolve();
           transaction.onerror = () => reject(transaction.error);
         };
       }),
-    {id: song.project.id, head: documentText(song)},
+    {id: song.project.id, text: documentText(song)},
   );
   await page.reload();
   await page.getByText(song.project.name, {exact: true}).tap();
