@@ -4,15 +4,16 @@ import {listProjects, onProjectsChange} from '../services/projects';
 /** Gives `{projects, error, reload}`. `projects` is null until the first listing is back. */
 const useProjectList = () => {
   const [listing, setListing] = useState({projects: null, error: null});
-  const latest = useRef(null);
+  const turns = useRef({asked: 0, shown: 0});
   const reload = useCallback(async () => {
-    const asked = listProjects().then(
+    const turn = ++turns.current.asked;
+    const answer = await listProjects().then(
       projects => ({projects, error: null}),
       error => ({projects: null, error}),
     );
-    latest.current = asked;
-    const answer = await asked;
-    if (latest.current === asked) {
+    // A listing is shown without waiting for a later one, but never over it.
+    if (turn > turns.current.shown) {
+      turns.current.shown = turn;
       setListing(answer);
     }
   }, []);
