@@ -15,7 +15,7 @@ test.each(['beethoven.rmi', 'format0-song.mid', 'shift-jis-tracks.mid'])(
       MIDI_FILES.find(file => file.name === name),
       {folder},
     );
-    const {song} = addTo(buildSong(), {setsTiming: true});
+    const {song} = await addTo(buildSong(), {setsTiming: true});
     const mix = await renderSong(song, {
       folder,
       sampleRateHz: 48000,

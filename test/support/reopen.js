@@ -2,8 +2,11 @@ import {isEmpty, omitBy} from 'lodash-es';
 import {readDocument} from '../../src/formats/project/read';
 import {createDocumentWriter} from '../../src/formats/project/write';
 import {settle} from '../../src/music/song/settle';
+import {atOnce} from '../../src/utils/inSteps';
 
 export const documentText = song => [...createDocumentWriter()(song)].join('');
+
+export const songInText = text => atOnce(readDocument(text));
 
 /** A song without the differences that no document holds: empty lists, and zero's sign. */
 const asStored = song =>
@@ -19,6 +22,6 @@ const asStored = song =>
 
 /** Fails unless the song, once saved, passes the checks of opening and comes back the same. */
 export const expectToReopen = song =>
-  expect(asStored(readDocument(documentText(song)))).toEqual(
+  expect(asStored(songInText(documentText(song)))).toEqual(
     asStored(settle(song)),
   );

@@ -2,6 +2,7 @@
 import {strToU8} from 'fflate';
 import {clamp} from 'lodash-es';
 import {TICKS_PER_QUARTER} from '../../music/time';
+import {eachStretch} from '../../utils/inSteps';
 import {BEND_CENTRE, Cc, Meta} from './constants';
 
 /** On one tick, notes end first and start last, so that each starts with its controls set. */
@@ -85,18 +86,20 @@ export const headerChunk = trackCount =>
     [1, trackCount, TICKS_PER_QUARTER].flatMap(value => bigEndian(value, 2)),
   );
 
-export const trackChunk = (events, endTick) => {
+export function* trackChunk(events, endTick) {
   const inOrder = [...events].sort(
     (a, b) => a.tick - b.tick || a.rank - b.rank,
   );
   const lastTick = Math.max(inOrder.at(-1).tick, endTick);
   const body = [];
   let writtenTick = 0;
-  for (const event of [...inOrder, metaEvent(lastTick, Meta.endOfTrack, [])]) {
+  const write = event => {
     const tick = Math.round(event.tick);
     body.push(...variableNumber(tick - writtenTick));
     event.bytes.forEach(byte => body.push(byte));
     writtenTick = tick;
-  }
+  };
+  yield* eachStretch(inOrder, some => some.forEach(write));
+  write(metaEvent(lastTick, Meta.endOfTrack, []));
   return chunk('MTrk', body);
-};
+}

@@ -27,15 +27,15 @@ const markersOf = (file, toTick, meter) => {
  * The music in a MIDI file, in the song's ticks: `{timing, markers, parts, leftOut}`. The last
  * names what the file holds that a song cannot.
  */
-export const readMidi = bytes => {
-  const file = readTracks(bytes);
+export function* readMidi(bytes) {
+  const file = yield* readTracks(bytes);
   const {counts} = file;
   if (counts.note === 0) {
     throw new Refusal('The file holds no notes.');
   }
   const firstNoteTick = min(file.tracks.map(({notes}) => notes[0]?.startTick));
   const {toTick, timing, lostMeters} = readTiming(file, firstNoteTick);
-  const parts = readParts(file, toTick);
+  const parts = yield* readParts(file, toTick);
   const lostPrograms = sumBy(parts, 'lostPrograms');
   const markers = markersOf(file, toTick, timing);
   const lostMarkers = file.markers.length - markers.length;
@@ -55,4 +55,4 @@ export const readMidi = bytes => {
       counts.sysEx && counted(counts.sysEx, 'SysEx message'),
     ]),
   };
-};
+}

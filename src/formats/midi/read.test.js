@@ -13,9 +13,12 @@ import {buildSong} from '../../../test/support/songs';
 import {withScore} from '../../music/importing/withScore';
 import {Refusal} from '../../music/Refusal';
 import {makeKit} from '../../music/song/records';
+import {atOnce} from '../../utils/inSteps';
 import {readMidi} from './read';
 
-const read = (...file) => readMidi(midiBytes(...file));
+const readBytes = bytes => atOnce(readMidi(bytes));
+const imported = (song, score) => atOnce(withScore(song, score));
+const read = (...file) => readBytes(midiBytes(...file));
 const NOTE = midiNote(960, 480, 60);
 
 const program = (tick, programNumber) => ({
@@ -117,12 +120,12 @@ test('what passes a limit is refused', () => {
   const events = Buffer.alloc(4 * 500001, Uint8Array.of(0, 0x90, 60, 1));
   const crowded = Buffer.concat([oneNote.subarray(0, 22), events]);
   crowded.writeUInt32BE(events.length, 18);
-  expect(() => readMidi(crowded)).toThrow('at most 500,000 notes');
+  expect(() => readBytes(crowded)).toThrow('at most 500,000 notes');
   expect(() => read(range(129).map(() => [NOTE]))).toThrow(
     'at most 128 tracks',
   );
   expect(() =>
-    withScore(
+    imported(
       buildSong(),
       read([[midiNote(2 ** 27, 1, 60)]], {ticksPerBeat: 1}),
     ),
@@ -138,7 +141,7 @@ const RICH = midiBytes([
 test('a file cut off anywhere is refused', () => {
   const bytes = smallBand();
   for (const length of range(bytes.length)) {
-    expect(() => readMidi(bytes.subarray(0, length))).toThrow('cut off');
+    expect(() => readBytes(bytes.subarray(0, length))).toThrow('cut off');
   }
 });
 
@@ -150,9 +153,9 @@ test('a file with any bytes changed is refused, or makes a song that reopens', (
       changes.forEach(([at, value]) => (bytes[at] = value));
       let song;
       try {
-        const {timing, parts} = readMidi(bytes);
+        const {timing, parts} = readBytes(bytes);
         const kit = makeKit({name: 'Kit'});
-        song = withScore(buildSong(timing), {
+        song = imported(buildSong(timing), {
           parts: parts.map(part => (part.isDrums ? {...part, kit} : part)),
           idSeed: 'id',
         });

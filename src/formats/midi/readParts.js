@@ -1,6 +1,7 @@
 import {groupBy, maxBy, sortBy} from 'lodash-es';
 import {MAX_TRACKS} from '../../music/limits';
 import {Refusal} from '../../music/Refusal';
+import {groupInSteps, mapInSteps} from '../../utils/inSteps';
 import {DRUM_CHANNEL} from './constants';
 import {readControls} from './readControls';
 import {withExpression} from './readExpression';
@@ -13,9 +14,6 @@ const splitNotes = ({notes, mpeManagerChannel}, isWholeBand) =>
       return standsAlone && mpeManagerChannel === null ? channel : 0;
     }),
   );
-
-const busiestChannel = notes =>
-  maxBy(Object.values(groupBy(notes, 'channel')), 'length')[0].channel;
 
 const programIn = controls =>
   controls.find(({key}) => key === 'program')?.value;
@@ -49,43 +47,56 @@ const controlsFor = (track, channel, tracks) => {
   return sortBy([...lent, ...own], 'tick');
 };
 
-/** The parts that become tracks: `{name, isDrums, notes}` with all that `readControls` gives. */
-export const readParts = (file, toTick) => {
-  const tracks = file.tracks.map(track => ({
-    ...track,
-    controlsByChannel: groupBy(
-      track.controls.map(control => ({...control, tick: toTick(control.tick)})),
-      'channel',
-    ),
+function* partOf({track, played}, {tracks, toTick, isWholeBand}) {
+  const isMpe = track.mpeManagerChannel !== null;
+  const byChannel = yield* groupInSteps(played, 'channel');
+  const channels = [...byChannel.keys()];
+  const channel =
+    track.mpeManagerChannel ??
+    maxBy(sortBy(channels), it => byChannel.get(it).length);
+  const notes = yield* mapInSteps(played, note => ({
+    startTick: toTick(note.startTick),
+    durationTicks: toTick(note.endTick) - toTick(note.startTick) || 1,
+    pitch: note.pitch,
+    velocity: note.velocity,
+    channel: note.channel,
   }));
+  const otherControls = channels
+    .filter(other => other !== channel)
+    .flatMap(other => track.controlsByChannel[other] ?? []);
+  return {
+    name: isWholeBand && played.length < track.notes.length ? null : track.name,
+    isDrums: channel === DRUM_CHANNEL,
+    notes: isMpe ? withExpression(notes, otherControls) : notes,
+    losesControls: !isMpe && otherControls.length > 0,
+    ...readControls(controlsFor(track, channel, tracks), notes[0].startTick),
+  };
+}
+
+/** The parts that become tracks: `{name, isDrums, notes}` with all that `readControls` gives. */
+export function* readParts(file, toTick) {
   const isWholeBand = file.format === 0;
-  const groups = tracks.flatMap(track =>
-    splitNotes(track, isWholeBand).map(played => ({track, played})),
-  );
+  const tracks = [];
+  const groups = [];
+  for (const read of file.tracks) {
+    const controls = yield* mapInSteps(read.controls, control => ({
+      ...control,
+      tick: toTick(control.tick),
+    }));
+    const byChannel = yield* groupInSteps(controls, 'channel');
+    const track = {...read, controlsByChannel: Object.fromEntries(byChannel)};
+    tracks.push(track);
+    groups.push(
+      ...splitNotes(track, isWholeBand).map(played => ({track, played})),
+    );
+    yield;
+  }
   if (groups.length > MAX_TRACKS) {
     throw new Refusal(`A song holds at most ${MAX_TRACKS} tracks.`);
   }
-
-  return groups.map(({track, played}) => {
-    const isMpe = track.mpeManagerChannel !== null;
-    const channel = track.mpeManagerChannel ?? busiestChannel(played);
-    const notes = played.map(note => ({
-      startTick: toTick(note.startTick),
-      durationTicks: toTick(note.endTick) - toTick(note.startTick) || 1,
-      pitch: note.pitch,
-      velocity: note.velocity,
-      channel: note.channel,
-    }));
-    const otherControls = [...new Set(played.map(note => note.channel))]
-      .filter(other => other !== channel)
-      .flatMap(other => track.controlsByChannel[other] ?? []);
-    return {
-      name:
-        isWholeBand && played.length < track.notes.length ? null : track.name,
-      isDrums: channel === DRUM_CHANNEL,
-      notes: isMpe ? withExpression(notes, otherControls) : notes,
-      losesControls: !isMpe && otherControls.length > 0,
-      ...readControls(controlsFor(track, channel, tracks), notes[0].startTick),
-    };
-  });
-};
+  const parts = [];
+  for (const group of groups) {
+    parts.push(yield* partOf(group, {tracks, toTick, isWholeBand}));
+  }
+  return parts;
+}

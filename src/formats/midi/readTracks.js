@@ -30,7 +30,7 @@ const nameFrom = bytes => {
  * All that a MIDI file says, in its own ticks:
  * `{format, division, tracks, tempos, meters, markers, counts}`.
  */
-export const readTracks = bytes => {
+export function* readTracks(bytes) {
   const {format, division, tracks: chunks} = splitChunks(bytes);
   const counts = {
     note: 0,
@@ -79,7 +79,7 @@ export const readTracks = bytes => {
       }
     };
     // In format 2 the tracks are pieces that follow one another.
-    endTick = scanTrack(chunk, format === 2 ? endTick : 0, {
+    endTick = yield* scanTrack(chunk, format === 2 ? endTick : 0, {
       onMessage: createMessageReader(track, tally),
       onMeta,
       onSysEx: () => tally('sysEx'),
@@ -88,6 +88,7 @@ export const readTracks = bytes => {
       note.endTick ??= endTick;
     }
     file.tracks.push(track);
+    yield;
   }
   return file;
-};
+}

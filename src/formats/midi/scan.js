@@ -3,6 +3,7 @@
  * midi-file does, can neither refuse a huge file early nor notice one that is cut off.
  */
 import {Refusal} from '../../music/Refusal';
+import {STEP_RECORDS} from '../../utils/inSteps';
 import {hasTag} from '../bytes';
 import {Meta} from './constants';
 
@@ -80,7 +81,7 @@ export const splitChunks = bytes => {
  * Calls `onMessage(tick, status, first, second)`, `onMeta(tick, type, bytes)` and `onSysEx()`, with
  * the file's own ticks. Gives the tick at which the track ends.
  */
-export const scanTrack = (bytes, startTick, {onMessage, onMeta, onSysEx}) => {
+export function* scanTrack(bytes, startTick, {onMessage, onMeta, onSysEx}) {
   const track = cursorOn(bytes, 'a track ends in the middle of an event');
   const dataByte = () => {
     const value = track.byte();
@@ -91,7 +92,10 @@ export const scanTrack = (bytes, startTick, {onMessage, onMeta, onSysEx}) => {
   };
   let tick = startTick;
   let runningStatus = 0;
-  while (!track.isAtEnd()) {
+  for (let count = 1; !track.isAtEnd(); count++) {
+    if (count % STEP_RECORDS === 0) {
+      yield;
+    }
     tick += track.variableNumber();
     const status = track.peek() < 0x80 ? runningStatus : track.byte();
     if (status === 0xff) {
@@ -112,4 +116,4 @@ export const scanTrack = (bytes, startTick, {onMessage, onMeta, onSysEx}) => {
     }
   }
   return tick;
-};
+}

@@ -5,6 +5,7 @@ import {audibility} from '../../music/routing';
 import {Component} from '../../music/song/components';
 import {inOrder, sourceSlotOf} from '../../music/song/queries';
 import {barsToTicks} from '../../music/time';
+import {mapInSteps} from '../../utils/inSteps';
 import {
   DEFAULT_BEND_SEMIS,
   DRUM_CHANNEL,
@@ -95,7 +96,7 @@ const controlsOf = ({track, source, controllers, isMuted}) => {
   ];
 };
 
-const partEvents = part => {
+function* partEvents(part) {
   const {track, source, notes, controllers, isMpe, port, channel} = part;
   const {bendSemis = DEFAULT_BEND_SEMIS} = source.params;
   return [
@@ -107,13 +108,13 @@ const partEvents = part => {
     ...controlsOf(part).map(move => controlEvent(channel, move)),
     ...(isMpe
       ? mpeEvents(notes)
-      : notes.flatMap(note => noteEvents(channel, note))),
+      : (yield* mapInSteps(notes, note => noteEvents(channel, note))).flat()),
   ];
-};
+}
 
 /**
- * A format 1 file, a chunk at a time. `heard` holds each track's notes and controllers as the
- * sequencer plays them.
+ * The chunks of a format 1 file, made in steps. `heard` holds each track's notes and controllers as
+ * the sequencer plays them.
  */
 export function* midiChunks(song, heard, endTick) {
   const switchesOf = audibility(song);
@@ -134,9 +135,14 @@ export function* midiChunks(song, heard, endTick) {
         ),
       };
     });
-  yield headerChunk(1 + parts.length);
-  yield trackChunk(conductorEvents(song.project), endTick);
+  const chunks = [
+    headerChunk(1 + parts.length),
+    yield* trackChunk(conductorEvents(song.project), endTick),
+  ];
   for (const part of withPlaces(parts)) {
-    yield trackChunk(partEvents(part), endTick);
+    const events = yield* partEvents(part);
+    yield;
+    chunks.push(yield* trackChunk(events, endTick));
   }
+  return chunks;
 }

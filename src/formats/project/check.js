@@ -1,6 +1,7 @@
-import {get, groupBy, truncate, uniqBy, without} from 'lodash-es';
+import {get, truncate, uniqBy, without} from 'lodash-es';
 import {Refusal} from '../../music/Refusal';
 import {bareSong} from '../../music/song/newSong';
+import {eachStretch, groupInSteps} from '../../utils/inSteps';
 import {FORMAT_VERSION, LIST_NAMES, documentSchema} from './schema';
 
 /** A document that no version of the app could have meant. An earlier one may stand in for it. */
@@ -38,21 +39,40 @@ const ruleOf = issue => {
   }
 };
 
-const checkFields = content => {
-  const [issue] = documentSchema.safeParse(content).error?.issues ?? [];
-  if (issue) {
-    const place = issue.path
-      .map(step => (typeof step === 'number' ? `[${step}]` : `.${step}`))
-      .join('')
-      .slice(1);
-    const value = place ? get(content, issue.path) : content;
-    throw new DamagedDocument(
-      value === undefined
-        ? `${place} is missing`
-        : `${place || 'it'} is ${quoted(value)}, but ${ruleOf(issue)}`,
-    );
-  }
+const refuse = (content, issue, path) => {
+  const place = path
+    .map(step => (typeof step === 'number' ? `[${step}]` : `.${step}`))
+    .join('')
+    .slice(1);
+  const value = place ? get(content, path) : content;
+  throw new DamagedDocument(
+    value === undefined
+      ? `${place} is missing`
+      : `${place || 'it'} is ${quoted(value)}, but ${ruleOf(issue)}`,
+  );
 };
+
+const firstIssue = (schema, value) => schema.safeParse(value).error?.issues[0];
+
+const emptyLists = names => Object.fromEntries(names.map(name => [name, []]));
+
+function* checkFields(content) {
+  const lists = LIST_NAMES.filter(name => Array.isArray(content?.[name]));
+  const frame = lists.length > 0 ? {...content, ...emptyLists(lists)} : content;
+  const inFrame = firstIssue(documentSchema, frame);
+  if (inFrame) {
+    refuse(content, inFrame, inFrame.path);
+  }
+  for (const name of lists) {
+    yield* eachStretch(content[name], (records, first) => {
+      const issue = firstIssue(documentSchema.shape[name], records);
+      if (issue) {
+        const [index, ...inside] = issue.path;
+        refuse(content, issue, [name, first + index, ...inside]);
+      }
+    });
+  }
+}
 
 const idsOf = (records, listName) => {
   const ids = new Set();
@@ -75,11 +95,13 @@ const LINKS = {
   pluginSlots: {trackId: 'tracks or buses'},
 };
 
-const checkLinks = content => {
+function* checkLinks(content) {
   // A note's id need only differ from the others in its pattern.
-  Object.values(groupBy(content.notes, 'patternId')).forEach(notes =>
-    idsOf(notes, 'notes'),
-  );
+  const notesByPattern = yield* groupInSteps(content.notes, 'patternId');
+  for (const notes of notesByPattern.values()) {
+    idsOf(notes, 'notes');
+    yield;
+  }
   const ids = Object.fromEntries(
     without(LIST_NAMES, 'notes').map(name => [
       name,
@@ -104,9 +126,10 @@ const checkLinks = content => {
         }
       }),
     );
-  Object.entries(LINKS).forEach(([name, links]) =>
-    check(content[name], name, links),
-  );
+  for (const [name, links] of Object.entries(LINKS)) {
+    check(content[name], name, links);
+    yield;
+  }
   content.kits.forEach(({pads = []}, index) => {
     check(pads, `kits[${index}].pads`, {sampleId: 'samples'});
     if (uniqBy(pads, 'index').length < pads.length) {
@@ -121,7 +144,7 @@ const checkLinks = content => {
       `clips[${emptyClip}] has neither a patternId nor an audioFileId`,
     );
   }
-};
+}
 
 /** The master and the two returns have fixed ids. Every other bus is a group. */
 const checkBuses = ({buses}) =>
@@ -135,18 +158,15 @@ const checkBuses = ({buses}) =>
   });
 
 /** Gives the parsed document with all its lists, or throws a refusal that names the cause. */
-export const checkDocument = parsed => {
+export function* checkDocument(parsed) {
   if (parsed?.formatVersion > FORMAT_VERSION) {
     throw new Refusal(
       `This project is in format ${Number(parsed.formatVersion)}, from a newer Kilnbeat. Update the app to open it.`,
     );
   }
-  checkFields(parsed);
-  const content = {
-    ...Object.fromEntries(LIST_NAMES.map(name => [name, []])),
-    ...parsed,
-  };
+  yield* checkFields(parsed);
+  const content = {...emptyLists(LIST_NAMES), ...parsed};
   checkBuses(content);
-  checkLinks(content);
+  yield* checkLinks(content);
   return content;
-};
+}

@@ -3,9 +3,8 @@ import path from 'node:path';
 import {range} from 'lodash-es';
 import {readWithFfmpeg} from '../../../test/support/readWithFfmpeg';
 import {renderOffline} from '../../../test/support/renderOffline';
-import {documentText} from '../../../test/support/reopen';
+import {documentText, songInText} from '../../../test/support/reopen';
 import {rmsDb} from '../../../test/support/signals';
-import {readDocument} from './read';
 
 const folder = path.resolve('test/fixtures/format-1');
 const text = fs.readFileSync(`${folder}/project.json`, 'utf8');
@@ -13,14 +12,14 @@ const text = fs.readFileSync(`${folder}/project.json`, 'utf8');
 const TENTH_OF_A_SECOND = 4410;
 
 test('a format 1 project with every feature opens with nothing lost', () => {
-  expect(JSON.parse(documentText(readDocument(text)))).toMatchObject(
+  expect(JSON.parse(documentText(songInText(text)))).toMatchObject(
     JSON.parse(text),
   );
 });
 
 test('and sounds as it did when it was saved', async () => {
   const then = readWithFfmpeg(`${folder}/mixdown.wav`);
-  const now = await renderOffline(readDocument(text), {
+  const now = await renderOffline(songInText(text), {
     folder,
     sampleRateHz: then.sampleRateHz,
   });

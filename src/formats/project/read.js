@@ -18,10 +18,12 @@ import {
   makeTrack,
 } from '../../music/song/records';
 import {settle} from '../../music/song/settle';
-import {DamagedDocument, checkDocument} from './check';
+import {groupInSteps, mapInSteps} from '../../utils/inSteps';
+import {checkDocument} from './check';
 import {timedExpression} from './expression';
 import {plainUri} from './fileUri';
 import {withInstruments} from './instruments';
+import {parseDocument} from './parse';
 import {LIST_NAMES} from './schema';
 
 const NO_DATE = new Date(0).toISOString();
@@ -29,8 +31,14 @@ const NO_DATE = new Date(0).toISOString();
 const sorted = (records, field) =>
   [...records].sort((a, b) => a[field] - b[field]);
 
-const sortedGroups = (records, ownerField, orderField) =>
-  mapValues(groupBy(records, ownerField), group => sorted(group, orderField));
+function* sortedGroups(records, ownerField, orderField) {
+  const groups = {};
+  for (const [ownerId, group] of yield* groupInSteps(records, ownerField)) {
+    groups[ownerId] = sorted(group, orderField);
+    yield;
+  }
+  return groups;
+}
 
 const readDate = text => (isNaN(Date.parse(text)) ? NO_DATE : text);
 
@@ -85,7 +93,7 @@ const withoutOverlaps = (clips, project) =>
     return lengthBars > 0 ? {...clip, lengthBars} : [];
   });
 
-const songOf = content => {
+function* songOf(content) {
   const bare = bareSong(readProject(content.project));
   const {project} = bare;
   const tracks = content.tracks.map((fields, index) =>
@@ -98,6 +106,8 @@ const songOf = content => {
         slot => slot.trackId !== trackId || slot.position !== SOURCE_POSITION,
       ),
     );
+  const notes = yield* mapInSteps(content.notes, readNote);
+  const allClips = yield* mapInSteps(content.clips, makeClip);
   const unknownFields = omit(content, 'formatVersion', 'project', LIST_NAMES);
   return {
     ...bare,
@@ -111,13 +121,13 @@ const songOf = content => {
     kits: keyBy(content.kits.map(readKit), 'id'),
     samples: keyBy(content.samples.map(withPlainUri).map(makeSample), 'id'),
     audioFiles: keyBy(content.audioFiles.map(withPlainUri), 'id'),
-    notes: sortedGroups(content.notes.map(readNote), 'patternId', 'startTick'),
+    notes: yield* sortedGroups(notes, 'patternId', 'startTick'),
     clips: mapValues(
-      sortedGroups(content.clips.map(makeClip), 'trackId', 'startBar'),
+      yield* sortedGroups(allClips, 'trackId', 'startBar'),
       clips => withoutOverlaps(clips, project),
     ),
     lanes: groupBy(content.automationLanes.map(readLane), 'trackId'),
-    slots: sortedGroups(
+    slots: yield* sortedGroups(
       [...unlistedReturnSlots, ...content.pluginSlots.map(makeSlot)],
       'trackId',
       'position',
@@ -126,21 +136,12 @@ const songOf = content => {
       makeMidiMapping({trackId: tracks[0]?.id ?? MASTER_ID, ...fields}),
     ),
   };
-};
+}
 
-const parseJson = text => {
-  if (text === null || text.includes('\0')) {
-    throw new DamagedDocument('it is not UTF-8 text');
-  }
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new DamagedDocument(
-      text === '' ? 'it is empty' : `it is not valid JSON (${error.message})`,
-    );
-  }
-};
-
-/** The song in the text of a project.json; null stands for a file that is not UTF-8. */
-export const readDocument = text =>
-  settle(withInstruments(songOf(checkDocument(parseJson(text)))));
+/** The song in the text of a project.json, in steps; null stands for a file that is not UTF-8. */
+export function* readDocument(text) {
+  const content = yield* checkDocument(yield* parseDocument(text));
+  const song = yield* songOf(content);
+  yield;
+  return settle(withInstruments(song));
+}

@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 import {isObject, set} from 'lodash-es';
 import {plainDocument} from '../../../test/support/plainDocument';
-import {documentText, expectToReopen} from '../../../test/support/reopen';
+import {
+  documentText,
+  expectToReopen,
+  songInText,
+} from '../../../test/support/reopen';
 import {largeSong} from '../../../test/support/songs';
 import {resolveParam} from '../../music/params/resolve';
 import {Refusal} from '../../music/Refusal';
-import {readDocument} from './read';
 
 /** Reads the plain document with values set by path. */
 const readWith = (changes = {}) =>
-  readDocument(
+  songInText(
     JSON.stringify(
       Object.entries(changes).reduce(
         (content, [path, value]) => set(content, path, value),
@@ -161,4 +164,22 @@ test('any value in any place is refused, or gives a song that reopens', () => {
     }),
     {seed: 1, numRuns: 1500},
   );
+});
+
+describe('a document too long to parse in one piece', () => {
+  const text = documentText(largeSong({scale: 0.03}));
+
+  test('opens alike in any layout, and beside a field that looks like its notes', () => {
+    const {notes} = songInText(text);
+    expect(songInText(JSON.stringify(JSON.parse(text))).notes).toEqual(notes);
+    const decoy = `{"other":{\n"notes":[\n{}],\n"clips":[]},${text.slice(1)}`;
+    expect(songInText(decoy).notes).toEqual(notes);
+  });
+
+  test('has a fault in a late note named by its place', () => {
+    const at = text.lastIndexOf('"pitch":') + '"pitch":'.length;
+    const withPitchAfter = sign => text.slice(0, at) + sign + text.slice(at);
+    expect(() => songInText(withPitchAfter('-'))).toThrow('notes[2999].pitch');
+    expect(() => songInText(withPitchAfter('?'))).toThrow('not valid JSON');
+  });
 });

@@ -1,5 +1,6 @@
 /** Marks and a trim's `startFrac` and `endFrac` are shares of a sound's file. */
 import {orderBy, range, sortBy} from 'lodash-es';
+import {atOnce} from '../../utils/inSteps';
 import {withNotes} from '../importing/withScore';
 import {MAX_PADS} from '../limits';
 import {dbToGain} from '../params/decibels';
@@ -108,5 +109,7 @@ export const withSlicedKit = (
     pitch: note,
     velocity: 127,
   }));
-  return withNotes(withBareTrack(song, track), trackId, notes, idsFrom(idSeed));
+  return atOnce(
+    withNotes(withBareTrack(song, track), trackId, notes, idsFrom(idSeed)),
+  );
 };

@@ -1,5 +1,6 @@
 /** Lays the parts of a MIDI file into a song, each on a track of its own. */
 import {groupBy, round} from 'lodash-es';
+import {mapInSteps} from '../../utils/inSteps';
 import {presetForProgram} from '../devices/presets/programs';
 import {MAX_BARS, MAX_NAME_LENGTH, MAX_PATTERN_BARS} from '../limits';
 import {controllerParamId} from '../params/address';
@@ -74,11 +75,13 @@ const stretchesOf = (notes, barTicks) => {
 };
 
 /** A note that runs past its pattern keeps its length, and the next clip lets it sound on. */
-export const withNotes = (song, trackId, notes, nextId) => {
+export function* withNotes(song, trackId, notes, nextId) {
   const barTicks = ticksPerBar(song.project);
   const stretches = stretchesOf(notes, barTicks);
   const tables = {patterns: {...song.patterns}, notes: {...song.notes}};
-  const clips = stretches.map(({startBar, lengthBars, notes: own}, index) => {
+  const clips = [];
+  for (const [index, stretch] of stretches.entries()) {
+    const {startBar, lengthBars, notes: own} = stretch;
     const patternId = nextId();
     const suffix = stretches.length > 1 ? ` ${index + 1}` : '';
     const {name} = song.tracks[trackId];
@@ -89,7 +92,7 @@ export const withNotes = (song, trackId, notes, nextId) => {
       lengthBars,
       slotIndex: index,
     });
-    tables.notes[patternId] = own.map(note =>
+    tables.notes[patternId] = yield* mapInSteps(own, note =>
       makeNote({
         id: nextId(),
         patternId,
@@ -100,20 +103,22 @@ export const withNotes = (song, trackId, notes, nextId) => {
         mpe: note.mpe ?? null,
       }),
     );
-    return makeClip({
-      id: nextId(),
-      trackId,
-      patternId,
-      startBar,
-      lengthBars,
-      continuesPrevious:
-        stretches[index - 1]?.startBar === startBar - MAX_PATTERN_BARS,
-    });
-  });
+    clips.push(
+      makeClip({
+        id: nextId(),
+        trackId,
+        patternId,
+        startBar,
+        lengthBars,
+        continuesPrevious:
+          stretches[index - 1]?.startBar === startBar - MAX_PATTERN_BARS,
+      }),
+    );
+  }
   return withEntry({...song, ...tables}, 'clips', trackId, clips);
-};
+}
 
-const withPart = (song, part, nextId) => {
+function* withPart(song, part, nextId) {
   const trackId = nextId();
   const source = sourceOf(part);
   const bare = withBareTrack(song, {
@@ -139,8 +144,8 @@ const withPart = (song, part, nextId) => {
     stripOfSettings(part.settings),
   );
   const automated = withEntry(mixed, 'lanes', trackId, lanes);
-  return withNotes(automated, trackId, part.notes, nextId);
-};
+  return yield* withNotes(automated, trackId, part.notes, nextId);
+}
 
 const PARTS_THAT_FIT = 3;
 const MOST_HEADROOM_DB = 8;
@@ -156,7 +161,11 @@ export const withHeadroomFor = (song, partCount) => {
 };
 
 /** `parts` are those of `readMidi`; one of drums also has its `kit` and `samples`. */
-export const withScore = (song, {parts, idSeed}) => {
+export function* withScore(song, {parts, idSeed}) {
   const nextId = idsFrom(idSeed);
-  return parts.reduce((next, part) => withPart(next, part, nextId), song);
-};
+  let next = song;
+  for (const part of parts) {
+    next = yield* withPart(next, part, nextId);
+  }
+  return next;
+}

@@ -3,11 +3,10 @@ import {restartDevice} from '../../../test/standIns/AudioEngine';
 import {playMidi, plugIn, sentMidi, unplug} from '../../../test/standIns/Midi';
 import {CLICK_LEVEL, CLICK_PITCH, clickKit} from '../../../test/support/clicks';
 import {openLiveRig} from '../../../test/support/liveRig';
-import {documentText} from '../../../test/support/reopen';
+import {documentText, songInText} from '../../../test/support/reopen';
 import {peakOf} from '../../../test/support/signals';
 import {buildSong} from '../../../test/support/songs';
 import {storeInTempFolder} from '../../../test/support/storage';
-import {readDocument} from '../../formats/project/read';
 import {NO_TRACK, withRoute} from '../../music/midi/routes';
 import {gainToDb} from '../../music/params/decibels';
 import {Component} from '../../music/song/components';
@@ -118,7 +117,7 @@ describe('a learned control', () => {
   test('works after a relaunch, over the whole range of its fader', async () => {
     const first = await launch(twoKits());
     first.learn(VOLUME, 74);
-    const rig = await launch(readDocument(documentText(first.song())));
+    const rig = await launch(songInText(documentText(first.song())));
 
     rig.turn(74, range(128));
     expect(gainToDb(rig.gainOf('t1'))).toBeCloseTo(6);

@@ -5,6 +5,7 @@ import {inOrder} from '../../music/song/queries';
 import {counted} from '../../utils/counted';
 import {Files} from '../Files';
 import {listHeardEvents} from '../render/listHeardEvents';
+import {paced} from '../paced';
 import {namedRemark} from './remarks';
 import {untilCancelled} from './taskParts';
 
@@ -17,10 +18,8 @@ export const writeMidiFile = async (song, out, {range, signal}) => {
       'The song plays no notes, so there is no MIDI to export.',
     );
   }
-  await Files.write(
-    out,
-    untilCancelled(midiChunks(song, heard, range.endTick), signal),
-  );
+  const chunks = await paced(midiChunks(song, heard, range.endTick), signal);
+  await Files.write(out, untilCancelled(chunks, signal));
   return {
     remarks: compact([
       `${counted(parts.length, 'track')}, ${counted(noteCount, 'note')}.`,

@@ -11,11 +11,12 @@ import {fullSong} from '../../../test/support/fullSong';
 import {buildSong, notesAt} from '../../../test/support/songs';
 import {storeInTempFolder} from '../../../test/support/storage';
 import {readMidi} from '../../formats/midi/read';
+import {atOnce} from '../../utils/inSteps';
 import {listHeardEvents} from '../render/listHeardEvents';
 
 storeInTempFolder();
 
-const readBack = ({disk}) => readMidi(fs.readFileSync(disk));
+const readBack = ({disk}) => atOnce(readMidi(fs.readFileSync(disk)));
 
 const midiOf = async song => {
   const result = await exported(song, 'midi');

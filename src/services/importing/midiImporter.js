@@ -9,26 +9,31 @@ import {counted} from '../../utils/counted';
 import {newId} from '../../utils/newId';
 import {Files} from '../Files';
 import {bringDrums} from '../library';
+import {paced} from '../paced';
 
-const prepare = async ({path, size}, {folder}) => {
+const pitchesOf = ({notes}) => sortBy(uniq(notes.map(({pitch}) => pitch)));
+
+const prepare = async ({path, size}, {folder, signal}) => {
   if (size > MAX_MIDI_FILE_BYTES) {
     throw new Refusal(
       `A MIDI file may be at most ${MAX_MIDI_FILE_BYTES / 2 ** 20} MB.`,
     );
   }
-  const {timing, markers, leftOut, ...score} = readMidi(
-    await Files.read(path, 0, size),
+  const {timing, markers, leftOut, ...score} = await paced(
+    readMidi(await Files.read(path, 0, size)),
+    signal,
   );
   const parts = [];
   for (const part of score.parts) {
-    const pitches = sortBy(uniq(part.notes.map(({pitch}) => pitch)));
     parts.push(
-      part.isDrums ? {...part, ...(await bringDrums(pitches, folder))} : part,
+      part.isDrums
+        ? {...part, ...(await bringDrums(pitchesOf(part), folder))}
+        : part,
     );
   }
   const noteCount = sumBy(parts, 'notes.length');
 
-  return (song, {setsTiming}) => {
+  return async (song, {setsTiming}) => {
     const timed = setsTiming
       ? withHeadroomFor(
           withProjectFields(song, {...timing, markers}),
@@ -36,7 +41,7 @@ const prepare = async ({path, size}, {folder}) => {
         )
       : song;
     return {
-      song: withScore(timed, {parts, idSeed: newId()}),
+      song: await paced(withScore(timed, {parts, idSeed: newId()}), signal),
       added: `${counted(parts.length, 'track')}, ${counted(noteCount, 'note')}`,
       leftOut: compact([
         !isMatch(timed.project, timing) && 'its tempo and meter',

@@ -26,7 +26,7 @@ export const prepareImport = async ({path, name}, task) => {
 };
 
 /** In a new project the first file with a tempo sets it, before any audio is laid out in bars. */
-const withImports = (startSong, imports, isNewProject) => {
+const withImports = async (startSong, imports, isNewProject) => {
   if (imports.some(it => it.isProject) && (imports[1] || !isNewProject)) {
     throw new Refusal(
       'An archive is a whole project: import it by itself, into a new one.',
@@ -34,15 +34,16 @@ const withImports = (startSong, imports, isNewProject) => {
   }
   const leader = isNewProject && imports.find(({hasTiming}) => hasTiming);
   let song = startSong;
-  const reports = partition(imports, prepared => prepared === leader)
-    .flat()
-    .map(prepared => {
-      const result = prepared.addTo(song, {setsTiming: prepared === leader});
-      song = settle(result.song);
-      const {added, leftOut} = result;
-      const lost = leftOut.length ? ` Left out: ${leftOut.join(', ')}.` : '';
-      return `${prepared.name}: ${added}.${lost}`;
+  const reports = [];
+  for (const prepared of partition(imports, it => it === leader).flat()) {
+    const result = await prepared.addTo(song, {
+      setsTiming: prepared === leader,
     });
+    song = settle(result.song);
+    const {added, leftOut} = result;
+    const lost = leftOut.length ? ` Left out: ${leftOut.join(', ')}.` : '';
+    reports.push(`${prepared.name}: ${added}.${lost}`);
+  }
   return {song, reports};
 };
 
@@ -64,9 +65,15 @@ export const finishImports = async (
         delivered.push(path);
       }
     }
-    const {song, reports} = withImports(getSong(), imports, isNewProject);
-    await commit(song);
-    return reports;
+    let startSong;
+    let outcome;
+    // An edit that is made meanwhile must not be lost.
+    while (startSong !== getSong()) {
+      startSong = getSong();
+      outcome = await withImports(startSong, imports, isNewProject);
+    }
+    await commit(outcome.song);
+    return outcome.reports;
   } catch (error) {
     await Promise.all(delivered.map(path => Files.remove(path)));
     throw error;

@@ -7,6 +7,7 @@ import {withProjectFields} from '../../music/song/change';
 import {newSong} from '../../music/song/newSong';
 import {newId} from '../../utils/newId';
 import {Files} from '../Files';
+import {paced} from '../paced';
 
 export const PROJECTS = 'projects';
 export const DOCUMENT_NAME = 'project.json';
@@ -32,7 +33,7 @@ export const readSong = async folder => {
   if (found.size > MAX_DOCUMENT_BYTES) {
     throw documentTooLarge();
   }
-  return readDocument(await Files.readText(documentIn(folder)));
+  return paced(readDocument(await Files.readText(documentIn(folder))));
 };
 
 /** A song as it is to be written now. No two saves in a row share a date, so it names the save. */

@@ -10,6 +10,7 @@ import {
 import {readDocument} from '../../formats/project/read';
 import {createDocumentWriter} from '../../formats/project/write';
 import {Files} from '../Files';
+import {paced} from '../paced';
 
 /** Past either of these, saving the document is the cheaper way to be safe. */
 const MAX_RECORDS = 2000;
@@ -49,6 +50,16 @@ export const noteUnsaved = async (projectId, song, saves) => {
 
 export const forgetUnsaved = projectId => noteUnsaved(projectId, null, []);
 
+/** Puts a song through all the checks of opening. */
+function* reopened(song) {
+  const pieces = [];
+  for (const piece of createDocumentWriter()(song)) {
+    pieces.push(piece);
+    yield;
+  }
+  return yield* readDocument(pieces.join(''));
+}
+
 /** The stored song with the edits that a kill kept from its document. */
 export const withUnsavedEdits = async (projectId, song) => {
   try {
@@ -56,11 +67,7 @@ export const withUnsavedEdits = async (projectId, song) => {
     const change = new Map(JSON.parse(text || '[]')).get(
       song.project.modifiedAt,
     );
-    return change
-      ? readDocument(
-          [...createDocumentWriter()(withChange(song, change))].join(''),
-        )
-      : song;
+    return change ? await paced(reopened(withChange(song, change))) : song;
   } catch {
     // A memo that cannot be used must not keep the document from opening.
     return song;

@@ -1,5 +1,6 @@
 import {CONTROLLER_PARAMS} from '../../music/params/controllerParams';
 import {songEndTick} from '../../music/song/queries';
+import {eachStretch} from '../../utils/inSteps';
 import {AudioEngine} from '../AudioEngine';
 import {createConnection} from '../AudioEngine/connection';
 import {
@@ -10,6 +11,7 @@ import {EVENT_KINDS} from '../AudioEngine/protocol/sequencer/score';
 import {NOTHING} from '../feed';
 import {createMixerFeed} from '../feed/mixerFeed';
 import {createSequencerFeed} from '../feed/sequencer';
+import {paced} from '../paced';
 
 const EXPRESSION_KEYS = {
   noteBend: 'bend',
@@ -17,10 +19,10 @@ const EXPRESSION_KEYS = {
   noteSlide: 'slide',
 };
 
-const partOf = ({ticks, kinds, ids, pitches, values}) => {
+function* partOf({ticks, kinds, ids, pitches, values}) {
   const notes = new Map();
   const controllers = [];
-  ticks.forEach((tick, at) => {
+  const take = (tick, at) => {
     const [kind, id, value] = [EVENT_KINDS[kinds[at]], ids[at], values[at]];
     const note = notes.get(id);
     if (kind === 'controller') {
@@ -38,9 +40,20 @@ const partOf = ({ticks, kinds, ids, pitches, values}) => {
     } else {
       note.expression.push({tick, key: EXPRESSION_KEYS[kind], value});
     }
-  });
+  };
+  yield* eachStretch(ticks, (some, first) =>
+    some.forEach((tick, at) => take(tick, first + at)),
+  );
   return {notes: [...notes.values()], controllers};
-};
+}
+
+function* partsByTrack(lists, nodes) {
+  const parts = {};
+  for (const events of lists) {
+    parts[nodes.owner(events.strip).stripId] = yield* partOf(events);
+  }
+  return parts;
+}
 
 /**
  * What each track's instrument is told when the song is played through, with its clips, swing,
@@ -59,10 +72,8 @@ export const listHeardEvents = async (
   });
   try {
     const engine = createConnection(session);
-    const parts = {};
-    engine.onReport('listedEvents', events => {
-      parts[engine.nodes.owner(events.strip).stripId] = partOf(events);
-    });
+    const lists = [];
+    engine.onReport('listedEvents', events => lists.push(events));
     engine.batch(() => {
       // No sound is made, so no sample needs loading.
       for (const create of [createMixerFeed, createSequencerFeed]) {
@@ -71,7 +82,7 @@ export const listHeardEvents = async (
       engine.send('listEvents', {startTick, endTick});
     });
     (await session.advance(OFFLINE_STEP_BLOCKS)).forEach(engine.deliver);
-    return parts;
+    return await paced(partsByTrack(lists, engine.nodes));
   } finally {
     await session.close();
   }

@@ -7,6 +7,7 @@ import {noop} from 'lodash-es';
 import {hasTag, joinedBytes} from '../../formats/bytes';
 import {Refusal} from '../../music/Refusal';
 import {Files} from '../Files';
+import {paced} from '../paced';
 import {stopIfCancelled} from '../tasks';
 
 const END_BYTES = 22;
@@ -78,7 +79,7 @@ const createUnpacker = ({name, method, flags, size, crc}) => {
   const stream = method === Method.stored ? {push: take} : new Inflate(take);
   const mismatch = () => damaged(`${name} is not what its list of files says`);
 
-  return (bytes, isLast) => {
+  return function* unpack(bytes, isLast) {
     for (let at = 0; at === 0 || at < bytes.length; at += SIP_BYTES) {
       const sip = bytes.subarray(at, at + SIP_BYTES);
       try {
@@ -89,6 +90,7 @@ const createUnpacker = ({name, method, flags, size, crc}) => {
       if (tally.size > size) {
         throw mismatch();
       }
+      yield;
     }
     if (isLast && (tally.size !== size || tally.crc >>> 0 !== crc)) {
       throw mismatch();
@@ -115,7 +117,10 @@ export const extractEntry = async (entry, to, {signal, onProgress}) => {
     if (bytes.length < wanted) {
       throw damaged(`${entry.name} is cut off`);
     }
-    const pieces = unpack(bytes, at + wanted === packedSize);
+    const pieces = await paced(
+      unpack(bytes, at + wanted === packedSize),
+      signal,
+    );
     await Files.append(to, joinedBytes(pieces));
   }
 };

@@ -2,13 +2,16 @@ import {Zip, ZipDeflate} from 'fflate';
 import {sumBy} from 'lodash-es';
 import {joinedBytes} from '../../formats/bytes';
 import {Refusal} from '../../music/Refusal';
+import {eachStretch} from '../../utils/inSteps';
 import {Files} from '../Files';
+import {paced} from '../paced';
 import {stopIfCancelled} from '../tasks';
 
 /** A zip counts in 32 bits. This leaves room for its own records. */
 export const MAX_ZIPPED_BYTES = 4e9;
 
 const PIECE_BYTES = 1 << 20;
+const STEP_BYTES = 1 << 16;
 const WRITTEN_BYTES = 1 << 22;
 
 /** Streams files, each `{name, path, isText}`, into a new zip. Only text is worth compressing. */
@@ -34,7 +37,7 @@ export const writeZip = async (out, files, {signal, onProgress}) => {
     for (let at = 0; at < stats[index].size; at += PIECE_BYTES) {
       stopIfCancelled(signal);
       const bytes = await Files.read(path, at, PIECE_BYTES);
-      entry.push(bytes);
+      await paced(eachStretch(bytes, some => entry.push(some), STEP_BYTES));
       doneBytes += bytes.length;
       if (sumBy(ready, 'length') >= WRITTEN_BYTES) {
         await flush();
