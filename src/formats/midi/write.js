@@ -5,7 +5,7 @@ import {audibility} from '../../music/routing';
 import {Component} from '../../music/song/components';
 import {inOrder, sourceSlotOf} from '../../music/song/queries';
 import {barsToTicks} from '../../music/time';
-import {mapInSteps} from '../../utils/inSteps';
+import {eachStretch} from '../../utils/inSteps';
 import {
   DEFAULT_BEND_SEMIS,
   DRUM_CHANNEL,
@@ -99,17 +99,21 @@ const controlsOf = ({track, source, controllers, isMuted}) => {
 function* partEvents(part) {
   const {track, source, notes, controllers, isMpe, port, channel} = part;
   const {bendSemis = DEFAULT_BEND_SEMIS} = source.params;
-  return [
+  const events = [
     textEvent(0, Meta.trackName, track.name),
     metaEvent(0, Meta.port, [port]),
     ...(controllers.some(({key}) => key === 'bend')
       ? parameterEvents(channel, Rpn.bendRange, bendSemis)
       : []),
     ...controlsOf(part).map(move => controlEvent(channel, move)),
-    ...(isMpe
-      ? mpeEvents(notes)
-      : (yield* mapInSteps(notes, note => noteEvents(channel, note))).flat()),
   ];
+  if (isMpe) {
+    return [...events, ...mpeEvents(notes)];
+  }
+  yield* eachStretch(notes, some =>
+    events.push(...some.flatMap(note => noteEvents(channel, note))),
+  );
+  return events;
 }
 
 /**
