@@ -16,6 +16,9 @@ export const summaryIn = folder => `${folder}/summary.json`;
 /** Tells whether a summary was made from the document that is there now. */
 const markOf = found => pick(found, 'size', 'modifiedMs');
 
+/** By folder, the summaries that were last listed. Listing again reads only those that are stale. */
+const listed = new Map();
+
 /** Null if there is none that can be read. It may be stale. */
 export const storedSummary = folder =>
   Files.readText(summaryIn(folder))
@@ -30,6 +33,7 @@ export const writeSummary = async (folder, song) => {
     await Files.write(summaryIn(folder), JSON.stringify({...summary, mark}));
   };
   await Promise.allSettled([write()]);
+  listed.delete(folder);
   return summary;
 };
 
@@ -47,11 +51,16 @@ const rebuiltSummary = async ({id, found, stored}) => {
   }
 };
 
+const isFresh = (summary, found) => isEqual(summary?.mark, markOf(found));
+
 const lookAt = async id => {
-  const [found, stored] = await Promise.all([
-    Files.stat(documentIn(folderOf(id))).catch(() => null),
-    storedSummary(folderOf(id)),
+  const folder = folderOf(id);
+  const [found, known] = await Promise.all([
+    Files.stat(documentIn(folder)).catch(() => null),
+    listed.get(folder) ?? storedSummary(folder),
   ]);
+  const stored = isFresh(known, found) ? known : await storedSummary(folder);
+  listed.set(folder, stored);
   return {id, found, stored};
 };
 
@@ -61,7 +70,7 @@ export const listProjects = async () => {
   const projects = [];
   for (const folder of folders.filter(({found}) => found)) {
     const {id, found, stored} = folder;
-    const summary = isEqual(stored?.mark, markOf(found))
+    const summary = isFresh(stored, found)
       ? stored
       : await rebuiltSummary(folder);
     projects.push({problem: null, ...summary, id});
