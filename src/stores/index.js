@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {shallowEqual} from 'react-redux';
 import {persistReducer, persistStore} from 'redux-persist';
 import {watchStore} from '../utils/watchStore';
 import {createStore} from './createStore';
@@ -15,7 +16,12 @@ export const openStore = ({onRefusal}) =>
     const store = createStore({settingsReducer, onRefusal});
     const persistor = persistStore(store, null, () => {
       // Left alone it writes one setting a timer tick, and a quick quit would lose the last project.
-      watchStore(store, selectSettings, () => persistor.flush());
+      // A flush itself makes a new settings object, with the same values.
+      watchStore(
+        store,
+        selectSettings,
+        (now, before) => shallowEqual(now, before) || persistor.flush(),
+      );
       resolve(store);
     });
   });

@@ -1,3 +1,5 @@
+import {startCase} from 'lodash-es';
+
 const curveOf = ({discreteStep, exponent, minValue}) => {
   if (discreteStep > 0) {
     return 'stepped';
@@ -11,7 +13,7 @@ const curveOf = ({discreteStep, exponent, minValue}) => {
 /** A module's `WamParameterInfo` as Kilnbeat describes a parameter. */
 export const paramSpec = (key, info, stateValue) => ({
   key,
-  name: info.label || key,
+  name: info.label || startCase(key),
   min: info.minValue,
   max: info.maxValue,
   defaultValue: info.defaultValue,
