@@ -156,6 +156,15 @@ describe.each(RATES_HZ)('at %d Hz', rateHz => {
       expect(overDb).toBeLessThan(0.4);
     },
   );
+
+  test('the loudness of an export that ends abruptly leaves out the silence after it', async () => {
+    const bar = joined(secondAt(-12), secondAt(-12));
+    const mix = await throughEffect(Component.limiter, {}, [bar], {rateHz});
+    const read = ffmpegLoudness(mix, rateHz);
+    expect(Math.abs(mix.integratedLufs - read.integratedLufs)).toBeLessThan(
+      0.1,
+    );
+  });
 });
 
 test.each([

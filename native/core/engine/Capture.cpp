@@ -21,6 +21,7 @@ void Capture::handle(const wire::BeginCapture& message) {
   maxFrames_ = keptFrames_ + message.maxTailFrames;
   fadeFrames_ = std::min<int64_t>(kCutFadeFrames, message.maxTailFrames);
   takenFrames_ = sentFrames_ = 0;
+  keptLufs_ = Loudness::kFloorLufs;
   finished_ = false;
 }
 
@@ -58,11 +59,14 @@ void Capture::takeBlock() {
     anyInstrument = anyInstrument || strip->instrumentIsHeard();
     anySound = anySound || strip->output().sounding;
   }
-  takenFrames_ = maxFrames_;
+  const int64_t takenBefore = std::exchange(takenFrames_, maxFrames_);
   for (Tap& tap : taps_) {
     // A sample that is still playing is kept whole, however quiet its end.
     take(tap, anyInstrument ? 0.0f : kDeadTailLevel);
     takenFrames_ = std::min(takenFrames_, tap.nextFrame);
+  }
+  if (takenBefore < keptFrames_ && keptFrames_ <= takenFrames_) {
+    keptLufs_ = meters_.integratedLufs();
   }
   const auto patienceFrames =
       static_cast<int64_t>(anySound ? kQuietSecondsAtEnd * context_.sampleRateHz : 0);
@@ -87,7 +91,7 @@ void Capture::poll() {
   if (!finished_) return;
   context_.replies.add(wire::CaptureEnded{.frames = static_cast<double>(sentFrames_),
                                           .peaks = peaks,
-                                          .integratedLufs = meters_.integratedLufs(),
+                                          .integratedLufs = keptLufs_,
                                           .truePeak = meters_.truePeak()});
   taps_.clear();
 }

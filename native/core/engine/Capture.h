@@ -33,6 +33,7 @@ class Capture {
   int64_t keptFrames_ = 0;   // The song, and its tail as far as the last frame that was not quiet.
   int64_t takenFrames_ = 0;  // What every tap has reached.
   int64_t sentFrames_ = 0;
+  float keptLufs_ = Loudness::kFloorLufs;  // As the meter read at the last kept frame.
   bool finished_ = false;
 };
 
