@@ -2,7 +2,6 @@
 import {BLOCK_FRAMES} from '../../../src/services/AudioEngine/protocol/engine';
 import {createEngine} from '../../wasm/core';
 import {makeUnitHost} from '../PluginHost/units.worklet';
-import {release} from './release';
 
 const BLOCK_SECONDS = BLOCK_FRAMES / sampleRate;
 /** A worklet's only clock counts milliseconds, so the load is averaged over many blocks. */
@@ -41,7 +40,8 @@ class EngineProcessor extends AudioWorkletProcessor {
       this.unanswered--;
       if (answers) {
         this.engine.receive(answers);
-        release(answers.buffer);
+        // Frees streamed audio now, which would otherwise pile up until a collection.
+        answers.buffer.transfer?.(0);
       }
       this.poll();
     };

@@ -1,7 +1,6 @@
 /** The core's Loader, answering on the port that the page hands it. */
 import {createLoader} from '../../wasm/core';
 import {blobOf} from '../Files/blobOf';
-import {release} from './release';
 
 const blobs = new Map();
 const reader = new FileReaderSync();
@@ -13,10 +12,8 @@ const files = {
       const bytes = reader.readAsArrayBuffer(
         blobs.get(file).slice(offset, offset + into.length),
       );
-      const {byteLength} = bytes;
       into.set(new Uint8Array(bytes));
-      release(bytes);
-      return byteLength;
+      return bytes.byteLength;
     } catch {
       // The file is gone, which the Loader reports in its own way.
       return 0;
