@@ -43,6 +43,9 @@ class Device {
   // Audio thread.
   virtual void process(const DeviceBlock& block) noexcept = 0;
 
+  // Audio thread. Whether an instrument has nothing to do until its next event, and may be skipped.
+  virtual bool isIdle() const noexcept { return false; }
+
   // Audio thread. Forgets the sound inside an effect, before it comes back from bypass.
   virtual void clear() noexcept {}
 

@@ -20,6 +20,11 @@ class InstrumentBay {
 
   void process(Signal& audio, const TransportInfo& transport, std::span<PadTap> padTaps) noexcept;
 
+  // Whether the next block would be silent and change nothing.
+  bool isIdle() const noexcept {
+    return eventCount_ == 0 && !leaving_ && (!slot_ || slot_->device().isIdle());
+  }
+
   std::array<Signal, kSendCount> padSends;
 
  private:

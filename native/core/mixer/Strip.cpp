@@ -21,7 +21,7 @@ Strip::Strip(double rateHz)
 
 void Strip::rewire(Wiring& wiring) noexcept {
   std::swap(wiring_, wiring);
-  atRest_ = false;
+  atRest_ = asleep_ = false;
   bay_.setInstrument(wiring_.instrument, wiring_.instrumentBypassed);
   chain_.setLinks(wiring_.effects);
   outputOn_.aim(wiring_.outputOn ? 1 : 0);
@@ -45,7 +45,7 @@ void Strip::setParam(uint32_t index, float value, int frame) noexcept {
       const Event::Kind kind = controller == params::Controller::kBend       ? Event::kBend
                                : controller == params::Controller::kPressure ? Event::kPressure
                                                                              : Event::kController;
-      bay_.add(
+      addEvent(
           {.kind = kind, .frame = static_cast<uint8_t>(frame), .id = controller, .value = value});
   }
 }
@@ -65,8 +65,9 @@ void Strip::followLivePlaying() noexcept {
   for (Aligner& delay : delays.padSends) delay.setSkipped(live);
 }
 
-void Strip::process(const TransportInfo& transport) noexcept {
+void Strip::run(const TransportInfo& transport) noexcept {
   followLivePlaying();
+  asleep_ = atRest_ && !preFader_.sounding && liveBlocksLeft_ == 0 && bay_.isIdle();
   bay_.process(preFader_, transport, wiring_.padTaps);
   instrumentSounds_ = wiring_.instrument && preFader_.sounding;
   if (atRest_ && !preFader_.sounding) return;

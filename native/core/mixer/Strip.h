@@ -48,10 +48,18 @@ class Strip {
   // Audio thread.
   void rewire(Wiring& wiring) noexcept;
   void setParam(uint32_t index, float value, int frame) noexcept;
-  void addEvent(const Event& event) noexcept { bay_.add(event); }
-  void markLive() noexcept { liveBlocksLeft_ = liveBlocks_; }
+  void addEvent(const Event& event) noexcept {
+    asleep_ = false;
+    bay_.add(event);
+  }
+  void markLive() noexcept {
+    asleep_ = false;
+    liveBlocksLeft_ = liveBlocks_;
+  }
   void beginBlock() noexcept { preFader_.sounding = false; }
-  void process(const TransportInfo& transport) noexcept;
+  void process(const TransportInfo& transport) noexcept {
+    if (!asleep_ || preFader_.sounding) run(transport);
+  }
 
   // Audio thread, after `process`.
   const Signal& output() const noexcept { return output_; }
@@ -59,6 +67,7 @@ class Strip {
   float takePeak(int side) noexcept { return std::exchange(peaks_[side], 0.0f); }
 
  private:
+  void run(const TransportInfo& transport) noexcept;
   void mix(const TransportInfo& transport) noexcept;
   bool holdsNoSound() const noexcept;
   void aimFader() noexcept;
@@ -68,7 +77,10 @@ class Strip {
   Wiring wiring_;
   InstrumentBay bay_;
   EffectChain chain_;
-  Signal preFader_, output_, sent_;
+  Signal preFader_;
+  // At rest with an idle instrument. It lies beside the only other field that is then read.
+  bool asleep_ = false;
+  Signal output_, sent_;
   float volumeDb_ = 0.0f, pan_ = 0.0f;
   Glide left_, right_, outputOn_, sendsOn_;
   std::array<Glide, kSendCount> sends_;

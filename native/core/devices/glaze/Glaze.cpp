@@ -36,21 +36,23 @@ void Glaze::renderVoices(Signal& audio) noexcept {
 }
 
 void Glaze::process(const DeviceBlock& block) noexcept {
-  const auto isSilent = [this] { return pool_.voices().empty() && !rumbleCut_.rings(); };
-  const bool wasSilent = isSilent();
+  const bool wasSilent = isIdle();
   if (wasSilent && block.events.empty()) return;
 
   patch_.advanceKnobs(wasSilent);
   pool_.followCircuit();
   playEvents(block.events);
   patch_.advanceControllers(wasSilent);
-  if (isSilent()) return;
+  if (isIdle()) return;
 
   block.audio.open();
   renderVoices(block.audio);
   pool_.dropEnded();
 
-  rumbleCut_.aim(rumbleWarp_, patch_.usesFm ? FilterShape::highPass() : FilterShape{});
+  if (cutsRumble_ != patch_.usesFm) {
+    cutsRumble_ = patch_.usesFm;
+    rumbleCut_.aim(rumbleWarp_, cutsRumble_ ? FilterShape::highPass() : FilterShape{});
+  }
   if (wasSilent) rumbleCut_.restart();
   rumbleCut_.process(block.audio);
   const auto [left, right] = channel_.nextGains(wasSilent);

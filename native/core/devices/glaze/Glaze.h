@@ -16,6 +16,7 @@ class Glaze final : public Device {
     patch_.knobs.set(index, value);
   }
   void process(const DeviceBlock& block) noexcept override;
+  bool isIdle() const noexcept override { return pool_.isEmpty() && !rumbleCut_.rings(); }
 
  private:
   void playEvents(std::span<const Event> events) noexcept;
@@ -28,6 +29,7 @@ class Glaze final : public Device {
   // FM can put a sideband at or near 0 Hz.
   StereoFilter rumbleCut_;
   float rumbleWarp_;
+  bool cutsRumble_ = false;
 };
 
 }  // namespace kb::devices

@@ -14,6 +14,7 @@ class VoicePool {
 
   // Audio thread, as are the rest. Oldest first.
   std::span<Voice> voices() noexcept { return voices_; }
+  bool isEmpty() const noexcept { return voices_.empty(); }
 
   void take(const Event& event, bool sustaining) noexcept;
   void liftPedal() noexcept;

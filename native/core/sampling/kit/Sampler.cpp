@@ -25,9 +25,9 @@ void Sampler::setParam(uint32_t index, float value, int) noexcept {
 }
 
 void Sampler::process(const DeviceBlock& block) noexcept {
-  const bool wasSilent = soundingPads_.empty();
+  const bool wasSilent = isIdle();
   for (const Event& event : block.events) take(event);
-  if (soundingPads_.empty()) return;
+  if (isIdle()) return;
 
   std::erase_if(soundingPads_, [&](int note) { return !renderPad(note, block); });
   std::erase_if(voices_, [](const Voice& voice) { return voice.hasEnded(); });

@@ -19,6 +19,7 @@ class Sampler final : public Device {
   void swapSound(uint32_t note, PadSound& sound) noexcept;
   void setParam(uint32_t index, float value, int frame) noexcept override;
   void process(const DeviceBlock& block) noexcept override;
+  bool isIdle() const noexcept override { return soundingPads_.empty(); }
 
  private:
   // Past this many the oldest fades out, in one of the places kept for that.
