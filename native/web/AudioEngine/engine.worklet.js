@@ -40,8 +40,6 @@ class EngineProcessor extends AudioWorkletProcessor {
       this.unanswered--;
       if (answers) {
         this.engine.receive(answers);
-        // Frees streamed audio now, which would otherwise pile up until a collection.
-        answers.buffer.transfer?.(0);
       }
       this.poll();
     };
