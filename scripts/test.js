@@ -1,6 +1,7 @@
 /** Every check that needs only this repository and ordinary programs. */
 import {requirePrograms} from './lib/requirePrograms';
 import {run} from './lib/run';
+import {runTogether} from './lib/runTogether';
 
 requirePrograms([
   'c++',
@@ -14,15 +15,14 @@ requirePrograms([
   'midicsv',
 ]);
 
-const STEPS = [
-  ['build'],
-  ['lint'],
-  ['test:core', 'address'],
-  ['test:core', 'thread', 'Threads'],
-  ['test:logic'],
-  ['test:screens'],
-];
-
-for (const [script, ...args] of STEPS) {
-  run('npm', ['run', script, '--', ...args]);
-}
+run('npm', ['run', 'build']);
+// The screens spend most of their time listening, so the rest runs beside them.
+await runTogether({
+  screens: ['npm run test:screens'],
+  code: [
+    'lint',
+    'test:logic',
+    'test:core address',
+    'test:core thread Threads',
+  ].map(script => `nice npm run ${script}`),
+});

@@ -1,8 +1,7 @@
 /** The checks that need Linux's own tools, the package registry, or the reference files in ../shared. */
 import {requirePrograms} from './lib/requirePrograms';
-import {run} from './lib/run';
+import {runTogether} from './lib/runTogether';
 import {testLink} from './link/testLink';
-import {testPackage} from './testPackage';
 
 requirePrograms([
   'unshare',
@@ -13,9 +12,14 @@ requirePrograms([
   'actionlint',
 ]);
 
-run('actionlint', []);
 await testLink();
-run('npm', ['run', 'test:core', '--', 'arm']);
-await testPackage();
-run('npx', ['jest', '--selectProjects', 'shared']);
-run('npx', ['playwright', 'test', '--project', 'shared']);
+await runTogether({
+  arm: ['actionlint', 'nice npm run test:core arm'],
+  // Packing builds dist/ again, so it waits for the tests that use it.
+  files: [
+    'npx jest --selectProjects shared',
+    'npx playwright test --project shared',
+    'npx vite-node scripts/testPackage.js file',
+  ],
+  git: ['nice npx vite-node scripts/testPackage.js git'],
+});

@@ -1,3 +1,4 @@
+/** Installs Kilnbeat in an empty folder and uses it: from its packed `file`, or by `git` from its last commit. */
 import assert from 'node:assert/strict';
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
@@ -71,21 +72,22 @@ const tryInstalled = async (cwd, source) => {
   }
 };
 
-/** Installs Kilnbeat in empty folders, from its packed file and from its last commit, and uses it. */
-export const testPackage = async () => {
-  const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'kilnbeat-package-'));
-  try {
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'kilnbeat-package-'));
+
+const SOURCES = {
+  git: () => `git+file://${process.cwd()}`,
+  file: () => {
     execFileSync('npm', ['pack', '--silent', '--pack-destination', scratch]);
-    await tryInstalled(
-      path.join(scratch, 'packed'),
-      filesUnder(scratch, /\.tgz$/)[0],
-    );
-    await tryInstalled(
-      path.join(scratch, 'cloned'),
-      `git+file://${process.cwd()}`,
-    );
-    console.info('The package installs and works, from a file and from git.');
-  } finally {
-    fs.rmSync(scratch, {recursive: true});
-  }
+    return filesUnder(scratch, /\.tgz$/)[0];
+  },
 };
+
+try {
+  await tryInstalled(
+    path.join(scratch, 'installed'),
+    SOURCES[process.argv[2]](),
+  );
+  console.info('The installed package serves the app and exports a song.');
+} finally {
+  fs.rmSync(scratch, {recursive: true});
+}

@@ -9,16 +9,16 @@ jest
     name === 'Kilnbeat' ? turboModule : getEnforcing(name),
   );
 
-// The libraries' own stand-ins for their native halves.
+// Stand-ins for the libraries' native halves.
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-community/netinfo', () => ({
+  useNetInfoInstance: () => ({netInfo: {isConnected: false}}),
+}));
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );

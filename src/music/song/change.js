@@ -1,5 +1,5 @@
 /** The small steps that edits are made of. Each gives a changed copy of the song. */
-import {isMatchWith, omit} from 'lodash-es';
+import {isMatchWith} from 'lodash-es';
 
 const merged = (record, fields) =>
   isMatchWith(record, fields, Object.is) ? record : {...record, ...fields};
@@ -10,10 +10,11 @@ export const withEntry = (song, table, key, entry) =>
     ? song
     : {...song, [table]: {...song[table], [key]: entry}};
 
-export const withoutEntries = (song, table, keys) => ({
-  ...song,
-  [table]: omit(song[table], keys),
-});
+export const withoutEntries = (song, table, keys) => {
+  const rest = {...song[table]};
+  keys.forEach(key => delete rest[key]);
+  return {...song, [table]: rest};
+};
 
 /** Changes fields of a record that is held by id: `withFields(song, 'tracks', id, {name})`. */
 export const withFields = (song, table, id, fields) =>

@@ -1,0 +1,11 @@
+import concurrently from 'concurrently';
+
+/** Runs lanes of shell commands side by side, by name. Ends this program if any of them failed. */
+export const runTogether = lanes =>
+  concurrently(
+    Object.entries(lanes).map(([name, commands]) => ({
+      name,
+      command: commands.join(' && '),
+    })),
+    {timings: true},
+  ).result.catch(() => process.exit(1));
