@@ -92,11 +92,11 @@ test('5,000 random touches while playing leave no error, no hanging note, and a 
     .toBeLessThan(0.0005);
 
   const closed = await closeProject({page, app});
-  await page.reload();
-  await songRow(page).tap();
+  await app.open();
+  await returnTo('Arrange', {page, app});
   // Two edits that cancel out make the app write what it has read.
   await app.button('Loop').tap();
-  await app.button('Undo').tap();
+  await app.button('Loop').tap();
   const reopened = await closeProject({page, app});
   const lasting = saved =>
     omit(saved, 'project.modifiedAt', 'samples', 'audioFiles');
