@@ -40,6 +40,8 @@ class EngineProcessor extends AudioWorkletProcessor {
       this.unanswered--;
       if (answers) {
         this.engine.receive(answers);
+        // Handed back to be collected there, so that streamed audio does not pile up on this thread.
+        port.postMessage({spent: answers}, [answers.buffer]);
       }
       this.poll();
     };
