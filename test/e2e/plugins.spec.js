@@ -159,7 +159,7 @@ test('a knob turned in a plug-in’s own interface is there after a reload', asy
   await page.mouse.up();
   const savedSlot = async () =>
     (await app.savedDocument()).pluginSlots.find(({id}) => id === 'effect');
-  await expect.poll(savedSlot).toMatchObject({params: {mix: 1}});
+  await expect.poll(savedSlot).toMatchObject({params: {wet: 1}});
 
   await page.reload();
   await openReverb();
