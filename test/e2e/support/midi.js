@@ -15,12 +15,10 @@ const installGear = devices => {
     access.onstatechange?.({port});
   };
   gear.play = (name, bytes) =>
-    ports
-      .get(name)
-      .onmidimessage({
-        data: Uint8Array.from(bytes),
-        timeStamp: performance.now(),
-      });
+    ports.get(name).onmidimessage({
+      data: Uint8Array.from(bytes),
+      timeStamp: performance.now(),
+    });
 
   for (const [name, type] of Object.entries(devices)) {
     ports.set(name, {

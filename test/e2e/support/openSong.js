@@ -14,18 +14,16 @@ export const openSong = async ({page, app}, song) => {
           );
           const blob = new Blob([text]);
           transaction.objectStore('parts').put(blob, [id, 0]);
-          transaction
-            .objectStore('entries')
-            .put(
-              {
-                id,
-                head: '',
-                size: blob.size,
-                partCount: 1,
-                modifiedMs: Date.now(),
-              },
-              `projects/${id}/project.json`,
-            );
+          transaction.objectStore('entries').put(
+            {
+              id,
+              head: '',
+              size: blob.size,
+              partCount: 1,
+              modifiedMs: Date.now(),
+            },
+            `projects/${id}/project.json`,
+          );
           transaction.oncomplete = () => resolve();
           transaction.onerror = () => reject(transaction.error);
         };
