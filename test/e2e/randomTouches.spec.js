@@ -1,5 +1,6 @@
 import {omit} from 'lodash-es';
 import {readDocument} from '../../src/formats/project/read';
+import {atOnce} from '../../src/utils/inSteps';
 import {SIZES, expect, test} from './support';
 import {createRestlessHands} from './support/restlessHands';
 
@@ -70,7 +71,7 @@ test('5,000 random touches while playing leave no error, no hanging note, and a 
     for (const screen of Array(VISITS).fill(SCREENS).flat()) {
       await returnTo(screen, {page, app});
       const saved = JSON.stringify(await app.savedDocument());
-      expect(() => readDocument(saved)).not.toThrow();
+      expect(() => atOnce(readDocument(saved))).not.toThrow();
       if (await app.button('Play').isVisible()) {
         await app.button('Play').or(app.button('Pause')).press('Enter');
       }
