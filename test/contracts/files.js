@@ -2,7 +2,7 @@
  * What every Files module must do. Each case runs on empty storage, and gives plain data, so that it
  * can run in a browser and be judged outside.
  */
-const fails = promise =>
+export const fails = promise =>
   promise.then(
     () => false,
     () => true,

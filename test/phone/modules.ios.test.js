@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import {uniq} from 'lodash-es';
 import {filesUnder} from '../../scripts/lib/files';
 import {Files} from '../../src/services/Files';
-import {FILES_CONTRACT} from '../contracts/files';
+import {CONTRACT} from '../contracts';
 import {wipePhone} from './phone';
 
 const MODULES = [
@@ -13,6 +13,8 @@ const MODULES = [
   'Recorder',
   'Sync',
 ];
+
+const moduleOf = name => require(`../../src/services/${name}`)[name];
 
 const sourceOf = pattern =>
   filesUnder('native/ios', pattern)
@@ -26,7 +28,7 @@ test.each(MODULES)(
   'every call and event of %s has an iOS counterpart',
   name => {
     // Defining the module throws if it lacks a call.
-    const {contract} = require(`../../src/services/${name}`)[name];
+    const {contract} = moduleOf(name);
     const emitted = namesIn(
       sourceOf(new RegExp(`js/${name}\\.js$`)),
       /emit\(\s*'(\w+)'/g,
@@ -56,14 +58,18 @@ test.each([
   },
 );
 
-describe('the phone’s Files module', () => {
+describe('the phone’s modules', () => {
   afterEach(wipePhone);
 
-  test.each(FILES_CONTRACT)('$title', async ({run, expected}) => {
-    expect(await run(Files)).toEqual(expected);
+  test.each(CONTRACT)('$title', async ({run, expected}) => {
+    expect(
+      await run(
+        Object.fromEntries(MODULES.map(name => [name, moduleOf(name)])),
+      ),
+    ).toEqual(expected);
   });
 
-  test('refuses a path that leaves its folders', async () => {
+  test('Files refuses a path that leaves its folders', async () => {
     await expect(Files.append('projects/../../outside', 'x')).rejects.toThrow(
       'outside',
     );

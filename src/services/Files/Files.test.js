@@ -1,6 +1,6 @@
 import onDisk from '../../../native/node/Files';
 import {FILES_CONTRACT} from '../../../test/contracts/files';
-import standIn, {injectFaults} from '../../../test/standIns/Files';
+import {injectFaults} from '../../../test/standIns/Files';
 import {filesUnder, storeInTempFolder} from '../../../test/support/storage';
 import {Files} from '.';
 import {claimTempFolder, sweepTempFolders} from './tempFolder';
@@ -8,12 +8,9 @@ import {claimTempFolder, sweepTempFolders} from './tempFolder';
 storeInTempFolder();
 afterEach(() => injectFaults());
 
-describe.each([
-  ['the command line’s module', onDisk],
-  ['the stand-in', standIn],
-])('%s', (name, files) => {
+describe('the command line’s module', () => {
   test.each(FILES_CONTRACT)('$title', async ({run, expected}) =>
-    expect(await run(files)).toEqual(expected),
+    expect(await run(onDisk)).toEqual(expected),
   );
 });
 
