@@ -24,5 +24,5 @@ await runTogether({
     'test:logic',
     'test:core address',
     'test:core thread Threads',
-  ].map(script => `nice npm run ${script}`),
+  ].map(script => `npm run ${script}`),
 });
