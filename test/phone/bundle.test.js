@@ -41,7 +41,8 @@ test('the iOS release bundle compiles for Hermes, and holds only what a phone ru
   expect(own).toContain('native/ios/js/AudioEngine.js');
   expect(
     own.filter(
-      file => !/^(node_modules|src|native\/ios\/js)\/|^[^/]+$/.test(file),
+      file =>
+        !/^(node_modules|src|generated|native\/ios\/js)\/|^[^/]+$/.test(file),
     ),
   ).toEqual([]);
   expect(own.filter(file => /^src\/.*\.(web|test)\.js$/.test(file))).toEqual(
