@@ -26,12 +26,12 @@ body,
   margin: 0;
   overflow: hidden;
   overscroll-behavior: none;
+  /* Pinches and long presses belong to the app's own gestures. */
+  touch-action: pan-x pan-y;
 }
 
 body {
   background: #0f0f11;
-  /* Pinches and long presses belong to the app's own gestures. */
-  touch-action: pan-x pan-y;
   -webkit-user-select: none;
   user-select: none;
   -webkit-touch-callout: none;

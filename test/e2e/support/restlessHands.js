@@ -111,9 +111,11 @@ export const createRestlessHands = async (page, seed) => {
         await page.keyboard.press('Control+z');
       }
     },
-    letGo: () => {
+    letGo: async () => {
       lift();
-      return finish();
+      await finish();
+      // Now and then the browser takes a pinch for itself, and Playwright cannot aim on a zoomed page.
+      await devtools.send('Emulation.setPageScaleFactor', {pageScaleFactor: 1});
     },
   };
 };
