@@ -1,4 +1,5 @@
 import {findLane} from '../../music/automation/lanes';
+import {addressKey} from '../../music/params/addressKey';
 import {resolveParam} from '../../music/params/resolve';
 import {valueToTravel} from '../../music/params/spec';
 import {pushSample} from '../../music/recording/gestures';
@@ -11,7 +12,6 @@ const GROWTH_TICKS = 120;
 /** A controller has no release, so its stroke ends when it has been still for this long. */
 const REST_TICKS = TICKS_PER_QUARTER;
 
-const keyOf = ({trackId, paramId}) => `${trackId} ${paramId}`;
 const isSameLap = (a, b) =>
   a.patternId === b.patternId && a.originTick === b.originTick;
 
@@ -43,8 +43,8 @@ export const createLaneWriter = store => {
   };
 
   const end = address => {
-    const stroke = strokes.get(keyOf(address));
-    if (strokes.delete(keyOf(address))) {
+    const stroke = strokes.get(addressKey(address));
+    if (strokes.delete(addressKey(address))) {
       write(stroke);
     }
   };
@@ -79,13 +79,13 @@ export const createLaneWriter = store => {
       ),
       writtenTick: -Infinity,
     };
-    strokes.set(keyOf(address), stroke);
+    strokes.set(addressKey(address), stroke);
     return stroke;
   };
 
   /** A move that runs on from one lap into the next leaves no gap in either. */
   const strokeFor = (pass, lap, move, {tick, steadyTick}) => {
-    const stroke = strokes.get(keyOf(move.address));
+    const stroke = strokes.get(addressKey(move.address));
     const runsOn = steadyTick - stroke?.steadyTick < REST_TICKS;
     if (runsOn && stroke.pass === pass && isSameLap(stroke.lap, lap)) {
       return Object.assign(stroke, {lap});
