@@ -6,7 +6,6 @@ import {mapValues, sortBy} from 'lodash-es';
 import {stripAutomation} from '../../music/automation/stripAutomation';
 import {isUnusedReturn} from '../../music/mixing/usedReturns';
 import {gainToDb} from '../../music/params/decibels';
-import {NEUTRAL_STRIP} from '../../music/plugins/freeze';
 import {isRenderedLane} from '../../music/plugins/freezeSignature';
 import {audibility} from '../../music/routing';
 import {clipsOf, inOrder, slotsOf} from '../../music/song/queries';
@@ -15,6 +14,7 @@ import {
   MASTER_ID,
   REVERB_RETURN_ID,
   makeClip,
+  NEUTRAL_STRIP,
 } from '../../music/song/records';
 import {fileClip, needsWarping, patternClip, patternSlots} from './planClips';
 

@@ -2,7 +2,7 @@ import {mapValues, pick, pickBy} from 'lodash-es';
 import {upstreamOf} from '../routing';
 import {withEntry, withFields} from '../song/change';
 import {lanesOf} from '../song/queries';
-import {MASTER_ID} from '../song/records';
+import {MASTER_ID, NEUTRAL_STRIP} from '../song/records';
 import {withoutUnusedAudio} from '../song/unusedAudio';
 import {
   freezeSignature,
@@ -10,15 +10,6 @@ import {
   isRenderedLane,
 } from './freezeSignature';
 import {pluginSlotsOf} from './slots';
-
-export const NEUTRAL_STRIP = {
-  mute: false,
-  solo: false,
-  volumeDb: 0,
-  pan: 0,
-  delaySend: 0,
-  reverbSend: 0,
-};
 
 /**
  * The song whose mixdown is one track as it reaches its fader. Its side-chains' sources play unheard.

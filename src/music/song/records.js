@@ -44,10 +44,8 @@ export const makeProject = fields => ({
   ...fields,
 });
 
-/** What tracks and buses share. Sends are linear gains from 0 to 1. */
-const STRIP = {
-  order: 0,
-  color: TRACK_COLORS[0],
+/** A strip that leaves its sound as it is. Sends are linear gains from 0 to 1. */
+export const NEUTRAL_STRIP = {
   mute: false,
   solo: false,
   volumeDb: 0,
@@ -55,6 +53,9 @@ const STRIP = {
   delaySend: 0,
   reverbSend: 0,
 };
+
+/** What tracks and buses share. */
+const STRIP = {order: 0, color: TRACK_COLORS[0], ...NEUTRAL_STRIP};
 
 /** Needs id, projectId, name and type: 'drum', 'instrument' or 'audio'. */
 export const makeTrack = fields => ({
